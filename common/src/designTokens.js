@@ -3,6 +3,7 @@ const sharedColors = {
   onPrimary: '#1A1A1A',
   printPaper: '#FFFFFF',
   printOutline: '#1A1A1A',
+  printBlank: '#F5F5F5',
   viewerBackground: '#000000',
   viewerText: '#FFFFFF',
 };
@@ -16,7 +17,12 @@ export const colorsByScheme = {
     textMuted: '#5C5C5C',
     border: '#1A1A1A',
     divider: '#DCDCDC',
+    disabled: '#8A8A8A',
     danger: '#B44A35',
+    onDanger: '#FFFFFF',
+    hatching: 'rgba(0, 255, 0, 0.5)',
+    printShadow: 'rgba(26, 26, 26, 0.14)',
+    scrim: 'rgba(26, 26, 26, 0.55)',
     mapWater: '#E9ECEA',
   },
   dark: {
@@ -27,7 +33,12 @@ export const colorsByScheme = {
     textMuted: '#ABABAB',
     border: '#F2F2F2',
     divider: '#333333',
+    disabled: '#7A7A7A',
     danger: '#F08A74',
+    onDanger: '#1A1A1A',
+    hatching: 'rgba(0, 255, 0, 0.3)',
+    printShadow: 'rgba(0, 0, 0, 0.55)',
+    scrim: 'rgba(0, 0, 0, 0.72)',
     mapWater: '#22282A',
   },
 };

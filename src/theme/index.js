@@ -1,0 +1,6 @@
+export { createStyleHook } from './createStyleHook';
+export { createOffsetShadow, pressedOntoShadow } from './offsetShadow';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { useEntranceStyle } from './useEntranceStyle';
+export { useNavigationTheme } from './useNavigationTheme';
+export { useWindowLayout } from './useWindowLayout';
