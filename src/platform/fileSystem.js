@@ -1,0 +1,25 @@
+import { read } from '@dr.pogodin/react-native-fs';
+
+import { DOWNLOAD_DIRECTORY, PICKED_MEDIA_DIRECTORY } from './directories';
+import { downloadFile } from './downloadFile';
+import { deletePath, getBaseName } from './files';
+
+// iOS moves the app's container on an update, so only the base name of a
+// stored `uri` stays valid.
+function resolvePickedPath(uri) {
+  return `${PICKED_MEDIA_DIRECTORY}/${decodeURIComponent(getBaseName(uri))}`;
+}
+
+export const fileSystem = {
+  /** React Native's XMLHttpRequest decodes a `{ base64 }` body natively. */
+  async readChunk(uri, offset, length) {
+    const source = uri.startsWith('content://') ? uri : resolvePickedPath(uri);
+    return { base64: await read(source, length, offset, 'base64') };
+  },
+
+  deleteFile: uri => deletePath(resolvePickedPath(uri)),
+
+  downloadFile,
+
+  clearTemporaryFiles: () => deletePath(DOWNLOAD_DIRECTORY),
+};

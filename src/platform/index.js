@@ -1,0 +1,42 @@
+import FastImage from '@d11/react-native-fast-image';
+
+import { backgroundFetch } from './backgroundFetch';
+import { clipboard } from './clipboard';
+import { DatePicker } from './DatePicker';
+import { fileSystem } from './fileSystem';
+import { imageCache } from './imageCache';
+import { keepAwake } from './keepAwake';
+import { keyValueStorage } from './keyValueStorage';
+import { localization } from './localization';
+import { network } from './network';
+import { notifications } from './notifications';
+import { permissions } from './permissions';
+import { photoLibrary } from './photoLibrary';
+import { picker } from './picker';
+import { secureStorage } from './secureStorage';
+import { shareSheet } from './shareSheet';
+import { splashScreen } from './splashScreen';
+import { sso } from './sso';
+import { VideoPlayer } from './VideoPlayer';
+
+export const platform = {
+  backgroundFetch,
+  clipboard,
+  fileSystem,
+  imageCache,
+  keepAwake,
+  keyValueStorage,
+  localization,
+  network,
+  notifications,
+  permissions,
+  photoLibrary,
+  picker,
+  secureStorage,
+  shareSheet,
+  splashScreen,
+  sso,
+  CachedImage: FastImage,
+  DatePicker,
+  VideoPlayer,
+};

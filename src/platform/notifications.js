@@ -1,0 +1,51 @@
+import notifee, { EventType } from '@notifee/react-native';
+
+const CHANNEL_ID = 'new-photos';
+
+const pressListeners = new Set();
+
+async function handleEvent({ type, detail }) {
+  const albumId = detail.notification?.data?.albumId;
+  if (type === EventType.PRESS && albumId) {
+    pressListeners.forEach(listener => listener(albumId));
+  }
+}
+
+/** Call once from the entry file: Android delivers events without a screen. */
+export function registerNotificationHandlers() {
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+}
+
+export const notifications = {
+  async show({ id, title, body, albumId, channelName }) {
+    // Creating an existing channel renames it, so it follows the language.
+    await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+    await notifee.displayNotification({
+      id,
+      title,
+      body,
+      data: { albumId },
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'ic_notification',
+        // Without pressAction, a press does not open the app.
+        pressAction: { id: 'default' },
+      },
+    });
+  },
+
+  clearAll: () => notifee.cancelAllNotifications(),
+
+  subscribeToPress(listener) {
+    pressListeners.add(listener);
+    return () => {
+      pressListeners.delete(listener);
+    };
+  },
+
+  async getInitialAlbumId() {
+    const initialPress = await notifee.getInitialNotification();
+    return initialPress?.notification.data?.albumId ?? null;
+  },
+};

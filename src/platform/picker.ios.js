@@ -1,0 +1,9 @@
+import { launchSystemPicker } from './launchSystemPicker';
+
+export const picker = {
+  hasLibraryGrid: false,
+
+  async pickMedia() {
+    return { files: await launchSystemPicker(), isLocationWithheld: false };
+  },
+};
