@@ -3,4 +3,5 @@ export { createOffsetShadow, pressedOntoShadow } from './offsetShadow';
 export { ThemeProvider, useTheme } from './ThemeProvider';
 export { useEntranceStyle } from './useEntranceStyle';
 export { useNavigationTheme } from './useNavigationTheme';
+export { useSideInsetStyle } from './useSideInsetStyle';
 export { useWindowLayout } from './useWindowLayout';

@@ -1,0 +1,53 @@
+import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/atoms/Button/Button';
+import { Hatching } from '@/components/atoms/Hatching/Hatching';
+import { Icon } from '@/components/atoms/Icon/Icon';
+import { Text } from '@/components/atoms/Text/Text';
+import { useWindowLayout } from '@/theme';
+import { PrintFan } from '../PrintFan/PrintFan';
+import { useStyles } from './styles';
+
+/** `action` holds the props of a Button, primary unless it says otherwise. */
+export function EmptyState({
+  icon,
+  iconColor,
+  title,
+  message,
+  action,
+  refreshControl,
+}) {
+  const styles = useStyles();
+  const { isLandscape, isTablet } = useWindowLayout();
+  const isShortWindow = isLandscape && !isTablet;
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[
+        styles.content,
+        isShortWindow && styles.sideBySide,
+      ]}
+    >
+      <PrintFan
+        left={<Hatching />}
+        center={<Icon icon={icon} size={44} color={iconColor} />}
+        right={<Hatching />}
+        style={styles.artwork}
+      />
+      <View style={styles.texts}>
+        <Text role="heading" variant="headline" isCentered>
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textMuted" isCentered>
+            {message}
+          </Text>
+        ) : null}
+        {action && (
+          <Button variant="primary" style={styles.action} {...action} />
+        )}
+      </View>
+    </ScrollView>
+  );
+}

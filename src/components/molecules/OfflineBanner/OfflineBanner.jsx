@@ -1,0 +1,42 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/atoms/Icon/Icon';
+import { Text } from '@/components/atoms/Text/Text';
+import { useIsOffline } from '@/store';
+import { useSideInsetStyle } from '@/theme';
+import { useStyles } from './styles';
+
+export function OfflineBanner() {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const sideInsetStyle = useSideInsetStyle();
+  const isOffline = useIsOffline();
+
+  if (!isOffline) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      role="status"
+      aria-live="polite"
+      style={[styles.banner, sideInsetStyle]}
+    >
+      <View style={styles.row}>
+        <Icon icon={CloudOff} size={18} color="background" />
+        <Text variant="label" color="background">
+          {t('offline.title')}
+        </Text>
+        <Text
+          variant="caption"
+          color="divider"
+          numberOfLines={2}
+          style={styles.message}
+        >
+          {t('offline.message')}
+        </Text>
+      </View>
+    </View>
+  );
+}

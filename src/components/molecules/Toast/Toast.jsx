@@ -1,0 +1,34 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/atoms/Icon/Icon';
+import { Text } from '@/components/atoms/Text/Text';
+import { useEntranceStyle } from '@/theme';
+import { useStyles } from './styles';
+
+const ENTRANCE_OFFSET_Y = -12;
+
+/** Sits at the top, where neither the keyboard nor a footer can cover it. */
+export function Toast({ message, isError }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const entranceStyle = useEntranceStyle(ENTRANCE_OFFSET_Y);
+
+  return (
+    <Animated.View style={[styles.layer, { top: insets.top }, entranceStyle]}>
+      <View accessible role="status" style={styles.toast}>
+        <View style={[styles.badge, isError && styles.errorBadge]}>
+          <Icon
+            icon={isError ? TriangleAlert : Check}
+            color={isError ? 'onDanger' : 'onPrimary'}
+          />
+        </View>
+        <Text variant="bodyBold" color="background" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,33 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(
+  ({ colors, spacing, borderWidths, contentMaxWidth }) => ({
+    layer: {
+      position: 'absolute',
+      zIndex: 1,
+      left: spacing.large,
+      right: spacing.large,
+      alignItems: 'center',
+      paddingTop: spacing.tiny,
+      pointerEvents: 'none',
+    },
+    toast: {
+      width: '100%',
+      maxWidth: contentMaxWidth,
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderWidth: borderWidths.heavy,
+      borderColor: colors.border,
+      backgroundColor: colors.text,
+    },
+    badge: {
+      width: 44,
+      alignSelf: 'stretch',
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.primary,
+    },
+    errorBadge: { backgroundColor: colors.danger },
+    message: { flex: 1, padding: spacing.medium },
+  }),
+);

@@ -1,0 +1,12 @@
+export { DateField } from './DateField/DateField';
+export { EmptyState } from './EmptyState/EmptyState';
+export { ErrorMessage } from './ErrorMessage/ErrorMessage';
+export { ErrorState } from './ErrorState/ErrorState';
+export { Field } from './Field/Field';
+export { ListRow } from './ListRow/ListRow';
+export { PressableField } from './PressableField/PressableField';
+export { PrintFan } from './PrintFan/PrintFan';
+export { SectionHeading } from './SectionHeading/SectionHeading';
+export { SegmentedControl } from './SegmentedControl/SegmentedControl';
+export { Sheet } from './Sheet/Sheet';
+export { TextField } from './TextField/TextField';

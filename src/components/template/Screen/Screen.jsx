@@ -1,0 +1,53 @@
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '@/components/molecules/FormScrollView/FormScrollView';
+import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
+import { useSideInsetStyle, useTheme } from '@/theme';
+import { useStyles } from './styles';
+import { useBottomInset } from './useBottomInset';
+
+/**
+ * `isScrollable` puts `children` in a padded, scrolling column of readable
+ * width; otherwise they fill the screen. `footer` stays above the keyboard.
+ * The Offline banner goes under `header`.
+ */
+export function Screen({ header, footer, isScrollable = false, children }) {
+  const { isDark } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sideInsetStyle = useSideInsetStyle();
+  const bottomInset = useBottomInset();
+
+  return (
+    // Android needs "padding" too: an edge-to-edge window does not resize. The
+    // offset lets the keyboard cover the bottom inset.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {header}
+      {header && <OfflineBanner />}
+      <View style={[styles.body, sideInsetStyle]}>
+        {isScrollable ? (
+          <FormScrollView
+            contentContainerStyle={[
+              styles.scrollContent,
+              !footer && { paddingBottom: bottomInset },
+            ]}
+          >
+            <View style={styles.column}>{children}</View>
+          </FormScrollView>
+        ) : (
+          <View style={styles.body}>{children}</View>
+        )}
+        {footer && (
+          <View style={[styles.footer, { marginBottom: bottomInset }]}>
+            {footer}
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
