@@ -1,0 +1,27 @@
+import { migrateDatabase } from './database/migrations.js';
+import { assertDatabaseReachable, createPool } from './database/pool.js';
+import { createLogger } from './logger.js';
+import { verifyDataDirectory } from './settings/libraryMarker.js';
+
+/** Returns `{ config, db, logger }` without touching the database or disk. */
+export function createContext(config, logger = createLogger(config)) {
+  return { config, logger, db: createPool(config.databaseUrl, logger) };
+}
+
+/** Returns a context whose database is migrated and matches its DATA_DIR. */
+export async function openContext(config, logger) {
+  const context = createContext(config, logger);
+  try {
+    await assertDatabaseReachable(context.db);
+    await migrateDatabase(context.db);
+    await verifyDataDirectory(context);
+  } catch (error) {
+    await closeContext(context);
+    throw error;
+  }
+  return context;
+}
+
+export async function closeContext({ db }) {
+  await db.end();
+}

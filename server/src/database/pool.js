@@ -1,0 +1,46 @@
+import pg from 'pg';
+import { SetupError } from '../SetupError.js';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TIMEOUT_MS = 60_000;
+
+function createTypeParsers() {
+  const { DATE, INT8, TIMESTAMP } = pg.types.builtins;
+  const types = new pg.TypeOverrides();
+  // A Date would shift these zoneless values to the process's time zone.
+  types.setTypeParser(DATE, text => text);
+  types.setTypeParser(TIMESTAMP, text => text.replace(' ', 'T'));
+  types.setTypeParser(INT8, Number);
+  return types;
+}
+
+export function createPool(databaseUrl, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    keepAlive: true,
+    // JIT compilation takes longer than any of this server's queries.
+    options: '-c jit=off -c DateStyle=ISO',
+    types: createTypeParsers(),
+  });
+  // An 'error' event without a listener ends the process. The pool emits it for
+  // idle clients, and a checked-out client emits it itself.
+  pool.on('error', error => logger.debug({ err: error }, 'Idle client closed'));
+  pool.on('connect', client => {
+    client.on('error', error => {
+      logger.warn({ err: error }, 'PostgreSQL connection lost');
+    });
+  });
+  return pool;
+}
+
+export async function assertDatabaseReachable(db) {
+  try {
+    await db.query('SELECT 1');
+  } catch (error) {
+    throw new SetupError(
+      `Cannot connect to PostgreSQL (${error.message || error.code}). Start PostgreSQL, create the database with createdb, and check DATABASE_URL.`,
+    );
+  }
+}
