@@ -1,0 +1,3 @@
+export function AlbumScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlbumFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlbumsScreen() {
+  return null;
+}

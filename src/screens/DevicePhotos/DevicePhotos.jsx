@@ -1,0 +1,3 @@
+export function DevicePhotosScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PhotosInNoAlbumScreen() {
+  return null;
+}

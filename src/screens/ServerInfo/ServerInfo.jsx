@@ -1,0 +1,3 @@
+export function ServerInfoScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SlideshowScreen() {
+  return null;
+}

@@ -1,0 +1,44 @@
+import { createStores } from '@/store';
+import { createI18n } from '@/translations';
+import { shareInFlight } from '@/utils/shareInFlight';
+import { createApiClient } from './apiClient';
+import { pollEvents } from './events';
+import { createQueryClient } from './queryClient';
+import { restoreQueryCache } from './queryPersistence';
+
+const contextsByPlatform = new WeakMap();
+
+/**
+ * Resolves with the one context of `platform`, its session and cache restored.
+ * Android runs the headless task in the JavaScript runtime of the interface,
+ * and two contexts would compete for the refresh token and the event cursor.
+ */
+export function loadAppContext(platform) {
+  if (!contextsByPlatform.has(platform)) {
+    contextsByPlatform.set(platform, createAppContext(platform));
+  }
+  return contextsByPlatform.get(platform);
+}
+
+async function createAppContext(platform) {
+  const stores = createStores(platform);
+  const context = {
+    platform,
+    stores,
+    api: createApiClient({ platform, stores }),
+    i18n: createI18n(platform.localization.getLanguageTags()),
+    queryClient: createQueryClient(stores),
+    pollEvents: shareInFlight(() => pollEvents(context)),
+  };
+  await stores.session.restoreTokens();
+  if (stores.session.isSignedIn) {
+    await restoreQueryCache(context);
+  }
+  return context;
+}
+
+/** The background fetch task. It needs no React tree. */
+export async function runBackgroundPoll(platform) {
+  const context = await loadAppContext(platform);
+  await context.pollEvents();
+}

@@ -1,0 +1,39 @@
+export {
+  useChangePasswordMutation,
+  useMeQuery,
+  useTileSettings,
+  useUsersQuery,
+} from './account';
+export {
+  useAlbumQuery,
+  useAlbumsQuery,
+  useCreateAlbumMutation,
+  useDeleteAlbumMutation,
+  useJourneySuggestionQuery,
+  useUpdateAlbumMutation,
+} from './albums';
+export { loadAppContext, runBackgroundPoll } from './appContext';
+export {
+  useSignInMutation,
+  useSignOutMutation,
+  useSsoSignInMutation,
+} from './auth';
+export { startSignedInTasks } from './lifecycle';
+export {
+  useAddPhotosToAlbumMutation,
+  useDeletePhotosMutation,
+  useRemovePhotosFromAlbumMutation,
+  useUpdatePhotoMutation,
+  useUpdatePhotosMutation,
+} from './photoMutations';
+export { usePhotoQuery, usePhotosQuery } from './photos';
+export { useFacetsQuery, usePlacesQuery } from './search';
+export { useConnectMutation, useServerInfoQuery } from './server';
+export {
+  useCreateShareLinkMutation,
+  useRevokeShareLinkMutation,
+  useShareLinksQuery,
+} from './shareLinks';
+export { useApi } from './useApi';
+export { useMediaSource } from './useMediaSource';
+export { useClearCacheMutation } from './userData';

@@ -1,0 +1,106 @@
+import { DEFAULT_PAGE_SIZE } from '@homeroll/common/limits';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { replacePhotosInCache } from './photoCache';
+import { queryKeys } from './queryKeys';
+import { normalizeFilters } from './search';
+import { useApi } from './useApi';
+
+const RENDITION_POLL_INTERVAL_MS = 3000;
+
+/**
+ * Pages the photos of `source`, which is `{ albumId }` or `{ filters }`. `data`
+ * is `{ photos, totalCount }`; only a search has a `totalCount`.
+ */
+export function usePhotosQuery(source, { enabled = true } = {}) {
+  const api = useApi();
+  const { queryKey, path, filters } = describeSource(source);
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam, signal }) =>
+      api.request('GET', path, {
+        searchParams: {
+          ...filters,
+          limit: DEFAULT_PAGE_SIZE,
+          cursor: pageParam ?? undefined,
+        },
+        signal,
+      }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    enabled,
+  });
+
+  // Not `select`: its structural sharing compares by index, so one inserted
+  // photo would give every later photo a new identity and re-render its cell.
+  const data = useMemo(
+    () => query.data && flattenPages(query.data),
+    [query.data],
+  );
+
+  async function loadNextPage() {
+    // A refetch in progress is joined, not cancelled, so it adds no page.
+    if (query.isRefetching) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    if (query.hasNextPage) {
+      await query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  async function loadAllPhotos() {
+    let result = query;
+    while (result.hasNextPage) {
+      result = await query.fetchNextPage({
+        cancelRefetch: false,
+        throwOnError: true,
+      });
+    }
+    return flattenPages(result.data).photos;
+  }
+
+  return { ...query, data, loadNextPage, loadAllPhotos };
+}
+
+/** Polls while a video's rendition is pending. */
+export function usePhotoQuery(photoId, { enabled = true } = {}) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: queryKeys.photo(photoId),
+    queryFn: async ({ signal }) => {
+      const photo = await api.request('GET', `/photos/${photoId}`, { signal });
+      replacePhotosInCache(queryClient, [photo]);
+      return photo;
+    },
+    refetchInterval: ({ state }) =>
+      state.data?.isDisplayReady === false && RENDITION_POLL_INTERVAL_MS,
+    enabled,
+  });
+}
+
+function describeSource(source) {
+  if (source.albumId) {
+    return {
+      queryKey: queryKeys.albumPhotos(source.albumId),
+      path: `/albums/${source.albumId}/photos`,
+    };
+  }
+  const filters = normalizeFilters(source.filters);
+  return {
+    queryKey: queryKeys.searchResults(filters),
+    path: '/search',
+    filters,
+  };
+}
+
+function flattenPages({ pages }) {
+  return {
+    photos: pages.flatMap(page => page.photos),
+    totalCount: pages[0].totalCount,
+  };
+}

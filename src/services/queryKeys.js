@@ -1,0 +1,22 @@
+export const queryKeys = {
+  albums: ['albums'],
+  album: albumId => ['album', albumId],
+  allAlbumDetails: ['album'],
+  journeySuggestion: albumId => ['journeySuggestion', albumId],
+  shareLinks: albumId => ['shareLinks', albumId],
+
+  allPhotoLists: ['photos'],
+  allAlbumPhotos: ['photos', 'album'],
+  albumPhotos: albumId => ['photos', 'album', albumId],
+  allSearchResults: ['photos', 'search'],
+  searchResults: filters => ['photos', 'search', filters],
+  photo: photoId => ['photo', photoId],
+
+  allFacets: ['facets'],
+  facets: filters => ['facets', filters],
+  places: text => ['places', text],
+
+  me: ['me'],
+  users: ['users'],
+  serverInfo: baseUrl => ['serverInfo', baseUrl],
+};

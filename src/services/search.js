@@ -1,0 +1,37 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { queryKeys } from './queryKeys';
+import { useApi } from './useApi';
+
+/** Drops unset filters, so that equal searches share one cache entry. */
+export function normalizeFilters({ q, ...otherFilters }) {
+  return Object.fromEntries(
+    Object.entries({ q: q?.trim(), ...otherFilters }).filter(
+      ([, value]) => (value ?? '') !== '',
+    ),
+  );
+}
+
+export function useFacetsQuery(filters, { enabled = true } = {}) {
+  const api = useApi();
+  const searchParams = normalizeFilters(filters);
+  return useQuery({
+    queryKey: queryKeys.facets(searchParams),
+    queryFn: ({ signal }) =>
+      api.request('GET', '/search/facets', { searchParams, signal }),
+    placeholderData: keepPreviousData,
+    enabled,
+  });
+}
+
+export function usePlacesQuery(text) {
+  const api = useApi();
+  const searchParams = { q: text.trim() };
+  const enabled = searchParams.q !== '';
+  return useQuery({
+    queryKey: queryKeys.places(searchParams.q),
+    queryFn: async ({ signal }) =>
+      (await api.request('GET', '/places', { searchParams, signal })).places,
+    placeholderData: enabled ? keepPreviousData : undefined,
+    enabled,
+  });
+}

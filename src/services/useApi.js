@@ -1,0 +1,5 @@
+import { useAppContext } from '@/store';
+
+export function useApi() {
+  return useAppContext().api;
+}

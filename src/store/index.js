@@ -1,0 +1,8 @@
+export {
+  AppContext,
+  useAppContext,
+  useIsOffline,
+  usePlatform,
+  useStores,
+} from './AppContext';
+export { createStores } from './createStores';
