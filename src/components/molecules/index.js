@@ -5,7 +5,7 @@ export { ErrorState } from './ErrorState/ErrorState';
 export { Field } from './Field/Field';
 export { ListRow } from './ListRow/ListRow';
 export { PressableField } from './PressableField/PressableField';
-export { PrintFan } from './PrintFan/PrintFan';
+export { usePullToRefresh } from './PullToRefresh/usePullToRefresh';
 export { SectionHeading } from './SectionHeading/SectionHeading';
 export { SegmentedControl } from './SegmentedControl/SegmentedControl';
 export { Sheet } from './Sheet/Sheet';

@@ -8,3 +8,4 @@ export {
 export { Screen } from './Screen/Screen';
 export { useBottomInset } from './Screen/useBottomInset';
 export { TabBar } from './TabBar/TabBar';
+export { WelcomeLayout } from './WelcomeLayout/WelcomeLayout';

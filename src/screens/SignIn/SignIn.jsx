@@ -1,3 +1,132 @@
-export function SignInScreen() {
-  return null;
-}
+import { loginSchema } from '@homeroll/common/schemas/account';
+import {
+  MAX_PASSWORD_LENGTH,
+  MAX_USERNAME_LENGTH,
+} from '@homeroll/common/limits';
+import { zodResolver } from '@hookform/resolvers/zod';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { observer } from 'mobx-react-lite';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Button, Text } from '@/components/atoms';
+import { ErrorMessage, TextField } from '@/components/molecules';
+import { WelcomeLayout } from '@/components/template';
+import { useSignInMutation, useSsoSignInMutation } from '@/services';
+import { useStores } from '@/store';
+import { getErrorAdvice, getErrorMessage } from '@/utils/errors';
+import { useStyles } from './styles';
+
+const RESERVED_HEIGHT = 560;
+
+export const SignInScreen = observer(function SignInScreen({ navigation }) {
+  const { t } = useTranslation('connect');
+  const styles = useStyles();
+  const { server, hasExpired } = useStores().session;
+  const passwordSignIn = useSignInMutation();
+  const ssoSignIn = useSsoSignInMutation();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(loginSchema),
+    defaultValues: { username: '', password: '' },
+  });
+  const error = passwordSignIn.error ?? ssoSignIn.error;
+
+  const signInWithPassword = handleSubmit(credentials => {
+    Keyboard.dismiss();
+    ssoSignIn.reset();
+    passwordSignIn.mutate(credentials);
+  });
+
+  function signInWithSso() {
+    passwordSignIn.reset();
+    ssoSignIn.mutate();
+  }
+
+  return (
+    <WelcomeLayout
+      title={server.siteName}
+      titleVariant="title"
+      subtitle={
+        <View style={styles.serverRow}>
+          <Text color="textMuted" style={styles.address}>
+            {server.baseUrl}
+          </Text>
+          <Button
+            variant="link"
+            label={t('signIn.changeServer')}
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+      }
+      reservedHeight={RESERVED_HEIGHT}
+      actions={
+        <>
+          {server.ssoEnabled && (
+            <Button
+              label={t('signIn.sso')}
+              icon={KeyRound}
+              isBusy={ssoSignIn.isPending}
+              isDisabled={passwordSignIn.isPending}
+              onPress={signInWithSso}
+            />
+          )}
+          <Button
+            variant="primary"
+            label={t('signIn.submit')}
+            isBusy={passwordSignIn.isPending}
+            isDisabled={ssoSignIn.isPending}
+            onPress={signInWithPassword}
+            style={styles.submit}
+          />
+        </>
+      }
+    >
+      {error && (
+        <ErrorMessage
+          message={getErrorMessage(t, error)}
+          advice={getErrorAdvice(t, error)}
+        />
+      )}
+      {hasExpired && !error && <Text>{t('signIn.sessionExpired')}</Text>}
+      <Controller
+        control={control}
+        name="username"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('signIn.username')}
+            error={fieldState.error && t('signIn.usernameRequired')}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => setFocus('password')}
+            maxLength={MAX_USERNAME_LENGTH}
+            submitBehavior="submit"
+            enterKeyHint="next"
+            autoComplete="username"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="password"
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            isPassword
+            label={t('signIn.password')}
+            hint={t('signIn.passwordHint')}
+            error={fieldState.error && t('signIn.passwordRequired')}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={signInWithPassword}
+            maxLength={MAX_PASSWORD_LENGTH}
+            enterKeyHint="go"
+            autoComplete="current-password"
+          />
+        )}
+      />
+    </WelcomeLayout>
+  );
+});

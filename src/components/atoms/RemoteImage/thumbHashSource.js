@@ -1,3 +1,4 @@
+/* global atob -- Hermes provides it. */
 import { thumbHashToDataURL } from 'thumbhash';
 
 /** Returns an Image source for a base64 ThumbHash. */

@@ -1,0 +1,73 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { AlbumNumber, Icon, Tag, Text } from '@/components/atoms';
+import { useStores } from '@/store';
+import { useFormatters } from '@/utils/useFormatters';
+import { Collage } from '../Collage/Collage';
+import { useStyles } from './styles';
+
+export const AlbumCard = observer(function AlbumCard({ album, onPress }) {
+  const { t } = useTranslation('albums');
+  const styles = useStyles();
+  const { formatDateRange, formatNumber } = useFormatters();
+  const newPhotoCount = useStores().newPhotos.getCount(album.id);
+
+  const details = [
+    album.placeName,
+    formatDateRange(album.startDate, album.endDate),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const newPhotoLabel =
+    newPhotoCount > 0 ? t('newPhotoCount', { count: newPhotoCount }) : null;
+  const accessibilityLabel = [
+    `#${album.number} ${album.title}`,
+    details,
+    t('common:photoCount', { count: album.photoCount }),
+    newPhotoLabel,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={() => onPress(album.id)}
+      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+    >
+      <Collage albumId={album.id} covers={album.covers} />
+      {newPhotoLabel && (
+        <Tag
+          variant="primary"
+          label={newPhotoLabel}
+          tiltDegrees={-3}
+          style={styles.newPhotoTag}
+        />
+      )}
+      <View style={styles.caption}>
+        <AlbumNumber number={album.number} />
+        <View style={styles.texts}>
+          <View style={styles.titleRow}>
+            <Text variant="heading" numberOfLines={3} style={styles.title}>
+              {album.title}
+            </Text>
+            <View style={styles.photoCount}>
+              <Icon icon={ImageIcon} size={14} />
+              <Text variant="captionBold" maxFontSizeMultiplier={1.4}>
+                {formatNumber(album.photoCount)}
+              </Text>
+            </View>
+          </View>
+          {details ? (
+            <Text color="textMuted" numberOfLines={3} style={styles.details}>
+              {details}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,70 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AlbumCard } from '../AlbumCard/AlbumCard';
+import { CardRow } from '../CardRow/CardRow';
+import {
+  buildListRows,
+  groupAlbumsByPlace,
+  groupAlbumsByYear,
+} from '../groupAlbums';
+import { GroupHeader } from '../GroupHeader/GroupHeader';
+import { useColumnCount } from '../useColumnCount';
+import { useStyles } from './styles';
+
+// By default FlashList holds the visible rows still, which would leave an album
+// added at the top out of sight.
+const UNANCHORED_SCROLL = { disabled: true };
+
+/** `grouping` is 'year' or 'place'. */
+export function AlbumList({ albums, grouping, refreshControl, onAlbumPress }) {
+  const { t, i18n } = useTranslation('albums');
+  const styles = useStyles();
+  const columnCount = useColumnCount();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const rows = useMemo(() => {
+    const groups =
+      grouping === 'year'
+        ? groupAlbumsByYear(albums)
+        : groupAlbumsByPlace(albums, i18n.language);
+    return buildListRows(groups, columnCount);
+  }, [albums, grouping, columnCount, i18n.language]);
+
+  function renderRow({ item: row }) {
+    if (row.type === 'header') {
+      return (
+        <GroupHeader
+          title={row.title ?? t(`untitledGroup.${grouping}`)}
+          albumCount={row.albumCount}
+        />
+      );
+    }
+    return (
+      <CardRow
+        columnCount={columnCount}
+        hasDivider={row.hasDivider}
+        renderCell={columnIndex =>
+          row.albums[columnIndex] && (
+            <AlbumCard album={row.albums[columnIndex]} onPress={onAlbumPress} />
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      maintainVisibleContentPosition={UNANCHORED_SCROLL}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}

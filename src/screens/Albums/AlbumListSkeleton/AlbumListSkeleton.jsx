@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Skeleton } from '@/components/atoms';
+import { CardRow } from '../CardRow/CardRow';
+import { CollageSkeleton } from '../Collage/Collage';
+import { useColumnCount } from '../useColumnCount';
+import { useStyles } from './styles';
+
+const ROW_INDEXES = [0, 1, 2];
+
+export function AlbumListSkeleton() {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const columnCount = useColumnCount();
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={styles.list}
+    >
+      <Skeleton style={styles.groupTag} />
+      {ROW_INDEXES.map(rowIndex => (
+        <CardRow
+          key={rowIndex}
+          columnCount={columnCount}
+          hasDivider={rowIndex > 0}
+          renderCell={columnIndex => (
+            <>
+              <CollageSkeleton seed={String(rowIndex + columnIndex)} />
+              <View style={styles.caption}>
+                <Skeleton style={styles.number} />
+                <View style={styles.texts}>
+                  <Skeleton style={styles.title} />
+                  <Skeleton style={styles.details} />
+                </View>
+              </View>
+            </>
+          )}
+        />
+      ))}
+    </View>
+  );
+}
