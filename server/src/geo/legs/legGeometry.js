@@ -1,8 +1,9 @@
-import { unwrapLongitude } from '@homeroll/common/journey/distance';
 import {
   projectToWorld,
   unprojectFromWorld,
 } from '@homeroll/common/journey/mercator';
+import { getLegEndpoints } from './legEndpoints.js';
+import { findWaterRoute } from './waterRoute.js';
 
 const CURVE_SEGMENT_COUNT = 24;
 
@@ -36,13 +37,12 @@ export async function buildLegGeometry(from, to, mode) {
   if (mode === 'plane') {
     return null;
   }
-  const start = [from.lon, from.lat];
-  const end = [unwrapLongitude(to.lon, from.lon), to.lat];
-  const points = buildCurve(
-    projectToWorld(start),
-    projectToWorld(end),
-    BEND_BY_MODE[mode],
-  );
+  const [start, end] = getLegEndpoints(from, to);
+  const worldEndpoints = [start, end].map(projectToWorld);
+  const waterRoute =
+    mode === 'boat' ? await findWaterRoute(...worldEndpoints) : null;
+  const points =
+    waterRoute ?? buildCurve(...worldEndpoints, BEND_BY_MODE[mode]);
   const waypoints = points.slice(1, -1).map(unprojectFromWorld);
   return [start, ...waypoints.map(roundCoordinates), end];
 }

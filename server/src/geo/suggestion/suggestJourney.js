@@ -1,0 +1,92 @@
+import { getDistanceKm } from '@homeroll/common/journey/distance';
+import { findPlaceAt } from '../placeQueries.js';
+import { guessLegMode } from './legMode.js';
+import {
+  getTravelHours,
+  keepLargestVisits,
+  mergeNearbyVisits,
+  removeStrayVisits,
+} from './visits.js';
+
+const MAX_SUGGESTED_STOPS = 20;
+const MAX_TOWN_LOOKUPS = 300;
+const SAME_SPOT_KM = 1.5;
+
+// Towns closer than this fraction of the journey's extent become one stop,
+// because their pins would overlap. Tokyo's suburbs merge; Kyoto stays apart.
+const SAME_STOP_FRACTION = 0.02;
+const MAX_SAME_STOP_KM = 30;
+
+// Wall-clock order is wrong across time zones. Unless every photo has its UTC
+// offset, all use solar time (4 minutes a degree), which keeps them comparable.
+async function listPhotoVisits(db, albumId) {
+  const { rows } = await db.query(
+    `SELECT lat, lon,
+       date_part('epoch', photos.taken_at) * 1000 - 60000 * CASE
+         WHEN bool_and(utc_offset_minutes IS NOT NULL) OVER ()
+         THEN utc_offset_minutes ELSE lon * 4
+       END AS time_ms
+     FROM album_photos JOIN photos ON photos.id = photo_id
+     WHERE album_id = $1 AND lat IS NOT NULL AND photos.taken_at IS NOT NULL
+     ORDER BY time_ms, photos.id`,
+    [albumId],
+  );
+  return rows.map(({ lat, lon, time_ms: timeMs }) => ({
+    lat,
+    lon,
+    photoCount: 1,
+    arrivalMs: timeMs,
+    departureMs: timeMs,
+  }));
+}
+
+async function moveVisitsToTowns(db, visits) {
+  const townVisits = [];
+  for (const visit of keepLargestVisits(visits, MAX_TOWN_LOOKUPS)) {
+    const town = await findPlaceAt(db, visit);
+    if (town) {
+      townVisits.push({ ...visit, ...town });
+    }
+  }
+  return mergeNearbyVisits(townVisits, 0);
+}
+
+function selectStops(visits) {
+  const extentKm = Math.max(
+    ...visits.map(visit => getDistanceKm(visits[0], visit)),
+  );
+  const sameStopKm = Math.min(extentKm * SAME_STOP_FRACTION, MAX_SAME_STOP_KM);
+  const stops = mergeNearbyVisits(visits, sameStopKm);
+  return mergeNearbyVisits(
+    keepLargestVisits(stops, MAX_SUGGESTED_STOPS),
+    sameStopKm,
+  );
+}
+
+/**
+ * Proposes `{ stops, legModes }` from an album's dated, geotagged photos. Stops
+ * are town centres: guests see a journey, and must not learn where a home is.
+ */
+export async function suggestJourney(db, albumId) {
+  const spots = mergeNearbyVisits(
+    await listPhotoVisits(db, albumId),
+    SAME_SPOT_KM,
+  );
+  const stops = selectStops(
+    removeStrayVisits(await moveVisitsToTowns(db, spots)),
+  );
+  const legModes = [];
+  for (const [index, to] of stops.slice(1).entries()) {
+    const from = stops[index];
+    legModes.push(await guessLegMode(from, to, getTravelHours(from, to)));
+  }
+  return {
+    stops: stops.map(({ name, country, lat, lon }) => ({
+      name,
+      country,
+      lat,
+      lon,
+    })),
+    legModes,
+  };
+}
