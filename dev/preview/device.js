@@ -1,0 +1,25 @@
+import { getSettings, updateSettings } from './deviceSettings';
+import { deviceState } from './deviceState';
+import { runBackgroundFetch } from './platform/backgroundFetch';
+import { pressNotification } from './platform/notifications';
+import { addLibraryAssets } from './platform/photoLibrary';
+
+/** Moves the app to 'background' or back to 'active'. */
+function setAppState(appState) {
+  Object.defineProperty(document, 'visibilityState', {
+    configurable: true,
+    value: appState === 'active' ? 'visible' : 'hidden',
+  });
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
+/** The user's and the operating system's side of the stand-ins. */
+export const device = {
+  addLibraryAssets,
+  getSettings,
+  getState: () => deviceState,
+  pressNotification,
+  runBackgroundFetch,
+  setAppState,
+  updateSettings,
+};

@@ -1,0 +1,27 @@
+const STORAGE_KEY = 'device:settings';
+
+const DEFAULT_SETTINGS = {
+  fontScale: 1,
+  hasLibraryGrid: false,
+  isLocationWithheld: false,
+  // The album of the notification that launched the app.
+  initialAlbumId: null,
+  // Current state by permission name. A missing name has not been requested.
+  permissions: {},
+  // The user's answer to the system prompt by name. The default is 'granted'.
+  permissionAnswers: {},
+};
+
+export function getSettings() {
+  return {
+    ...DEFAULT_SETTINGS,
+    ...JSON.parse(localStorage.getItem(STORAGE_KEY)),
+  };
+}
+
+export function updateSettings(changes) {
+  localStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify({ ...getSettings(), ...changes }),
+  );
+}

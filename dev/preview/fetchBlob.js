@@ -1,0 +1,16 @@
+import { isLocalUri, readLocalFile } from './localFiles';
+
+/** Reads a local or remote source. An HTTP error has its `status`. */
+export async function fetchBlob({ uri, headers, signal }) {
+  if (isLocalUri(uri)) {
+    return readLocalFile(uri);
+  }
+  const response = await fetch(uri, { headers, signal, cache: 'no-store' });
+  if (!response.ok) {
+    throw Object.assign(
+      new Error(`GET ${uri} returned status ${response.status}`),
+      { status: response.status },
+    );
+  }
+  return response.blob();
+}

@@ -1,0 +1,26 @@
+import { getSettings, updateSettings } from '../deviceSettings';
+import { deviceState } from '../deviceState';
+
+// As in react-native-permissions, 'denied' means that a prompt is possible.
+function getPermissionState(name) {
+  return getSettings().permissions[name] ?? 'denied';
+}
+
+export const permissions = {
+  check: async name => getPermissionState(name),
+
+  async request(name) {
+    if (getPermissionState(name) === 'denied') {
+      const settings = getSettings();
+      const answer = settings.permissionAnswers[name] ?? 'granted';
+      updateSettings({
+        permissions: { ...settings.permissions, [name]: answer },
+      });
+    }
+    return getPermissionState(name);
+  },
+
+  async openSettings() {
+    deviceState.openSettingsCount += 1;
+  },
+};
