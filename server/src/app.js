@@ -17,6 +17,7 @@ import settingsRoutes from './settings/routes.js';
 import sharingRoutes from './sharing/routes.js';
 import ssoRoutes from './sso/routes.js';
 import uploadRoutes from './uploads/routes.js';
+import webRoutes from './web/routes.js';
 
 const API_PLUGINS = [
   settingsRoutes,
@@ -32,7 +33,7 @@ const API_PLUGINS = [
   eventRoutes,
 ];
 
-const PAGE_PLUGINS = [adminPages, guestPages];
+const PAGE_PLUGINS = [webRoutes, adminPages, guestPages];
 
 async function registerApi(api, { context }) {
   requireAuthentication(api, context.db);

@@ -1,0 +1,206 @@
+.section-title {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: var(--spacing-tiny) var(--spacing-large);
+  padding-bottom: var(--spacing-small);
+  border-bottom: var(--border-regular);
+}
+
+h2.label {
+  font-family: inherit;
+}
+
+.actions,
+.split {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: var(--spacing-large);
+}
+.actions > * {
+  flex: 1 1 auto;
+}
+.split .row-text {
+  flex-basis: 16rem;
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  gap: var(--spacing-large);
+  padding-block: var(--spacing-medium);
+}
+.row + .row {
+  border-top: var(--border-divider);
+}
+.row-text {
+  display: grid;
+  flex: 1;
+  gap: 2px;
+  min-width: 0;
+}
+
+.avatar {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 3rem;
+  height: 3rem;
+  border: var(--border-regular);
+  font-size: 1.25rem;
+  letter-spacing: 0;
+  rotate: -2deg;
+}
+.avatar.primary {
+  background: var(--color-primary);
+  color: var(--color-on-primary);
+}
+.avatar.inactive {
+  border-style: dashed;
+  background: var(--color-surface);
+  color: var(--color-text-muted);
+}
+li:nth-child(even) .avatar {
+  rotate: 2deg;
+}
+
+.cards {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 19rem), 1fr));
+  gap: var(--spacing-huge);
+}
+
+.card {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: var(--spacing-large);
+  height: 100%;
+  padding: 1.25rem var(--spacing-large);
+  border: var(--border-regular);
+  text-decoration: none;
+  transition:
+    box-shadow var(--animation-duration),
+    translate var(--animation-duration);
+}
+.card:hover {
+  box-shadow: 4px 4px 0 var(--color-border);
+}
+.card:active {
+  box-shadow: none;
+  translate: 2px 2px;
+}
+.card .tag {
+  position: absolute;
+  top: -14px;
+  right: var(--spacing-medium);
+}
+.card .tag.outlined {
+  background: var(--color-background);
+}
+
+.address {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: var(--spacing-medium);
+}
+.address strong {
+  flex: 1 1 14rem;
+  user-select: all;
+}
+.panel .address strong {
+  font-size: clamp(1.125rem, 4vw, 1.75rem);
+  line-height: 1.2;
+}
+
+.figures {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: var(--spacing-huge) var(--spacing-large);
+}
+.figures > div {
+  display: grid;
+  align-content: start;
+  gap: var(--spacing-tiny);
+}
+.figures .display {
+  font-size: clamp(1.75rem, 5vw, 2.625rem);
+}
+.figures .disk {
+  grid-column: 1 / -1;
+}
+.figure-unit {
+  font:
+    1rem Onest,
+    sans-serif;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
+progress {
+  display: block;
+  width: 100%;
+  height: 14px;
+  border: var(--border-regular);
+  border-radius: 0;
+  appearance: none;
+  background: none;
+}
+progress::-webkit-progress-bar {
+  background: none;
+}
+progress::-webkit-progress-value {
+  background: var(--color-primary);
+}
+progress::-moz-progress-bar {
+  background: var(--color-primary);
+}
+
+.usage {
+  flex-wrap: wrap;
+  justify-content: space-between;
+  row-gap: 6px;
+}
+
+.job {
+  align-items: flex-start;
+}
+.job-state.failed {
+  color: var(--color-danger);
+  font-weight: 700;
+}
+.job summary {
+  padding-block: var(--spacing-medium);
+  font-size: 0.875rem;
+  cursor: pointer;
+}
+.job pre {
+  margin: 0;
+  padding: var(--spacing-medium);
+  background: var(--color-surface);
+  font-size: 0.8125rem;
+  white-space: pre-wrap;
+}
+
+.details {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 12rem), 1fr));
+  gap: var(--spacing-large);
+}
+
+@media (min-width: 48rem) {
+  .figures {
+    grid-template-columns: repeat(4, 1fr);
+    column-gap: 4rem;
+  }
+  .figures .disk {
+    grid-column: span 2;
+  }
+  .figures dt {
+    white-space: nowrap;
+  }
+}

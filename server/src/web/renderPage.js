@@ -1,0 +1,23 @@
+import { resolveUrl } from './urls.js';
+
+/**
+ * Sends the template at `templatePath` (relative to server/src, no extension).
+ * `data` needs `title`; see templates/layout.eta for its optional keys.
+ */
+export async function renderPage(reply, templatePath, data) {
+  const { renderTemplate } = await import('./templateEngine.js');
+  const html = renderTemplate(templatePath, {
+    ...data,
+    resolveUrl: path => resolveUrl(reply.request, path),
+  });
+
+  return reply
+    .header('cache-control', 'no-store')
+    .type('text/html; charset=utf-8')
+    .send(html);
+}
+
+/** `data` is `{ title, description, artworkIcon, action?: { path, label }, language? }`. */
+export function renderErrorPage(reply, data) {
+  return renderPage(reply, 'web/templates/error', data);
+}

@@ -1,0 +1,101 @@
+.panel {
+  padding: clamp(var(--spacing-large), 3vw, var(--spacing-huge));
+  border: var(--border-heavy);
+}
+
+.tag {
+  display: inline-block;
+  padding: 3px var(--spacing-small);
+  border: var(--border-regular);
+  background: var(--color-text);
+  color: var(--color-background);
+  rotate: -1.5deg;
+}
+.tag.primary {
+  background: var(--color-primary);
+  color: var(--color-on-primary);
+}
+.tag.outlined {
+  background: none;
+  color: var(--color-text);
+}
+
+.notice {
+  display: flex;
+  gap: var(--spacing-medium);
+  padding: var(--spacing-medium) var(--spacing-large);
+  background: var(--color-text);
+  color: var(--color-background);
+}
+.notice .icon {
+  margin-top: 1px;
+}
+.notice.error {
+  border: var(--border-width-heavy) solid var(--color-danger);
+  background: none;
+  color: var(--color-text);
+}
+.notice.error :is(.icon, strong) {
+  color: var(--color-danger);
+}
+
+.splash {
+  display: grid;
+  align-content: center;
+  gap: var(--spacing-huge);
+  max-width: 28rem;
+  min-height: 100vh;
+  min-height: 100dvh;
+  margin-inline: auto;
+  padding: var(--spacing-huge);
+}
+.splash-content {
+  display: flex;
+  flex-direction: column;
+  gap: var(--spacing-huge);
+  min-width: 0;
+}
+.splash-content .tag {
+  align-self: flex-start;
+}
+
+.prints {
+  width: 100%;
+  max-width: 20rem;
+  margin-inline: auto;
+  overflow: visible;
+}
+.prints .paper {
+  fill: var(--color-print-paper);
+  stroke: var(--color-print-outline);
+  stroke-width: 2.5;
+}
+.prints .ink {
+  fill: var(--color-print-outline);
+}
+.prints .green {
+  fill: var(--color-primary);
+}
+.prints .white {
+  fill: var(--color-print-paper);
+}
+.prints .outlined {
+  stroke: var(--color-print-outline);
+  stroke-width: 2.5;
+  stroke-linejoin: round;
+}
+.prints-icon {
+  color: var(--color-print-outline);
+}
+
+@media (min-width: 56rem) {
+  .splash {
+    grid-template-columns: 1fr 25rem;
+    align-items: center;
+    gap: 5rem;
+    max-width: 64rem;
+  }
+  .prints {
+    max-width: none;
+  }
+}
