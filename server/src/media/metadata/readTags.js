@@ -1,0 +1,47 @@
+import { ExifTool } from 'exiftool-vendored';
+import { MAX_PARALLEL_DECODES } from '../decodeLimit.js';
+
+const IDLE_TIMEOUT_MS = 5000;
+
+// -G0 prefixes each key with its group, and a trailing # requests a number.
+const READ_ARGUMENTS = [
+  '-G0',
+  '-struct',
+  '-DateTimeOriginal',
+  '-OffsetTimeOriginal',
+  '-SubSecTimeOriginal',
+  '-CreateDate',
+  '-OffsetTimeDigitized',
+  '-CreationDate',
+  '-CreationTime',
+  '-DateCreated',
+  '-DateTimeCreated',
+  '-AndroidTimeZone',
+  '-GPSLatitude#',
+  '-GPSLongitude#',
+  '-Make',
+  '-Model',
+  '-AndroidMake',
+  '-AndroidModel',
+  '-RegionInfo',
+  '-RegionInfoMP',
+  '-PersonInImage',
+  '-TagsList',
+  '-ColorPrimaries#',
+];
+
+const exifTool = new ExifTool({
+  maxProcs: MAX_PARALLEL_DECODES,
+  maxIdleMsPerProcess: IDLE_TIMEOUT_MS,
+  useMWG: false,
+});
+
+/** Returns the file's unparsed tags, keyed as `EXIF:DateTimeOriginal`. */
+export function readTags(filePath, mimeType) {
+  // -fast2 skips maker notes and trailers. In other formats it would also stop
+  // at the pixel data, which may precede the metadata.
+  const speedArguments = mimeType === 'image/jpeg' ? ['-fast2'] : [];
+  return exifTool.readRaw(filePath, {
+    readArgs: [...speedArguments, ...READ_ARGUMENTS],
+  });
+}

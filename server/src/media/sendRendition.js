@@ -1,0 +1,108 @@
+import send from '@fastify/send';
+import contentDisposition from 'content-disposition';
+import { readFile } from 'node:fs';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { ApiError } from '../http/ApiError.js';
+import {
+  createMissingOriginalError,
+  regenerateRenditions,
+  requestDisplayVideo,
+} from './regenerateRenditions.js';
+import {
+  getOriginalPath,
+  getRenditionPath,
+  ignoreMissingFile,
+} from './storage.js';
+
+// For small files, this costs less CPU time than fs/promises.
+const readFileAsync = promisify(readFile);
+
+// A photo's pixels never change. `private` keeps them out of shared caches.
+const CACHE_CONTROL = 'private, max-age=31536000, immutable';
+
+/** Returns the response to a conditional or range request, or null if the file is missing. */
+async function openFile(request, filePath) {
+  const response = await send(
+    request.raw,
+    encodeURIComponent(path.basename(filePath)),
+    { root: path.dirname(filePath), cacheControl: false, contentType: false },
+  );
+  switch (response.statusCode) {
+    case 404:
+      return null;
+    case 412:
+      throw new ApiError('CONFLICT', 'The precondition header does not match');
+    case 416:
+      throw new ApiError('RANGE_NOT_SATISFIABLE', 'Range is outside the file', {
+        headers: { 'content-range': response.headers['Content-Range'] },
+      });
+    default:
+      if (response.type === 'error') {
+        throw response.metadata.error;
+      }
+      return response;
+  }
+}
+
+function sendFile(reply, { statusCode, headers, stream }, mimeType) {
+  return reply
+    .code(statusCode)
+    .headers({ ...headers, 'cache-control': CACHE_CONTROL })
+    .type(mimeType)
+    .send(statusCode === 304 ? undefined : stream);
+}
+
+// A grid requests hundreds of these, and one read is twice as fast as a stream.
+async function sendThumbnail(context, request, reply, photo) {
+  const etag = `"${photo.id}"`;
+  const headers = { etag, 'cache-control': CACHE_CONTROL };
+  if (request.headers['if-none-match']?.includes(etag)) {
+    return reply.code(304).headers(headers).send();
+  }
+  const filePath = getRenditionPath(context.config, photo, 'thumbnail');
+  const stored = await readFileAsync(filePath).catch(ignoreMissingFile);
+  const thumbnail =
+    stored ?? (await regenerateRenditions(context, photo)).thumbnail;
+  return reply.headers(headers).type('image/webp').send(thumbnail);
+}
+
+async function sendDisplay(context, request, reply, photo) {
+  const filePath = getRenditionPath(context.config, photo, 'display');
+  const mimeType = photo.kind === 'video' ? 'video/mp4' : 'image/jpeg';
+  const file = await openFile(request, filePath);
+  if (file) {
+    return sendFile(reply, file, mimeType);
+  }
+  if (photo.kind === 'video') {
+    throw await requestDisplayVideo(context, photo);
+  }
+  const { display } = await regenerateRenditions(context, photo);
+  return reply
+    .header('cache-control', CACHE_CONTROL)
+    .type(mimeType)
+    .send(display);
+}
+
+async function sendOriginal(context, request, reply, photo) {
+  const file = await openFile(request, getOriginalPath(context.config, photo));
+  if (!file) {
+    throw createMissingOriginalError(photo);
+  }
+  reply.header('content-disposition', contentDisposition(photo.fileName));
+  return sendFile(reply, file, photo.mimeType);
+}
+
+const SENDERS_BY_VARIANT = {
+  thumbnail: sendThumbnail,
+  display: sendDisplay,
+  original: sendOriginal,
+};
+
+/**
+ * Sends the 'thumbnail', 'display' or 'original' `variant` of a photo that the
+ * caller has authorized. `photo` has the PHOTO_FILE_COLUMNS.
+ */
+export function sendRendition(context, request, reply, photo, variant) {
+  return SENDERS_BY_VARIANT[variant](context, request, reply, photo);
+}

@@ -1,0 +1,112 @@
+import { stat } from 'node:fs/promises';
+import { findPlaceAt } from '../geo/placeQueries.js';
+import { ApiError } from '../http/ApiError.js';
+import { deletePhotoFiles, scheduleFileDeletion } from './deletePhotoFiles.js';
+import { buildOriginalPath } from './fileName.js';
+import { createThumbHash } from './image/createThumbnail.js';
+import { parseMetadata } from './metadata/parseMetadata.js';
+import { readTags } from './metadata/readTags.js';
+import { findPhotoFile, getUsername } from './queries.js';
+import { renderMedia } from './renderMedia.js';
+import {
+  copyFile,
+  flushToDisk,
+  getOriginalPath,
+  hashFile,
+  ignoreMissingFile,
+  moveDurably,
+  withTemporaryPath,
+  writeRenditions,
+} from './storage.js';
+
+// Far longer than any ingestion takes to commit and cancel the deletion.
+const UNCOMMITTED_FILE_LIFETIME_SEC = 24 * 60 * 60;
+
+/** Calls `operation` with the path of a temporary copy of `source`. */
+function withCopy(config, source, operation) {
+  return withTemporaryPath(config, async copyPath => {
+    await copyFile(source.path, copyPath);
+    const { size, mtimeMs } = await stat(source.path);
+    if (size !== source.sizeBytes || mtimeMs !== source.mtimeMs) {
+      throw new ApiError('CONFLICT', 'The file changed while it was read');
+    }
+    return operation(copyPath);
+  });
+}
+
+async function describePhoto(db, copyPath, source, { fallback, ...fields }) {
+  const { kind, mimeType, extension, sizeBytes, sha256 } = source;
+  const tags = await readTags(copyPath, mimeType);
+  const metadata = parseMetadata(tags, fallback);
+  const place = metadata.lat === null ? null : await findPlaceAt(db, metadata);
+  const originalPath = buildOriginalPath({
+    ...fields,
+    username: await getUsername(db, fields.uploaderId),
+    takenAt: metadata.takenAt,
+    extension,
+  });
+  return {
+    ...fields,
+    ...metadata,
+    kind,
+    mimeType,
+    sizeBytes,
+    sha256,
+    originalPath,
+    placeName: place?.name,
+    country: place?.country,
+    isDisplayReady: kind === 'image',
+  };
+}
+
+/**
+ * Decodes `source`, stores its original and renditions, and returns the fields
+ * for insertPhoto. The files are deleted later unless the caller commits the
+ * row together with cancelFileDeletion.
+ */
+export function storePhotoFiles(context, source, fields) {
+  const { config, db } = context;
+  // The tools read the copy, whose path has no user-chosen character.
+  return withCopy(config, source, async copyPath => {
+    const [{ renditions, ...dimensions }, photo] = await Promise.all([
+      renderMedia(copyPath, source),
+      describePhoto(db, copyPath, source, fields),
+      flushToDisk(copyPath),
+    ]);
+    const thumbHash = await createThumbHash(renditions.thumbnail);
+
+    await scheduleFileDeletion(db, photo, UNCOMMITTED_FILE_LIFETIME_SEC);
+    try {
+      await writeRenditions(config, photo, renditions);
+      await moveDurably(copyPath, getOriginalPath(config, photo));
+    } catch (error) {
+      await deletePhotoFiles(context, photo);
+      throw error;
+    }
+    return { ...photo, ...dimensions, thumbHash };
+  });
+}
+
+/**
+ * Replaces a photo's missing or damaged original with `source`, which has the
+ * photo's checksum. Without this, a duplicate would be acknowledged although
+ * the server does not hold its bytes.
+ */
+export async function repairOriginal(context, photoId, source) {
+  const { config, db } = context;
+  const photo = await findPhotoFile(db, photoId);
+  if (!photo) {
+    return;
+  }
+  const originalPath = getOriginalPath(config, photo);
+  const storedSha256 = await hashFile(originalPath).catch(ignoreMissingFile);
+  if (storedSha256?.equals(source.sha256)) {
+    return;
+  }
+  await withCopy(config, source, async copyPath => {
+    await flushToDisk(copyPath);
+    await moveDurably(copyPath, originalPath);
+  });
+  // Has an effect only if the photo was deleted in the meantime.
+  await deletePhotoFiles(context, photo);
+}

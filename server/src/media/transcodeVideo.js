@@ -1,0 +1,58 @@
+import { enqueueJob, getJobState } from '../jobs/queue.js';
+import { deletePhotoFiles } from './deletePhotoFiles.js';
+import { findPhotoFile, setDisplayReady } from './queries.js';
+import {
+  flushToDisk,
+  getOriginalPath,
+  getRenditionPath,
+  moveDurably,
+  withTemporaryPath,
+} from './storage.js';
+import { encodeVideo } from './video/encodeVideo.js';
+import { probeVideo } from './video/probeVideo.js';
+
+const TASK_NAME = 'transcodeVideo';
+
+export function scheduleTranscode(db, photoId) {
+  // Other jobs take milliseconds, so they go before a backlog of videos.
+  return enqueueJob(db, { taskName: TASK_NAME, photoId, priority: 1 });
+}
+
+export function getTranscodeState(db, photoId) {
+  return getJobState(db, { taskName: TASK_NAME, photoId });
+}
+
+async function writeDisplayVideo(config, photo, signal) {
+  const originalPath = getOriginalPath(config, photo);
+  const video = await probeVideo(originalPath, photo.mimeType);
+  await withTemporaryPath(config, async temporaryPath => {
+    await encodeVideo(video, temporaryPath, signal);
+    await flushToDisk(temporaryPath);
+    await moveDurably(
+      temporaryPath,
+      getRenditionPath(config, photo, 'display'),
+    );
+  });
+}
+
+/** The job that makes a video's display rendition. `signal` reports shutdown. */
+export async function transcodeVideo(context, photoId, signal) {
+  const { config, db } = context;
+  const photo = await findPhotoFile(db, photoId);
+  if (!photo) {
+    return;
+  }
+  try {
+    await writeDisplayVideo(config, photo, signal);
+  } catch (error) {
+    if (!signal.aborted) {
+      throw error;
+    }
+    // A new job, so that restarts do not use up the attempts.
+    await scheduleTranscode(db, photoId);
+    return;
+  }
+  if (!(await setDisplayReady(db, photoId, true))) {
+    await deletePhotoFiles(context, photo);
+  }
+}

@@ -1,0 +1,45 @@
+import { FileStore } from '@tus/file-store';
+import { Upload } from '@tus/server';
+import { rm } from 'node:fs/promises';
+import { getUploadDirectory, getUploadPath } from '../media/storage.js';
+import { deleteUpload, findUpload, insertUpload } from './queries.js';
+
+function createConfigStore(db) {
+  return {
+    async get(id) {
+      const upload = await findUpload(db, id);
+      return upload && { size: upload.sizeBytes };
+    },
+    set(id, { size, metadata }) {
+      return insertUpload(db, { ...metadata, id, sizeBytes: size });
+    },
+  };
+}
+
+/** Keeps an upload's bytes in DATA_DIR and its description in PostgreSQL. */
+export class UploadStore extends FileStore {
+  extensions = ['creation', 'termination'];
+  #context;
+
+  constructor(context) {
+    super({
+      directory: getUploadDirectory(context.config),
+      configstore: createConfigStore(context.db),
+    });
+    this.#context = context;
+  }
+
+  // Completion deletes the file, but a client that lost the response asks for
+  // the offset again.
+  async getUpload(id) {
+    const upload = await findUpload(this.#context.db, id);
+    return upload?.photoId
+      ? new Upload({ id, size: upload.sizeBytes, offset: upload.sizeBytes })
+      : super.getUpload(id);
+  }
+
+  async remove(id) {
+    await deleteUpload(this.#context.db, id);
+    await rm(getUploadPath(this.#context.config, id), { force: true });
+  }
+}

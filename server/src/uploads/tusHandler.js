@@ -1,0 +1,111 @@
+import { MAX_UPLOAD_BYTES } from '@homeroll/common/limits';
+import { ERRORS, Server } from '@tus/server';
+import { statfs } from 'node:fs/promises';
+import { v7 as createUuid } from 'uuid';
+import { ApiError } from '../http/ApiError.js';
+import { normalizeFileName } from '../media/fileName.js';
+import { UploadStore } from './UploadStore.js';
+
+// Room for renditions, and for PostgreSQL if it shares the disk.
+const RESERVED_BYTES = 50_000_000;
+
+const ERROR_CODES_BY_TUS_STATUS = {
+  404: 'NOT_FOUND',
+  409: 'UPLOAD_OFFSET_MISMATCH',
+  410: 'NOT_FOUND',
+};
+
+const TUS_RESPONSE_HEADERS = [
+  'location',
+  'tus-resumable',
+  'upload-length',
+  'upload-offset',
+];
+
+async function assertFreeSpace({ dataDirectory }, neededBytes) {
+  const { bavail, bsize } = await statfs(dataDirectory);
+  if (bavail * bsize < neededBytes + RESERVED_BYTES) {
+    throw new ApiError(
+      'STORAGE_FULL',
+      'The server has too little free disk space for this file',
+    );
+  }
+}
+
+async function assertAcceptableSize(config, sizeBytes) {
+  if (sizeBytes > MAX_UPLOAD_BYTES) {
+    throw new ApiError(
+      'FILE_TOO_LARGE',
+      `sizeBytes ${sizeBytes} exceeds MAX_UPLOAD_BYTES ${MAX_UPLOAD_BYTES}`,
+    );
+  }
+  // Completion copies the upload before it deletes it.
+  await assertFreeSpace(config, 2 * sizeBytes);
+}
+
+function createWebRequest(request) {
+  const uploadPath = request.params.id ? `/${request.params.id}` : '';
+  return new Request(`http://localhost/uploads${uploadPath}`, {
+    method: request.method,
+    headers: Object.entries(request.headers).filter(([name]) =>
+      /^(content-|tus-|upload-)/.test(name),
+    ),
+    // Unlike Readable.toWeb, this applies backpressure by reading on demand.
+    body: request.method === 'PATCH' ? ReadableStream.from(request.raw) : null,
+    duplex: 'half',
+  });
+}
+
+/** Returns a Fastify handler of the tus protocol. The caller authorizes. */
+export function createTusHandler(context) {
+  const { config } = context;
+  const userIdsByRequest = new WeakMap();
+
+  const server = new Server({
+    path: '/uploads',
+    datastore: new UploadStore(context),
+    namingFunction: () => createUuid(),
+    // Relative to the request's URL, so it keeps a proxy's path prefix.
+    generateUrl: (webRequest, { id }) => `uploads/${id}`,
+    async onUploadCreate(webRequest, { size, metadata }) {
+      await assertAcceptableSize(config, size);
+      return {
+        metadata: {
+          userId: userIdsByRequest.get(webRequest),
+          fileName: normalizeFileName(metadata?.filename ?? ''),
+        },
+      };
+    },
+    async onResponseError(webRequest, error) {
+      // The store reports every failed write alike.
+      if (error === ERRORS.FILE_WRITE_ERROR) {
+        await assertFreeSpace(config, 0);
+      }
+      // Only the protocol's own errors have a `status_code`.
+      if (!(error.status_code < 500)) {
+        throw error.body ? new Error(error.body) : error;
+      }
+    },
+  });
+
+  return async function handleTusRequest(request, reply) {
+    const webRequest = createWebRequest(request);
+    userIdsByRequest.set(webRequest, request.user.id);
+    const response = await server.handleWeb(webRequest);
+
+    for (const name of TUS_RESPONSE_HEADERS) {
+      if (response.headers.has(name)) {
+        reply.header(name, response.headers.get(name));
+      }
+    }
+    if (!response.ok) {
+      // A 413 would read as a proxy's request for smaller chunks, so a chunk
+      // that overruns Upload-Length is invalid input like the rest.
+      throw new ApiError(
+        ERROR_CODES_BY_TUS_STATUS[response.status] ?? 'INVALID_INPUT',
+        (await response.text()).trim(),
+      );
+    }
+    return reply.code(response.status).send();
+  };
+}
