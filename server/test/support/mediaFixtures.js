@@ -56,22 +56,24 @@ export function createTestImage({
 }
 
 /**
- * Returns a JPEG test image whose bytes differ on every call. `takenAt` has
- * the EXIF form `2019:09:26 16:38:00`; the offsets have the form `+02:00`.
+ * Encodes a sharp pipeline as a JPEG whose bytes differ on every call. `takenAt`
+ * has the EXIF form `2019:09:26 16:38:00`; the offsets have the form `+02:00`.
  */
-export function createJpeg({
-  takenAt,
-  utcOffset,
-  editUtcOffset,
-  lat,
-  lon,
-  make,
-  model,
-  orientation,
-  people,
-  ...imageOptions
-} = {}) {
-  const image = createTestImage(imageOptions).withExif({
+export function encodeJpeg(
+  image,
+  {
+    takenAt,
+    utcOffset,
+    editUtcOffset,
+    lat,
+    lon,
+    make,
+    model,
+    orientation,
+    people,
+  },
+) {
+  image.withExif({
     IFD0: omitUndefined({ Make: make, Model: model, Artist: randomUUID() }),
     IFD2: omitUndefined({
       DateTimeOriginal: takenAt,
@@ -87,6 +89,11 @@ export function createJpeg({
     image.withXmp(createPeopleXmp(people));
   }
   return image.jpeg().toBuffer();
+}
+
+/** Takes the options of createTestImage and encodeJpeg. */
+export function createJpeg(options = {}) {
+  return encodeJpeg(createTestImage(options), options);
 }
 
 // ffmpeg's option for writing a rotation differs between its versions, so the
