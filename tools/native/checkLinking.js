@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mkdir, readdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { MAP_LIBRARIES_BY_PLATFORM } from './mapLibraries.js';
@@ -11,7 +11,6 @@ function getLinkedPackageNames(autolinking, platform) {
     .map(dependency => dependency.name);
 }
 
-/** Resolves to the paths of the generated files. */
 async function runCodegen({ platform, outputDirectory, autolinkingJson }) {
   // Codegen does not read react-native.config.cjs. It takes the exclusions from
   // this file, which `pod install` writes in the same place.
@@ -24,7 +23,16 @@ async function runCodegen({ platform, outputDirectory, autolinkingJson }) {
     `--platform=${platform}`,
     `--outputPath=${outputDirectory}`,
   ]);
-  return readdir(outputDirectory, { recursive: true });
+}
+
+async function readGeneratedCode(outputDirectory) {
+  const paths = await readdir(outputDirectory, { recursive: true });
+  const contents = await Promise.all(
+    paths
+      .filter(path => /\.(h|java|mm)$/.test(path))
+      .map(path => readFile(join(outputDirectory, path), 'utf8')),
+  );
+  return contents.join('\n');
 }
 
 /** Runs autolinking and codegen, and resolves to the linked library count. */
@@ -42,18 +50,15 @@ export async function checkLinking(platform, outputDirectory) {
     `${platform} links the excluded ${excluded.packageName}`,
   );
 
-  const paths = await runCodegen({
-    platform,
-    outputDirectory,
-    autolinkingJson,
-  });
+  await runCodegen({ platform, outputDirectory, autolinkingJson });
+  const generatedCode = await readGeneratedCode(outputDirectory);
   assert.ok(
-    paths.some(path => path.includes(linked.codegenName)),
-    `${platform} codegen did not generate ${linked.codegenName}`,
+    generatedCode.includes(linked.classPrefix),
+    `${platform} codegen omits ${linked.packageName}`,
   );
   assert.ok(
-    !paths.some(path => path.includes(excluded.codegenName)),
-    `${platform} codegen generated the excluded ${excluded.codegenName}`,
+    !generatedCode.includes(excluded.classPrefix),
+    `${platform} codegen includes the excluded ${excluded.packageName}`,
   );
   return names.length;
 }

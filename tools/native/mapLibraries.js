@@ -1,11 +1,11 @@
 const MAPLIBRE = {
   packageName: '@maplibre/maplibre-react-native',
-  codegenName: 'MapLibreReactNativeSpec',
+  classPrefix: 'MLRN',
 };
 
 const REACT_NATIVE_MAPS = {
   packageName: 'react-native-maps',
-  codegenName: 'RNMapsSpecs',
+  classPrefix: 'RNMaps',
 };
 
 // Each library contacts an outside host on the platform that excludes it.
