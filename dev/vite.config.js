@@ -25,8 +25,13 @@ export default ({ mode }) => ({
     // Page errors keep their function names, and the build is faster.
     minify: false,
     reportCompressedSize: false,
+    // Libraries trigger these checks, and ESLint covers our own imports.
     rolldownOptions: {
-      checks: { moduleLevelDirective: false, pluginTimings: false },
+      checks: {
+        importIsUndefined: false,
+        moduleLevelDirective: false,
+        pluginTimings: false,
+      },
     },
   },
 });

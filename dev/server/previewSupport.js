@@ -1,0 +1,46 @@
+import { PREVIEW_STATE_PREFIX } from '../ssoState.js';
+
+const APP_REDIRECT_PREFIX = 'org.homeroll.app:';
+const POPUP_PATH = '/dev/sso-redirect';
+const POPUP_PAGE =
+  '<!doctype html><link rel="icon" href="data:,"><script>opener.postMessage(location.href, "*")</script>';
+
+/** Lets the preview, which has its own origin, call the API as a phone does. */
+function allowCrossOriginRequests(app) {
+  app.addHook('onRequest', async (request, reply) => {
+    // The raw response also covers the routes that bypass Fastify's reply.
+    reply.raw.setHeader('access-control-allow-origin', '*');
+    reply.raw.setHeader('access-control-expose-headers', '*');
+    if (request.method === 'OPTIONS') {
+      await reply
+        .code(204)
+        .headers({
+          'access-control-allow-methods': '*',
+          'access-control-allow-headers': '*, authorization',
+          'access-control-max-age': '7200',
+        })
+        .send();
+    }
+  });
+}
+
+/** Hands the SSO result to the preview, which cannot own the app's scheme. */
+function redirectSsoToPopup(app) {
+  app.addHook('onSend', async (request, reply) => {
+    const location = reply.getHeader('location');
+    if (location?.startsWith(APP_REDIRECT_PREFIX)) {
+      const { search, searchParams } = new URL(location);
+      if (searchParams.get('state')?.startsWith(PREVIEW_STATE_PREFIX)) {
+        reply.header('location', POPUP_PATH + search);
+      }
+    }
+  });
+  app.get(POPUP_PATH, (request, reply) =>
+    reply.type('text/html').send(POPUP_PAGE),
+  );
+}
+
+export function addPreviewSupport(app) {
+  allowCrossOriginRequests(app);
+  redirectSsoToPopup(app);
+}

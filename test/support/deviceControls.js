@@ -1,0 +1,47 @@
+/** Drives `window.device` of dev/preview in `page`. */
+export function createDeviceControls(page) {
+  function callDevice(methodName, argument) {
+    return page.evaluate(
+      ([name, value]) => window.device[name](value),
+      [methodName, argument],
+    );
+  }
+
+  return {
+    getDeviceState: () => callDevice('getState'),
+    pressNotification: albumId => callDevice('pressNotification', albumId),
+    runBackgroundFetch: () => callDevice('runBackgroundFetch'),
+    setAppState: appState => callDevice('setAppState', appState),
+    updateDeviceSettings: changes => callDevice('updateSettings', changes),
+    setAirplaneMode: isOffline => page.context().setOffline(isOffline),
+
+    /** Taps `locator`, and chooses `files` in the picker that it opens. */
+    async pickFiles(locator, files) {
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        locator.tap(),
+      ]);
+      await fileChooser.setFiles(files);
+    },
+
+    addLibraryAssets: assets =>
+      page.evaluate(
+        encodedAssets =>
+          window.device.addLibraryAssets(
+            encodedAssets.map(({ base64, name, mimeType, ...details }) => {
+              const bytes = Uint8Array.from(atob(base64), character =>
+                character.charCodeAt(0),
+              );
+              return {
+                ...details,
+                file: new File([bytes], name, { type: mimeType }),
+              };
+            }),
+          ),
+        assets.map(({ buffer, ...asset }) => ({
+          ...asset,
+          base64: buffer.toString('base64'),
+        })),
+      ),
+  };
+}

@@ -1,0 +1,68 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+const MOVE_STEP_COUNT = 10;
+// Pressable's delayLongPress is 500 ms.
+const HOLD_DURATION_MS = 700;
+
+function interpolatePoint(from, to, fraction) {
+  return {
+    x: from.x + (to.x - from.x) * fraction,
+    y: from.y + (to.y - from.y) * fraction,
+  };
+}
+
+async function getCenter(locator) {
+  // A trial tap waits until the element is stable and receives events.
+  await locator.tap({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Touch input through a DevTools protocol session. Points are CSS pixels. */
+export function createGestures(cdpSession) {
+  function dispatchTouch(type, points) {
+    return cdpSession.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({ ...point, id })),
+    });
+  }
+
+  /** Moves one finger along each `{ from, to }` in `strokes`. */
+  async function moveFingers(strokes, holdDurationMs = 0) {
+    const getPoints = fraction =>
+      strokes.map(({ from, to }) => interpolatePoint(from, to, fraction));
+    await dispatchTouch('touchStart', getPoints(0));
+    await delay(holdDurationMs);
+    for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
+      await dispatchTouch('touchMove', getPoints(step / MOVE_STEP_COUNT));
+    }
+    await dispatchTouch('touchEnd', []);
+  }
+
+  return {
+    swipe: stroke => moveFingers([stroke]),
+
+    drag: stroke => moveFingers([stroke], HOLD_DURATION_MS),
+
+    pinch: ({ center: { x, y }, startDistance, endDistance }) =>
+      moveFingers(
+        [-0.5, 0.5].map(side => ({
+          from: { x: x + side * startDistance, y },
+          to: { x: x + side * endDistance, y },
+        })),
+      ),
+
+    async longPress(locator) {
+      await dispatchTouch('touchStart', [await getCenter(locator)]);
+      await delay(HOLD_DURATION_MS);
+      await dispatchTouch('touchEnd', []);
+    },
+
+    doubleTap: point =>
+      cdpSession.send('Input.synthesizeTapGesture', {
+        ...point,
+        tapCount: 2,
+        gestureSourceType: 'touch',
+      }),
+  };
+}
