@@ -87,7 +87,9 @@ export const SignInScreen = observer(function SignInScreen({ navigation }) {
           advice={getErrorAdvice(t, error)}
         />
       )}
-      {hasExpired && !error && <Text>{t('signIn.sessionExpired')}</Text>}
+      {hasExpired && !error && (
+        <Text>{t('errors:messages.SESSION_EXPIRED')}</Text>
+      )}
       <Controller
         control={control}
         name="username"

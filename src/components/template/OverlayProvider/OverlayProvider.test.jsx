@@ -1,0 +1,81 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
+import { Button } from '@/components/atoms';
+import { Sheet } from '@/components/molecules';
+import {
+  renderHookWithProviders,
+  renderWithProviders,
+} from '../../../../test/jest/render';
+import { useConfirm, useToast } from './OverlayProvider';
+
+const CONFIRMATION = { title: 'Delete album?', confirmLabel: 'Delete' };
+
+async function openConfirmation() {
+  const { result } = await renderHookWithProviders(useConfirm);
+  let answer;
+  act(() => {
+    answer = result.current(CONFIRMATION);
+  });
+  return { answer, confirm: result.current };
+}
+
+function SheetWithConfirmation() {
+  const confirm = useConfirm();
+
+  return (
+    <Sheet isVisible title="People">
+      <Button label="Remove" onPress={() => confirm(CONFIRMATION)} />
+    </Sheet>
+  );
+}
+
+test.each([
+  ['Delete', true],
+  ['Cancel', false],
+])(
+  'pressing %s resolves a confirmation to %s',
+  async (name, expectedAnswer) => {
+    const { answer } = await openConfirmation();
+
+    fireEvent.press(screen.getByRole('button', { name }));
+
+    expect(await answer).toBe(expectedAnswer);
+  },
+);
+
+test('the Android back button declines a confirmation', async () => {
+  const { answer } = await openConfirmation();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(await answer).toBe(false);
+});
+
+test('a second confirmation declines the open one', async () => {
+  const { answer, confirm } = await openConfirmation();
+
+  act(() => {
+    confirm(CONFIRMATION);
+  });
+
+  expect(await answer).toBe(false);
+});
+
+test("presents a confirmation inside an open sheet's modal", async () => {
+  await renderWithProviders(<SheetWithConfirmation />);
+  const sheetModal = screen.UNSAFE_getByType(Modal);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+
+  expect(within(sheetModal).getByText('Delete album?')).toBeOnTheScreen();
+});
+
+test('announces a toast to screen readers', async () => {
+  const { result } = await renderHookWithProviders(useToast);
+
+  act(() => result.current('Link copied'));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Link copied',
+  );
+});
