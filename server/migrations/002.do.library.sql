@@ -30,7 +30,6 @@ CREATE TABLE photos (
   -- Wall-clock time at the place of capture.
   taken_at timestamp(3),
   utc_offset_minutes smallint,
-  taken_year smallint GENERATED ALWAYS AS (date_part('year', taken_at)) STORED,
   lat double precision,
   lon double precision,
   place_name text COLLATE "C",

@@ -1,5 +1,6 @@
 import { migrateDatabase } from './database/migrations.js';
 import { assertDatabaseReachable, createPool } from './database/pool.js';
+import { installJobSchema } from './jobs/queue.js';
 import { createLogger } from './logger.js';
 import { verifyDataDirectory } from './settings/libraryMarker.js';
 
@@ -14,6 +15,7 @@ export async function openContext(config, logger) {
   try {
     await assertDatabaseReachable(context.db);
     await migrateDatabase(context.db);
+    await installJobSchema(context);
     await verifyDataDirectory(context);
   } catch (error) {
     await closeContext(context);

@@ -68,3 +68,11 @@ export async function setPassword(db, userId, password, keptSessionId = null) {
     [userId, await hashPassword(password), keptSessionId],
   );
 }
+
+export async function hasPassword(db, userId) {
+  const { rowCount } = await db.query(
+    'SELECT FROM users WHERE id = $1 AND password_hash IS NOT NULL',
+    [userId],
+  );
+  return rowCount > 0;
+}

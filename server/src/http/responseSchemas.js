@@ -1,0 +1,99 @@
+import { AUDIENCES, LEG_MODES } from '@homeroll/common/schemas/album';
+import { takenAtSchema } from '@homeroll/common/schemas/photo';
+import { z } from 'zod';
+
+const id = z.guid();
+const timestamp = z.iso.datetime();
+
+export const emptyResponseSchema = z.null().describe('No content');
+
+export const sessionResponseSchema = z.object({
+  userId: id,
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  expiresAt: timestamp,
+});
+
+export const userResponseSchema = z.object({
+  id,
+  displayName: z.string(),
+  isAdmin: z.boolean(),
+});
+
+export const photoResponseSchema = z.object({
+  id,
+  albumIds: z.array(id),
+  uploaderId: id,
+  uploaderName: z.string(),
+  kind: z.enum(['image', 'video']),
+  takenAt: takenAtSchema.nullable(),
+  lat: z.number().nullable(),
+  lon: z.number().nullable(),
+  placeName: z.string().nullable(),
+  country: z.string().nullable(),
+  camera: z.string().nullable(),
+  people: z.array(z.string()),
+  width: z.int(),
+  height: z.int(),
+  durationSec: z.number().nullable(),
+  thumbHash: z.string(),
+  isDisplayReady: z.boolean(),
+  fileName: z.string(),
+  mimeType: z.string(),
+  sizeBytes: z.int(),
+  thumbUrl: z.string(),
+  displayUrl: z.string(),
+  originalUrl: z.string(),
+});
+
+export const photoPageResponseSchema = z.object({
+  photos: z.array(photoResponseSchema),
+  nextCursor: z.string().nullable(),
+});
+
+export const albumResponseSchema = z.object({
+  id,
+  number: z.int(),
+  title: z.string(),
+  placeName: z.string(),
+  placeLat: z.number().nullable(),
+  placeLon: z.number().nullable(),
+  startDate: z.iso.date().nullable(),
+  endDate: z.iso.date().nullable(),
+  hasCustomDates: z.boolean(),
+  ownerId: id,
+  ownerName: z.string(),
+  audience: z.enum(AUDIENCES),
+  memberIds: z.array(id),
+  coverPhotoIds: z.array(id),
+  covers: z.array(
+    z.object({ id, thumbHash: z.string(), thumbUrl: z.string() }),
+  ),
+  photoCount: z.int(),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+
+export const albumWithJourneyResponseSchema = albumResponseSchema.extend({
+  stops: z.array(
+    z.object({
+      id,
+      albumId: id,
+      order: z.int(),
+      name: z.string(),
+      country: z.string().nullable(),
+      lat: z.number(),
+      lon: z.number(),
+    }),
+  ),
+  legs: z.array(
+    z.object({
+      id,
+      albumId: id,
+      fromStopId: id,
+      toStopId: id,
+      mode: z.enum(LEG_MODES),
+      geometry: z.array(z.array(z.number()).length(2)).nullable(),
+    }),
+  ),
+});
