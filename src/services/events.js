@@ -1,9 +1,6 @@
 import { invalidateAlbumContents } from './albumCache';
 
-/**
- * Counts and announces the photos added since the saved cursor. It never
- * rejects: after a failure, the next poll reads the same events.
- */
+/** Counts and announces the photos added since the cursor. Never rejects. */
 export async function pollEvents(context) {
   const { notificationSettings } = context.stores;
   try {
@@ -18,11 +15,8 @@ export async function pollEvents(context) {
         events.map(event => showNotification(context, event, cursor)),
       );
     }
-  } catch (error) {
-    // The server rejects a cursor that it did not issue; retrying cannot help.
-    if (error.status === 400) {
-      context.stores.newPhotos.resetCursor();
-    }
+  } catch {
+    // A failed request leaves the cursor, so the next poll reads its events.
   }
 }
 

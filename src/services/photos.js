@@ -32,6 +32,8 @@ export function usePhotosQuery(source, { enabled = true } = {}) {
       }),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
+    // The Viewer shares the list of the grid below it, and must not reload it.
+    refetchOnMount: cachedQuery => cachedQuery.getObserversCount() <= 1,
     enabled,
   });
 

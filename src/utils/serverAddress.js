@@ -12,7 +12,8 @@ const SURROUNDING_PUNCTUATION = /^[\s<("'«“‘]+|[\s>)"'»”’.,;]+$/g;
 const SPACES_AROUND_SEPARATOR = /\s*([.:/])\s*/g;
 const ADDRESS_PARTS =
   /^(?:([a-z]+):\/\/|(https?)(?::\/?|\/\/))?([^/?#]*)(.*)$/i;
-const HOST_AND_PORT = /^(\[[\da-f:.]+\]|[\w.\u00a1-\uffff-]+)(?::(\d+))?$/i;
+const HOST_AND_PORT =
+  /^(\[[\da-f:.]+\]|[\w\u00a1-\uffff-]+(?:\.[\w\u00a1-\uffff-]+)*\.?)(?::(\d+))?$/i;
 const DECIMAL_IPV4 = /^\d{1,3}(\.\d{1,3}){3}$/;
 // A pasted link to one of the server's own pages still identifies the server.
 const SERVER_ROUTE_SUFFIX = /\/(admin(\/.*)?|api\/v1(\/.*)?|s\/[\w-]{16,}.*)$/;
@@ -82,7 +83,7 @@ function splitAddress(address) {
     throw createInvalidError('has no valid host and port');
   }
   const [, host, port] = match;
-  return { scheme, host: removeLeadingZeros(host), port, path };
+  return { scheme, host: removeLeadingZeros(host.toLowerCase()), port, path };
 }
 
 // Routers print 192.168.001.010, whose octets the URL standard reads as octal.

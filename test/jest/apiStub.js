@@ -1,5 +1,6 @@
 import { FakeXMLHttpRequest } from '../fakes/XMLHttpRequest';
 import { addCleanup } from './cleanup';
+import { createDeferred } from './deferred';
 import { SERVER, USER } from './fixtures';
 
 const { baseUrl, ...SERVER_INFO } = SERVER;
@@ -71,9 +72,16 @@ function installStub() {
     fetch: global.fetch,
     XMLHttpRequest: global.XMLHttpRequest,
   };
-  global.fetch = (input, options) => handleRequest(new Request(input, options));
+  // Answers the requests that outlive the test, which ends their timeouts.
+  const finalResponse = createDeferred();
+  global.fetch = (input, options) =>
+    Promise.race([
+      handleRequest(new Request(input, options)),
+      finalResponse.promise,
+    ]);
   global.XMLHttpRequest = FakeXMLHttpRequest;
   addCleanup(() => {
+    finalResponse.resolve(Response.error());
     Object.assign(global, originalGlobals);
     activeStub = null;
   });

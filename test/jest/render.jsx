@@ -75,6 +75,15 @@ export async function renderApp(options) {
   return finishMount(result, context);
 }
 
+/** Runs `mutation` to completion; resolves with its data or with its error. */
+export async function runMutation(mutation, variables) {
+  let outcome;
+  await act(async () => {
+    outcome = await mutation.mutateAsync(variables).catch(error => error);
+  });
+  return outcome;
+}
+
 async function mount(renderInWrapper, options) {
   const context = await createTestContext(options);
   addCleanup(startConnectivityMonitor(context));

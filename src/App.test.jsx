@@ -1,0 +1,108 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { createFakePlatform } from '../test/fakes/platform';
+import { createErrorResponse, stubApi } from '../test/jest/apiStub';
+import { renderApp } from '../test/jest/render';
+
+// These tests cover routing, so the screens only name themselves.
+function mockCreateScreen(name) {
+  const { Text } = require('react-native');
+  return function MockScreen({ route }) {
+    return <Text>{[name, route.params?.albumId].join(' ').trim()}</Text>;
+  };
+}
+
+jest.mock('@/screens/Album/Album', () => ({
+  AlbumScreen: mockCreateScreen('Album screen'),
+}));
+jest.mock('@/screens/Albums/Albums', () => ({
+  AlbumsScreen: mockCreateScreen('Albums screen'),
+}));
+jest.mock('@/screens/Connect/Connect', () => ({
+  ConnectScreen: mockCreateScreen('Connect screen'),
+}));
+jest.mock('@/screens/SignIn/SignIn', () => ({
+  SignInScreen: mockCreateScreen('Sign In screen'),
+}));
+
+const NEW_PHOTOS_FEED = {
+  events: [{ albumId: 'coast', albumTitle: 'Coast', photoCount: 2 }],
+  cursor: '1',
+};
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  AppState.addEventListener.mockClear();
+});
+afterEach(() => jest.useRealTimers());
+
+test('a fresh install opens Connect and hides the splash screen', async () => {
+  const { platform } = await renderApp({ isSignedIn: false });
+
+  expect(screen.getByText('Connect screen')).toBeOnTheScreen();
+  expect(platform.splashScreen.hide).toHaveBeenCalled();
+});
+
+test('a saved session opens Albums', async () => {
+  await renderApp();
+
+  expect(screen.getByText('Albums screen')).toBeOnTheScreen();
+});
+
+test('a refused refresh opens Sign In', async () => {
+  const refuse = () => createErrorResponse(401, 'UNAUTHENTICATED');
+  stubApi({ 'GET /me': refuse, 'POST /auth/refresh': refuse });
+
+  await renderApp();
+
+  expect(await screen.findByText('Sign In screen')).toBeOnTheScreen();
+});
+
+test('returning to the foreground polls for events', async () => {
+  const { platform } = await renderApp();
+  stubApi({ 'GET /events': NEW_PHOTOS_FEED });
+
+  for (const [, listener] of AppState.addEventListener.mock.calls) {
+    await act(async () => listener('active'));
+  }
+
+  await waitFor(() => expect(platform.notifications.show).toHaveBeenCalled());
+});
+
+test('a background fetch polls for events', async () => {
+  const { platform } = await renderApp();
+  stubApi({ 'GET /events': NEW_PHOTOS_FEED });
+  const [task] = platform.backgroundFetch.start.mock.lastCall;
+
+  await act(task);
+
+  expect(platform.notifications.show).toHaveBeenCalledTimes(1);
+});
+
+test('a pressed notification opens its album', async () => {
+  const { platform } = await renderApp();
+
+  act(() => platform.notifications.press('coast'));
+
+  expect(screen.getByText('Album screen coast')).toBeOnTheScreen();
+});
+
+test('a notification that launches the app opens its album', async () => {
+  const platform = createFakePlatform();
+  platform.notifications.getInitialAlbumId.mockResolvedValue('coast');
+
+  await renderApp({ platform });
+
+  expect(await screen.findByText('Album screen coast')).toBeOnTheScreen();
+});
+
+test('opening an album clears its new-photo count', async () => {
+  stubApi({ 'GET /events': NEW_PHOTOS_FEED });
+  const { context, platform } = await renderApp();
+  const { newPhotos } = context.stores;
+  await waitFor(() => expect(newPhotos.getCount('coast')).toBe(2));
+
+  act(() => platform.notifications.press('coast'));
+
+  expect(newPhotos.getCount('coast')).toBe(0);
+});
