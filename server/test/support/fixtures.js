@@ -50,3 +50,14 @@ export function assertApiError(response, expectedStatus, expectedCode) {
     { status: expectedStatus, code: expectedCode },
   );
 }
+
+/** Follows `nextCursor` from `path`, and returns the ids of all the photos. */
+export async function listAllPhotoIds(user, path, query = {}) {
+  const response = await user.get(path, { query });
+  assert.equal(response.statusCode, 200, response.body);
+  const { photos, nextCursor } = response.json();
+  const laterIds = nextCursor
+    ? await listAllPhotoIds(user, path, { ...query, cursor: nextCursor })
+    : [];
+  return [...photos.map(photo => photo.id), ...laterIds];
+}

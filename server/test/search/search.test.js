@@ -1,0 +1,158 @@
+import assert from 'node:assert/strict';
+import { after, describe, test } from 'node:test';
+import {
+  createTestAlbum,
+  insertTestPhoto,
+  listAllPhotoIds,
+} from '../support/fixtures.js';
+import { createTestServer } from '../support/testServer.js';
+
+const server = await createTestServer();
+after(() => server.close());
+const { db, member, owner } = server;
+
+const holiday = await createTestAlbum(owner, { title: 'Été à la mer' });
+const surprise = await createTestAlbum(owner, {
+  title: 'Surprise party',
+  audience: 'private',
+});
+
+const photoIds = {
+  lisbon: await insertTestPhoto(db, owner, {
+    albumId: holiday.id,
+    takenAt: '2023-07-02T10:00:00',
+    placeName: 'Lisbon',
+    country: 'Portugal',
+    camera: 'Apple iPhone 13',
+    people: ['Mum', 'Leo'],
+  }),
+  tromso: await insertTestPhoto(db, owner, {
+    albumId: holiday.id,
+    takenAt: '2019-12-31T23:59:30-05:00',
+    placeName: 'Tromsø',
+    country: 'Norway',
+    camera: 'Canon EOS 80D',
+    people: ['Mum', 'Бабушка'],
+  }),
+  scan: await insertTestPhoto(db, owner, { albumId: holiday.id }),
+  hidden: await insertTestPhoto(db, owner, {
+    albumId: surprise.id,
+    takenAt: '2024-03-01T20:00:00',
+    placeName: 'Paris',
+    camera: 'Leica Q',
+    people: ['Mum', 'Magician'],
+  }),
+  contributed: await insertTestPhoto(db, member, { albumId: surprise.id }),
+};
+await owner.post(`/albums/${surprise.id}/photos`, {
+  photoIds: [photoIds.lisbon],
+});
+
+async function searchNames(user, query) {
+  const ids = await listAllPhotoIds(user, '/search', query);
+  return ids.map(id =>
+    Object.keys(photoIds).find(name => photoIds[name] === id),
+  );
+}
+
+async function getFacets(user, query) {
+  return (await user.get('/search/facets', { query })).json();
+}
+
+describe('a search', () => {
+  const cases = [
+    ['every word', { q: 'mum lisbon 2023' }, ['lisbon']],
+    ['nothing if one word differs', { q: 'mum lisbon 2019' }, []],
+    ['a prefix', { q: 'portu' }, ['lisbon']],
+    ['no infix', { q: 'isbon' }, []],
+    ['without case or accents', { q: 'TROMSO' }, ['tromso']],
+    ['Cyrillic without case', { q: 'бабуш' }, ['tromso']],
+    ['a camera', { q: 'eos 80' }, ['tromso']],
+    ['an album title', { q: 'ete' }, ['lisbon', 'tromso', 'scan']],
+    ['a title and a place together', { q: 'mer norway' }, ['tromso']],
+    ['words among query operators', { q: "leo' & !(mum:*) \\" }, ['lisbon']],
+    ['nothing for punctuation alone', { q: '%' }, []],
+    ['the place filter', { place: 'Tromsø' }, ['tromso']],
+    ['the wall-clock year', { year: 2019 }, ['tromso']],
+    ['the camera filter', { camera: 'Apple iPhone 13' }, ['lisbon']],
+    ['the person filter', { person: 'Mum' }, ['lisbon', 'tromso']],
+    ['a filter with text', { person: 'Mum', q: 'canon' }, ['tromso']],
+  ];
+  for (const [name, query, expected] of cases) {
+    test(`matches ${name}`, async () => {
+      assert.deepEqual(await searchNames(member, query), expected);
+    });
+  }
+
+  test('pages newest first, then undated photos in upload order', async () => {
+    assert.deepEqual(await searchNames(owner, { limit: 1 }), [
+      'hidden',
+      'lisbon',
+      'tromso',
+      'scan',
+      'contributed',
+    ]);
+  });
+
+  test('counts the visible matches beyond the page', async () => {
+    const response = await member.get('/search?person=Mum&limit=1');
+    assert.equal(response.json().totalCount, 2);
+  });
+
+  test('does not find a hidden photo', async () => {
+    assert.deepEqual(await searchNames(member, { q: 'magician' }), []);
+  });
+
+  test("does not match a visible photo by a hidden album's title", async () => {
+    assert.deepEqual(await searchNames(member, { q: 'surprise' }), []);
+  });
+});
+
+describe('hasAlbum=false', () => {
+  test('lists an own photo whose only album is hidden', async () => {
+    assert.deepEqual(await searchNames(member, { hasAlbum: false }), [
+      'contributed',
+    ]);
+  });
+
+  test('omits photos in an own private album', async () => {
+    assert.deepEqual(await searchNames(owner, { hasAlbum: false }), []);
+  });
+});
+
+describe('facets', () => {
+  test('count only visible photos', async () => {
+    assert.deepEqual(await getFacets(member), {
+      places: [
+        { value: 'Lisbon', photoCount: 1 },
+        { value: 'Tromsø', photoCount: 1 },
+      ],
+      years: [
+        { value: 2023, photoCount: 1 },
+        { value: 2019, photoCount: 1 },
+      ],
+      cameras: [
+        { value: 'Apple iPhone 13', photoCount: 1 },
+        { value: 'Canon EOS 80D', photoCount: 1 },
+      ],
+      people: [
+        { value: 'Mum', photoCount: 2 },
+        { value: 'Leo', photoCount: 1 },
+        { value: 'Бабушка', photoCount: 1 },
+      ],
+    });
+  });
+
+  test('narrow by the other filters', async () => {
+    const { years } = await getFacets(member, { place: 'Lisbon' });
+    assert.deepEqual(years, [{ value: 2023, photoCount: 1 }]);
+  });
+
+  test('ignore their own filter', async () => {
+    const { places } = await getFacets(member, { place: 'Lisbon' });
+    assert.deepEqual(
+      places.map(place => place.value),
+      ['Lisbon', 'Tromsø'],
+    );
+  });
+});

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { describe, test } from 'node:test';
+import { parseConfig } from '../../src/config.js';
+import { closeContext, openContext } from '../../src/context.js';
+import { getPathPrefix } from '../../src/http/baseUrl.js';
+import { assertFfmpegInstalled } from '../../src/requiredPrograms.js';
+import { getDatabaseUrl } from '../support/databases.js';
+import { createTestLibrary } from '../support/testServer.js';
+
+const DATABASE_URL = 'postgresql:///homeroll';
+
+async function openAndClose(environment) {
+  await closeContext(await openContext(parseConfig(environment)));
+}
+
+async function createLibrary(t) {
+  const { environment, remove } = await createTestLibrary();
+  t.after(remove);
+  return environment;
+}
+
+describe('settings', () => {
+  test('require DATABASE_URL', () => {
+    assert.throws(() => parseConfig({}), /DATABASE_URL is required/);
+  });
+
+  test('name an invalid variable', () => {
+    assert.throws(
+      () => parseConfig({ DATABASE_URL, PORT: 'eighty' }),
+      /PORT must be/,
+    );
+  });
+
+  test('treat a blank variable as unset', () => {
+    assert.equal(
+      parseConfig({ DATABASE_URL, PUBLIC_URL: ' ' }).publicUrl,
+      null,
+    );
+  });
+
+  test('give the path prefix of PUBLIC_URL without its trailing slash', () => {
+    const PUBLIC_URL = 'HTTPS://Example.org/photos/';
+    assert.equal(
+      getPathPrefix(parseConfig({ DATABASE_URL, PUBLIC_URL })),
+      '/photos',
+    );
+  });
+});
+
+describe('start-up', () => {
+  test('succeeds for two processes that start a new library at once', async t => {
+    const environment = await createLibrary(t);
+    await assert.doesNotReject(
+      Promise.all([openAndClose(environment), openAndClose(environment)]),
+    );
+  });
+
+  test('refuses the empty mount point of an absent disk', async t => {
+    const environment = await createLibrary(t);
+    await openAndClose(environment);
+    const DATA_DIR = path.join(environment.DATA_DIR, 'mount-point');
+    await mkdir(DATA_DIR);
+    await assert.rejects(
+      openAndClose({ ...environment, DATA_DIR }),
+      /Mount its disk/,
+    );
+  });
+
+  test("refuses another library's directory", async t => {
+    const [first, second] = [await createLibrary(t), await createLibrary(t)];
+    await openAndClose(first);
+    await assert.rejects(
+      openAndClose({ ...second, DATA_DIR: first.DATA_DIR }),
+      /not in this database/,
+    );
+  });
+
+  test('says what to do when the database cannot be reached', async () => {
+    await assert.rejects(
+      openAndClose({ DATABASE_URL: getDatabaseUrl('homeroll_absent') }),
+      /^SetupError: Cannot connect to PostgreSQL .* check DATABASE_URL\.$/,
+    );
+  });
+
+  test('says what to do when ffmpeg is missing', async t => {
+    const { PATH } = process.env;
+    t.after(() => Object.assign(process.env, { PATH }));
+    process.env.PATH = '';
+    await assert.rejects(assertFfmpegInstalled(), /Install ffmpeg/);
+  });
+});
