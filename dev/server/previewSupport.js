@@ -7,10 +7,12 @@ const POPUP_PAGE =
 
 /** Lets the preview, which has its own origin, call the API as a phone does. */
 function allowCrossOriginRequests(app) {
+  // A Fastify hook would run after authentication, and so miss each 401.
+  app.server.prependListener('request', (request, response) => {
+    response.setHeader('access-control-allow-origin', '*');
+    response.setHeader('access-control-expose-headers', '*');
+  });
   app.addHook('onRequest', async (request, reply) => {
-    // The raw response also covers the routes that bypass Fastify's reply.
-    reply.raw.setHeader('access-control-allow-origin', '*');
-    reply.raw.setHeader('access-control-expose-headers', '*');
     if (request.method === 'OPTIONS') {
       await reply
         .code(204)

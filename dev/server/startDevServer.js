@@ -3,11 +3,8 @@ import { faultRoutes } from './faultRoutes.js';
 import { createFaults } from './faults.js';
 import { addPreviewSupport } from './previewSupport.js';
 
-/**
- * Starts the real server with fault switches and support for the preview.
- * `onRequest(request)` sees every request that a fault could apply to.
- */
-export async function startDevServer(config, { onRequest } = {}) {
+/** Starts the real server with fault switches and support for the preview. */
+export async function startDevServer(config) {
   const faults = createFaults();
 
   function configureApp(app) {
@@ -15,7 +12,6 @@ export async function startDevServer(config, { onRequest } = {}) {
     app.register(faultRoutes, { faults });
     app.addHook('onRequest', async (request, reply) => {
       if (!request.url.startsWith('/dev/')) {
-        onRequest?.(request);
         await faults.inject(request, reply);
       }
     });

@@ -36,8 +36,13 @@ export async function startLibraryServer({ library: libraryName, hasSso }) {
       PORT: port,
       PUBLIC_URL: baseUrl,
     }),
-    { onRequest: ({ method, url }) => requests.push({ method, url }) },
   );
+  app.server.prependListener('request', ({ method, url }) => {
+    // Only the preview sends CORS preflight requests.
+    if (method !== 'OPTIONS') {
+      requests.push({ method, url });
+    }
+  });
   const provider = hasSso ? await startSso(context) : null;
   const users = libraryName === 'new' ? {} : await getUsers(context.db);
 
