@@ -12,7 +12,8 @@ export async function createTranslator(language) {
     languageCode,
   );
   const namespaces = {};
-  for (const fileName of await readdir(directory)) {
+  const fileNames = await readdir(directory);
+  for (const fileName of fileNames.filter(name => name.endsWith('.json'))) {
     namespaces[path.parse(fileName).name] = JSON.parse(
       await readFile(path.join(directory, fileName)),
     );
