@@ -7,15 +7,16 @@ function getLockKeySql(jobIdSql) {
 
 /** Runs `task` while this process holds the lock of `job`. */
 export async function withJobLock(db, job, task) {
+  const lockKeySql = getLockKeySql('$1');
   const client = await db.connect();
   try {
-    await client.query(`SELECT pg_advisory_lock(${getLockKeySql('$1')})`, [
-      job.id,
-    ]);
+    await client.query(`SELECT pg_advisory_lock(${lockKeySql})`, [job.id]);
     await task();
   } finally {
-    // Closing the connection releases the lock, also after a connection error.
-    client.release(true);
+    // After an error, release closes the connection, which also unlocks.
+    await client
+      .query(`SELECT pg_advisory_unlock(${lockKeySql})`, [job.id])
+      .then(() => client.release(), client.release);
   }
 }
 

@@ -32,21 +32,22 @@ export function installJobSchema(context) {
 
 /**
  * Adds a job, or replaces the photo's job of that task. Pass a transaction's
- * client to commit it with other changes. A lower `priority` runs first.
+ * client to commit it with other changes. Jobs that share a `queueName` run
+ * one at a time.
  */
 export async function enqueueJob(
   db,
-  { taskName, photoId, payload, priority = 0, delaySec = 0 },
+  { taskName, photoId, payload, queueName, delaySec = 0 },
 ) {
   await db.query(
     `SELECT FROM graphile_worker.add_job(
-       $1, $2, job_key => $3, priority => $4, max_attempts => $5,
+       $1, $2, job_key => $3, queue_name => $4, max_attempts => $5,
        run_at => now() + make_interval(secs => $6))`,
     [
       taskName,
       { ...payload, photoId },
       getJobKey({ taskName, photoId }),
-      priority,
+      queueName,
       MAX_ATTEMPTS,
       delaySec,
     ],

@@ -2,12 +2,14 @@ import { run } from 'graphile-worker';
 import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { deletePhotoFiles } from '../media/deletePhotoFiles.js';
+import { ensureDisplayImage } from '../media/missingRenditions.js';
 import { deleteStaleTemporaryFiles } from '../media/storage.js';
 import { transcodeVideo } from '../media/transcodeVideo.js';
 import { deleteExpiredUploads } from '../uploads/deleteExpiredUploads.js';
 import { unlockAbandonedJobs, withJobLock } from './jobLock.js';
 import { getQueueOptions } from './queue.js';
 
+const JOB_CONCURRENCY = 2;
 const MAINTENANCE_INTERVAL_MS = 10 * 60 * 1000;
 const RESTART_DELAY_MS = 5000;
 
@@ -18,6 +20,8 @@ function createTaskList(context) {
       withJobLock(db, job, () =>
         deletePhotoFiles(context, { id: photoId, originalPath }),
       ),
+    renderDisplayImage: ({ photoId }, { job }) =>
+      withJobLock(db, job, () => ensureDisplayImage(context, photoId)),
     transcodeVideo: ({ photoId }, { job, abortSignal }) =>
       withJobLock(db, job, () => transcodeVideo(context, photoId, abortSignal)),
   };
@@ -35,7 +39,7 @@ async function runJobs(context, stopRequest) {
     ...getQueueOptions(context),
     taskList: createTaskList(context),
     parsedCronItems: [],
-    concurrency: 1,
+    concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
   });
@@ -49,7 +53,7 @@ async function runJobs(context, stopRequest) {
 }
 
 /**
- * Runs jobs, one at a time, and periodic maintenance until `stop()`, which
+ * Runs jobs and periodic maintenance until `stop()`, which
  * interrupts a running transcode and leaves it queued.
  */
 export function startWorker(context) {

@@ -30,13 +30,11 @@ function toPathSegment(text) {
  * id keeps photos of the same name apart, and also a deleted photo from a new
  * upload of the same bytes.
  */
-export function buildOriginalPath({
-  id,
+export function buildOriginalPath(
+  { id, takenAt, fileName },
   username,
-  takenAt,
-  fileName,
   extension,
-}) {
+) {
   const stem = toPathSegment(path.parse(fileName).name) || DEFAULT_NAME;
   return path.posix.join(
     'originals',

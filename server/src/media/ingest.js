@@ -1,17 +1,15 @@
 import { stat } from 'node:fs/promises';
-import { v7 as createUuid } from 'uuid';
 import { addPhotosToAlbum } from '../albums/albumPhotos.js';
 import { isAlbumVisible } from '../albums/queries.js';
 import { withLibraryLock } from '../database/transaction.js';
 import { ApiError } from '../http/ApiError.js';
 import { findPhotoIdByChecksum, insertPhoto } from '../photos/insertPhoto.js';
 import { cancelFileDeletion, deletePhotoFiles } from './deletePhotoFiles.js';
-import { normalizeFileName } from './fileName.js';
+import { scheduleDisplayJob } from './displayJobs.js';
 import { detectMediaType } from './mediaTypes.js';
 import { findPhotoFile } from './queries.js';
 import { hashFile } from './storage.js';
 import { repairOriginal, storePhotoFiles } from './storePhotoFiles.js';
-import { scheduleTranscode } from './transcodeVideo.js';
 
 async function inspectSource(sourcePath) {
   const { size: sizeBytes, mtimeMs } = await stat(sourcePath);
@@ -53,8 +51,8 @@ function commitPhoto(db, photo, request) {
     await addToVisibleAlbum(client, photoId, request);
     if (!isDuplicate) {
       await cancelFileDeletion(client, photo);
-      if (!photo.isDisplayReady) {
-        await scheduleTranscode(client, photoId);
+      if (!photo.hasDisplayFile) {
+        await scheduleDisplayJob(client, photo);
       }
     }
     return { photoId, isDuplicate };
@@ -66,11 +64,13 @@ function commitPhoto(db, photo, request) {
  * `{ photoId, isDuplicate }` once the original and its row are durable.
  *
  * `request` is `{ sourcePath, fileName, uploaderId, albumId?,
- * shouldWriteEvent?, fallback? }`; parseMetadata describes `fallback`.
+ * shouldWriteEvent?, fallback?, canDeferDisplay? }`. parseMetadata describes
+ * `fallback`. `canDeferDisplay` lets a job make a large JPEG's display image,
+ * which halves the wait and costs a second decode.
  */
 export async function ingestFile(context, request) {
   const { db } = context;
-  const { sourcePath, fileName, uploaderId, fallback } = request;
+  const { sourcePath, uploaderId } = request;
   const source = await inspectSource(sourcePath);
 
   const existingId = await findPhotoIdByChecksum(db, uploaderId, source.sha256);
@@ -81,12 +81,7 @@ export async function ingestFile(context, request) {
     }
   }
 
-  const photo = await storePhotoFiles(context, source, {
-    id: createUuid(),
-    uploaderId,
-    fileName: normalizeFileName(fileName),
-    fallback,
-  });
+  const photo = await storePhotoFiles(context, source, request);
   const result = await commitPhoto(db, photo, request);
   if (result.isDuplicate) {
     // A concurrent request stored the same bytes first.

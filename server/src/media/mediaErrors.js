@@ -27,3 +27,10 @@ export function assertPixelCount({ width, height }) {
     );
   }
 }
+
+export function createMissingOriginalError(photo) {
+  return new ApiError(
+    'NOT_FOUND',
+    `The original of photo ${photo.id} is not in storage`,
+  );
+}

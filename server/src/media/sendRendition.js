@@ -4,11 +4,8 @@ import { readFile } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { ApiError } from '../http/ApiError.js';
-import {
-  createMissingOriginalError,
-  regenerateRenditions,
-  requestDisplayVideo,
-} from './regenerateRenditions.js';
+import { createMissingOriginalError } from './mediaErrors.js';
+import { createRendition, requestDisplayVideo } from './missingRenditions.js';
 import {
   getOriginalPath,
   getRenditionPath,
@@ -63,7 +60,7 @@ async function sendThumbnail(context, request, reply, photo) {
   const filePath = getRenditionPath(context.config, photo, 'thumbnail');
   const stored = await readFileAsync(filePath).catch(ignoreMissingFile);
   const thumbnail =
-    stored ?? (await regenerateRenditions(context, photo)).thumbnail;
+    stored ?? (await createRendition(context, photo, 'thumbnail'));
   return reply.headers(headers).type('image/webp').send(thumbnail);
 }
 
@@ -77,11 +74,9 @@ async function sendDisplay(context, request, reply, photo) {
   if (photo.kind === 'video') {
     throw await requestDisplayVideo(context, photo);
   }
-  const { display } = await regenerateRenditions(context, photo);
-  return reply
-    .header('cache-control', CACHE_CONTROL)
-    .type(mimeType)
-    .send(display);
+  await createRendition(context, photo, 'display');
+  // If the photo has been deleted meanwhile, createRendition now throws.
+  return sendDisplay(context, request, reply, photo);
 }
 
 async function sendOriginal(context, request, reply, photo) {

@@ -55,6 +55,10 @@ export function ignoreMissingFile(error) {
   return null;
 }
 
+export async function hasFile(filePath) {
+  return (await fs.stat(filePath).catch(ignoreMissingFile)) !== null;
+}
+
 /** Returns the file's SHA-256 as a Buffer. */
 export async function hashFile(filePath) {
   const hash = createHash('sha256');

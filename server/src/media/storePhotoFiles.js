@@ -1,9 +1,10 @@
 import { stat } from 'node:fs/promises';
+import { v7 as createUuid } from 'uuid';
 import { findPlaceAt } from '../geo/placeQueries.js';
 import { ApiError } from '../http/ApiError.js';
 import { deletePhotoFiles, scheduleFileDeletion } from './deletePhotoFiles.js';
-import { buildOriginalPath } from './fileName.js';
-import { createThumbHash } from './image/createThumbnail.js';
+import { buildOriginalPath, normalizeFileName } from './fileName.js';
+import { createThumbHash } from './image/thumbHash.js';
 import { parseMetadata } from './metadata/parseMetadata.js';
 import { readTags } from './metadata/readTags.js';
 import { findPhotoFile, getUsername } from './queries.js';
@@ -34,28 +35,28 @@ function withCopy(config, source, operation) {
   });
 }
 
-async function describePhoto(db, copyPath, source, { fallback, ...fields }) {
-  const { kind, mimeType, extension, sizeBytes, sha256 } = source;
+async function describePhoto(db, copyPath, source, request) {
+  const { kind, mimeType, sizeBytes, sha256 } = source;
   const tags = await readTags(copyPath, mimeType);
-  const metadata = parseMetadata(tags, fallback);
-  const place = metadata.lat === null ? null : await findPlaceAt(db, metadata);
-  const originalPath = buildOriginalPath({
-    ...fields,
-    username: await getUsername(db, fields.uploaderId),
-    takenAt: metadata.takenAt,
-    extension,
-  });
-  return {
-    ...fields,
-    ...metadata,
+  const photo = {
+    ...parseMetadata(tags, request.fallback),
+    id: createUuid(),
+    uploaderId: request.uploaderId,
+    fileName: normalizeFileName(request.fileName),
     kind,
     mimeType,
     sizeBytes,
     sha256,
-    originalPath,
+    // A request for an image's missing display rendition makes it at once.
+    isDisplayReady: kind === 'image',
+  };
+  const place = photo.lat === null ? null : await findPlaceAt(db, photo);
+  const username = await getUsername(db, photo.uploaderId);
+  return {
+    ...photo,
     placeName: place?.name,
     country: place?.country,
-    isDisplayReady: kind === 'image',
+    originalPath: buildOriginalPath(photo, username, source.extension),
   };
 }
 
@@ -64,18 +65,19 @@ async function describePhoto(db, copyPath, source, { fallback, ...fields }) {
  * for insertPhoto. The files are deleted later unless the caller commits the
  * row together with cancelFileDeletion.
  */
-export function storePhotoFiles(context, source, fields) {
+export function storePhotoFiles(context, source, request) {
   const { config, db } = context;
   // The tools read the copy, whose path has no user-chosen character.
   return withCopy(config, source, async copyPath => {
     const [{ renditions, ...dimensions }, photo] = await Promise.all([
-      renderMedia(copyPath, source),
-      describePhoto(db, copyPath, source, fields),
+      renderMedia(copyPath, source, request),
+      describePhoto(db, copyPath, source, request),
       flushToDisk(copyPath),
     ]);
-    const thumbHash = await createThumbHash(renditions.thumbnail);
-
-    await scheduleFileDeletion(db, photo, UNCOMMITTED_FILE_LIFETIME_SEC);
+    const [thumbHash] = await Promise.all([
+      createThumbHash(renditions.thumbnail),
+      scheduleFileDeletion(db, photo, UNCOMMITTED_FILE_LIFETIME_SEC),
+    ]);
     try {
       await writeRenditions(config, photo, renditions);
       await moveDurably(copyPath, getOriginalPath(config, photo));
@@ -83,7 +85,8 @@ export function storePhotoFiles(context, source, fields) {
       await deletePhotoFiles(context, photo);
       throw error;
     }
-    return { ...photo, ...dimensions, thumbHash };
+    const hasDisplayFile = 'display' in renditions;
+    return { ...photo, ...dimensions, thumbHash, hasDisplayFile };
   });
 }
 

@@ -1,5 +1,5 @@
-import { enqueueJob, getJobState } from '../jobs/queue.js';
 import { deletePhotoFiles } from './deletePhotoFiles.js';
+import { scheduleDisplayJob } from './displayJobs.js';
 import { findPhotoFile, setDisplayReady } from './queries.js';
 import {
   flushToDisk,
@@ -10,17 +10,6 @@ import {
 } from './storage.js';
 import { encodeVideo } from './video/encodeVideo.js';
 import { probeVideo } from './video/probeVideo.js';
-
-const TASK_NAME = 'transcodeVideo';
-
-export function scheduleTranscode(db, photoId) {
-  // Other jobs take milliseconds, so they go before a backlog of videos.
-  return enqueueJob(db, { taskName: TASK_NAME, photoId, priority: 1 });
-}
-
-export function getTranscodeState(db, photoId) {
-  return getJobState(db, { taskName: TASK_NAME, photoId });
-}
 
 async function writeDisplayVideo(config, photo, signal) {
   const originalPath = getOriginalPath(config, photo);
@@ -49,7 +38,7 @@ export async function transcodeVideo(context, photoId, signal) {
       throw error;
     }
     // A new job, so that restarts do not use up the attempts.
-    await scheduleTranscode(db, photoId);
+    await scheduleDisplayJob(db, photo);
     return;
   }
   if (!(await setDisplayReady(db, photoId, true))) {

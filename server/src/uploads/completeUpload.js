@@ -21,6 +21,7 @@ async function ingestUpload(context, upload, destination) {
     ...destination,
     sourcePath,
     fileName: upload.fileName,
+    canDeferDisplay: true,
   });
   // After a crash before this update, a retry finds the photo by its checksum.
   await setUploadPhoto(context.db, upload.id, photoId);

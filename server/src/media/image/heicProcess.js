@@ -1,7 +1,7 @@
 // Entry point of the child process that decodeHeic starts.
 import decode from 'heic-decode';
 import { readFile } from 'node:fs/promises';
-import { encodeDisplayImage } from './encodeDisplayImage.js';
+import { encodeDisplayImage } from './encoders.js';
 import { openImage } from './openImage.js';
 
 const [filePath] = process.argv.slice(2);

@@ -1,0 +1,66 @@
+import { limitDecodes } from '../decodeLimit.js';
+import { DISPLAY_BOUNDS, fitSize } from '../dimensions.js';
+import { assertPixelCount, throwUnreadableError } from '../mediaErrors.js';
+import { decodeHeic } from './decodeHeic.js';
+import { encodeDisplayImage, encodeThumbnail } from './encoders.js';
+import { attachIccProfile, findHeicProfile } from './heicProfile.js';
+import { openImage } from './openImage.js';
+
+const MAX_KEPT_PROFILE_BYTES = 8192;
+const RGB_SPACES = ['srgb', 'rgb16'];
+
+async function readHeader(filePath) {
+  const header = await openImage(filePath)
+    .metadata()
+    .catch(throwUnreadableError);
+  assertPixelCount(header);
+  return header;
+}
+
+function encodeOriginal(encode, filePath, { autoOrient: size, icc, space }) {
+  const image = openImage(filePath).autoOrient();
+  // Keeping an RGB profile preserves wide-gamut colour at a third of the CPU
+  // time of converting. A large profile would outweigh the thumbnail.
+  if (RGB_SPACES.includes(space) && icc?.length <= MAX_KEPT_PROFILE_BYTES) {
+    image.keepIccProfile();
+  } else if (icc) {
+    image.withIccProfile('srgb');
+  }
+  return limitDecodes(encode, image, size).catch(throwUnreadableError);
+}
+
+async function createDisplayImage(filePath, header) {
+  // sharp's prebuilt libvips reads an HEVC image's header but not its pixels.
+  if (header.compression !== 'hevc') {
+    return encodeOriginal(encodeDisplayImage, filePath, header);
+  }
+  const jpeg = await decodeHeic(filePath).catch(throwUnreadableError);
+  const iccProfile = await findHeicProfile(filePath, header);
+  return iccProfile ? attachIccProfile(jpeg, iccProfile) : jpeg;
+}
+
+// Only JPEG decodes faster at a reduced size.
+function isLargeJpeg({ format, autoOrient: size }) {
+  return format === 'jpeg' && fitSize(size, DISPLAY_BOUNDS).width < size.width;
+}
+
+export async function renderDisplayImage(filePath) {
+  return createDisplayImage(filePath, await readHeader(filePath));
+}
+
+/**
+ * Returns `{ width, height, renditions }`. With `canDeferDisplay`, `renditions`
+ * lacks `display` where that makes the thumbnail available sooner.
+ */
+export async function renderImage(filePath, { canDeferDisplay }) {
+  const header = await readHeader(filePath);
+  const size = header.autoOrient;
+  if (canDeferDisplay && isLargeJpeg(header)) {
+    const thumbnail = await encodeOriginal(encodeThumbnail, filePath, header);
+    return { ...size, renditions: { thumbnail } };
+  }
+  const display = await createDisplayImage(filePath, header);
+  const image = openImage(display).keepIccProfile();
+  const thumbnail = await limitDecodes(encodeThumbnail, image, size);
+  return { ...size, renditions: { thumbnail, display } };
+}

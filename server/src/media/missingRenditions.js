@@ -1,0 +1,89 @@
+import { withLibraryLock } from '../database/transaction.js';
+import { ApiError } from '../http/ApiError.js';
+import { deletePhotoFiles } from './deletePhotoFiles.js';
+import { getDisplayJobState, scheduleDisplayJob } from './displayJobs.js';
+import { createMissingOriginalError } from './mediaErrors.js';
+import { findPhotoFile, setDisplayReady } from './queries.js';
+import {
+  getOriginalPath,
+  getRenditionPath,
+  hasFile,
+  writeRenditions,
+} from './storage.js';
+
+const RETRY_AFTER_SEC = 5;
+
+const pendingRendersByPath = new Map();
+
+async function renderVariant(originalPath, photo, variant) {
+  if (variant === 'display') {
+    const { renderDisplayImage } = await import('./image/renderImage.js');
+    return { display: await renderDisplayImage(originalPath) };
+  }
+  const { renderMedia } = await import('./renderMedia.js');
+  const options = { canDeferDisplay: true };
+  return (await renderMedia(originalPath, photo, options)).renditions;
+}
+
+async function renderAndStore(context, photo, variant) {
+  const originalPath = getOriginalPath(context.config, photo);
+  if (!(await hasFile(originalPath))) {
+    throw createMissingOriginalError(photo);
+  }
+  const renditions = await renderVariant(originalPath, photo, variant);
+  await writeRenditions(context.config, photo, renditions);
+  // Has an effect only if the photo was deleted in the meantime.
+  await deletePhotoFiles(context, photo);
+  return renditions[variant];
+}
+
+/**
+ * Stores and returns a missing thumbnail or display image. Concurrent calls
+ * for one rendition share the work.
+ */
+export function createRendition(context, photo, variant) {
+  const filePath = getRenditionPath(context.config, photo, variant);
+  if (!pendingRendersByPath.has(filePath)) {
+    pendingRendersByPath.set(
+      filePath,
+      renderAndStore(context, photo, variant).finally(() => {
+        pendingRendersByPath.delete(filePath);
+      }),
+    );
+  }
+  return pendingRendersByPath.get(filePath);
+}
+
+/** The job for an image's display rendition, which a request may have made first. */
+export async function ensureDisplayImage(context, photoId) {
+  const { config, db } = context;
+  const photo = await findPhotoFile(db, photoId);
+  if (photo && !(await hasFile(getRenditionPath(config, photo, 'display')))) {
+    await createRendition(context, photo, 'display');
+  }
+}
+
+/**
+ * Queues a video's missing display rendition unless it has a job, and returns
+ * the error that tells the client its state.
+ */
+export async function requestDisplayVideo({ db }, photo) {
+  const jobState = await getDisplayJobState(db, photo);
+  if (jobState === 'failed') {
+    return new ApiError(
+      'RENDITION_FAILED',
+      `Video ${photo.id} could not be converted; its original is available`,
+    );
+  }
+  if (jobState === null) {
+    await withLibraryLock(db, async client => {
+      await setDisplayReady(client, photo.id, false);
+      await scheduleDisplayJob(client, photo);
+    });
+  }
+  return new ApiError(
+    'RENDITION_PENDING',
+    `Video ${photo.id} is being converted`,
+    { headers: { 'retry-after': String(RETRY_AFTER_SEC) } },
+  );
+}
