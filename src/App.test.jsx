@@ -58,6 +58,14 @@ test('a refused refresh opens Sign In', async () => {
   expect(await screen.findByText('Sign In screen')).toBeOnTheScreen();
 });
 
+test('the network state is followed while signed out', async () => {
+  const { context, platform } = await renderApp({ isSignedIn: false });
+
+  act(() => platform.network.setConnected(false));
+
+  expect(context.stores.connectivity.isOffline).toBe(true);
+});
+
 test('returning to the foreground polls for events', async () => {
   const { platform } = await renderApp();
   stubApi({ 'GET /events': NEW_PHOTOS_FEED });

@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { startSignedInTasks } from '@/services';
+import { startConnectivityMonitor, startSignedInTasks } from '@/services';
 import { useAppContext } from '@/store';
 import { useNavigationTheme } from '@/theme';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -23,6 +23,7 @@ export const RootNavigator = observer(function RootNavigator() {
   const navigationRef = useNavigationContainerRef();
   const theme = useNavigationTheme();
 
+  useEffect(() => startConnectivityMonitor(context), [context]);
   useEffect(() => {
     if (isSignedIn) {
       return startSignedInTasks(context);

@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { createErrorResponse, stubApi } from '../../test/jest/apiStub';
 import { createDeferred } from '../../test/jest/deferred';
 import { buildTokens, OTHER_USER, SERVER } from '../../test/jest/fixtures';
@@ -65,6 +66,14 @@ describe('connect', () => {
     const error = await runMutation(mutations.connect, SERVER.baseUrl);
 
     expect(error.code).toBe(expectedCode);
+  });
+
+  test('forgets that the previous server was unreachable', async () => {
+    act(() => stores.connectivity.setServerReachable(false));
+
+    await runMutation(mutations.connect, SERVER.baseUrl);
+
+    expect(stores.connectivity.isOffline).toBe(false);
   });
 
   test('does not fall back to HTTP', async () => {

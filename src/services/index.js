@@ -18,6 +18,7 @@ export {
   useSignOutMutation,
   useSsoSignInMutation,
 } from './auth';
+export { startConnectivityMonitor } from './connectivity';
 export { startSignedInTasks } from './lifecycle';
 export {
   useAddPhotosToAlbumMutation,

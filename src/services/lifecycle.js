@@ -2,7 +2,6 @@ import { focusManager } from '@tanstack/react-query';
 import { reaction } from 'mobx';
 import { AppState } from 'react-native';
 import { getMeQueryOptions } from './account';
-import { startConnectivityMonitor } from './connectivity';
 import { startQueryPersistence } from './queryPersistence';
 
 /**
@@ -13,7 +12,6 @@ export function startSignedInTasks(context) {
   const { api, platform, queryClient, stores } = context;
   const stopFunctions = [
     startQueryPersistence(context),
-    startConnectivityMonitor(context),
     startForegroundPolling(context),
   ];
 

@@ -78,12 +78,17 @@ function insertPhoto(list, photo) {
   const targetPage = list.pages.find(
     page => page.nextCursor === null || page.photos.some(sortsAfterPhoto),
   );
+  if (!targetPage) {
+    return list;
+  }
+  // Not a sort: the server orders a burst by milliseconds that it does not send.
+  const photos = [...targetPage.photos];
+  const index = photos.findIndex(sortsAfterPhoto);
+  photos.splice(index === -1 ? photos.length : index, 0, photo);
   return {
     ...list,
     pages: list.pages.map(page =>
-      page === targetPage
-        ? { ...page, photos: [...page.photos, photo].sort(comparePhotos) }
-        : page,
+      page === targetPage ? { ...page, photos } : page,
     ),
   };
 }

@@ -100,9 +100,13 @@ function describeSource(source) {
   };
 }
 
+// A photo whose capture time changes between two requests can be in both pages.
 function flattenPages({ pages }) {
+  const photosById = new Map(
+    pages.flatMap(page => page.photos.map(photo => [photo.id, photo])),
+  );
   return {
-    photos: pages.flatMap(page => page.photos),
+    photos: Array.from(photosById.values()),
     totalCount: pages[0].totalCount,
   };
 }

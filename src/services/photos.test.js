@@ -105,6 +105,14 @@ describe('in an open album', () => {
     expect(server.getRequests('GET /albums/:id/photos')).toHaveLength(2);
   });
 
+  test('a photo in two pages is listed once', async () => {
+    stubApi({ 'GET /albums/:id/photos': { ...SECOND_PAGE, photos: PHOTOS } });
+
+    await act(() => result.current.list.loadNextPage());
+
+    await expectPhotos(PHOTOS);
+  });
+
   test('loadAllPhotos returns the photos of every page', async () => {
     expect(await act(() => result.current.list.loadAllPhotos())).toEqual(
       PHOTOS,

@@ -5,11 +5,13 @@ import { queryKeys } from './queryKeys';
 import { probeServer } from './serverProbe';
 
 export function useConnectMutation() {
-  const { session } = useStores();
+  const { connectivity, session } = useStores();
   return useMutation({
     mutationFn: async addressText => {
       const baseUrl = parseServerAddress(addressText);
-      return saveServer(session, baseUrl, await probeServer(baseUrl));
+      const info = await probeServer(baseUrl);
+      connectivity.setServerReachable(true);
+      return saveServer(session, baseUrl, info);
     },
   });
 }

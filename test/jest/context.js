@@ -23,6 +23,8 @@ export async function createTestContext({
     await session.saveTokens(buildTokens());
   }
 
+  reportMissingTranslations(context.i18n);
+
   // A finite gcTime leaves a timer that keeps the Jest process alive.
   const defaultOptions = context.queryClient.getDefaultOptions();
   context.queryClient.setDefaultOptions({
@@ -31,4 +33,14 @@ export async function createTestContext({
   });
   addCleanup(() => context.queryClient.cancelQueries());
   return context;
+}
+
+function reportMissingTranslations(i18n) {
+  i18n.options.saveMissing = true;
+  i18n.on('missingKey', (languages, namespace, key) => {
+    // Advice is optional, so looking it up is how the app finds out.
+    if (namespace !== 'errors' || !key.startsWith('advice.')) {
+      console.error(`Translation key ${namespace}:${key} does not exist`);
+    }
+  });
 }
