@@ -131,7 +131,7 @@ const ERROR_PAGES_BY_STATUS = {
     title: 'Something went wrong',
     description:
       'Try again. If it keeps happening, the server’s log has the details.',
-    artworkIcon: 'triangle-alert',
+    artworkIcon: 'triangle-exclamation-point',
   },
   503: {
     title: 'The database is away',
@@ -149,7 +149,7 @@ const ERROR_PAGES_BY_STATUS = {
 const BAD_REQUEST_PAGE = {
   title: 'That didn’t work',
   description: 'The server couldn’t read this request, so nothing was changed.',
-  artworkIcon: 'triangle-alert',
+  artworkIcon: 'triangle-exclamation-point',
 };
 
 export function describeError({ statusCode }) {

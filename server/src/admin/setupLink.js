@@ -1,15 +1,20 @@
 import { createToken, hashToken } from '../accounts/tokens.js';
 import { hasAdministrator } from './members.js';
 
+export async function createSetupToken(db) {
+  const token = createToken();
+  await db.query('INSERT INTO setup_tokens (token_hash) VALUES ($1)', [
+    hashToken(token),
+  ]);
+  return token;
+}
+
 /** While the library has no administrator, prints a link that creates one. */
 export async function printSetupLink({ config, db }, serverUrl) {
   if (await hasAdministrator(db)) {
     return;
   }
-  const token = createToken();
-  await db.query('INSERT INTO setup_tokens (token_hash) VALUES ($1)', [
-    hashToken(token),
-  ]);
+  const token = await createSetupToken(db);
   // The link bypasses the logger: LOG_LEVEL must not hide it, and JSON would
   // make it hard to copy.
   console.log(`

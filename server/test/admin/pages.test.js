@@ -1,0 +1,144 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { formatBytes } from '../../src/admin/format.js';
+import { getAddressHint } from '../../src/admin/libraryStatus.js';
+import { enqueueJob, listJobs } from '../../src/jobs/queue.js';
+import { insertTestPhoto } from '../support/fixtures.js';
+import { signInAsAdministrator } from '../support/pageClient.js';
+import { createTestServer } from '../support/testServer.js';
+
+const server = await createTestServer();
+const administrator = await signInAsAdministrator(server);
+after(() => server.close());
+
+test('saves the site name', async () => {
+  await administrator.submit('/admin/site', { siteName: ' The  Smiths ' });
+
+  assert.equal(
+    (await server.anonymous.get('/info')).json().siteName,
+    'The Smiths',
+  );
+});
+
+test('escapes the site name', async () => {
+  await administrator.submit('/admin/site', { siteName: '<i>Ours</i>' });
+
+  assert.match((await administrator.get('/admin')).body, /&lt;i&gt;Ours/);
+});
+
+test('shows the photos and storage of each member', async () => {
+  await insertTestPhoto(server.db, server.owner, { sizeBytes: 1_000_000 });
+  await insertTestPhoto(server.db, server.owner, { sizeBytes: 2_500_000 });
+
+  const { body } = await administrator.get('/admin');
+
+  assert.match(
+    body,
+    /Owner<\/strong>\s*<span class="muted">2 photos · 3\.5 MB/,
+  );
+});
+
+test('retries a failed job', async () => {
+  const photoId = await insertTestPhoto(server.db, server.member);
+  await enqueueJob(server.db, { taskName: 'transcodeVideo', photoId });
+  await server.db.query(
+    'SELECT FROM graphile_worker.permanently_fail_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))',
+  );
+  const [retryPath] = /\/admin\/jobs\/\d+\/retry/.exec(
+    (await administrator.get('/admin')).body,
+  );
+
+  await administrator.submit(retryPath);
+
+  const { jobs } = await listJobs(server.db, { limit: 1 });
+  assert.equal(jobs[0].state, 'pending');
+});
+
+test('refuses to enable SSO without PUBLIC_URL', async () => {
+  const response = await administrator.submit('/admin/sso', {
+    issuerUrl: 'https://auth.family.test',
+    clientId: 'homeroll',
+    clientSecret: 'secret',
+    isEnabled: 'on',
+  });
+
+  assert.match(response.body, /PUBLIC_URL isn’t set/);
+});
+
+test('answers an unknown page with an HTML 404', async () => {
+  const response = await administrator.get('/admin/unknown');
+
+  assert.equal(response.statusCode, 404);
+  assert.match(response.body, /<h1>Nothing here/);
+});
+
+test('refuses a form over 16 kB', async () => {
+  const response = await administrator.submit('/admin/site', {
+    siteName: 'a'.repeat(16_384),
+  });
+
+  assert.equal(response.statusCode, 413);
+});
+
+for (const url of ['/admin', '/admin/unknown']) {
+  test(`sends the security headers for ${url}`, async () => {
+    const { headers } = await administrator.get(url);
+
+    assert.match(
+      headers['content-security-policy'],
+      /^default-src 'none';.* script-src 'self';/,
+    );
+    assert.equal(headers['referrer-policy'], 'no-referrer');
+    assert.equal(headers['x-robots-tag'], 'noindex, nofollow');
+    assert.equal(headers['cache-control'], 'no-store');
+  });
+}
+
+test('builds the stylesheet from the light and dark design tokens', async () => {
+  const { body } = await server.app.inject('/assets/web/styles.css');
+
+  assert.match(
+    body,
+    /--color-text-muted: #5C5C5C;.*dark.*--color-text-muted: #ABABAB;/s,
+  );
+});
+
+test('answers 304 for an unchanged asset', async () => {
+  const url = '/assets/web/icon.svg';
+  const { etag } = (await server.app.inject(url)).headers;
+
+  const response = await server.app.inject({
+    url,
+    headers: { 'if-none-match': etag },
+  });
+
+  assert.equal(response.statusCode, 304);
+});
+
+test('serves no unregistered asset', async () => {
+  assert.equal(
+    (await server.app.inject('/assets/web/constructor')).statusCode,
+    404,
+  );
+});
+
+for (const [sizeBytes, expectedText] of [
+  [0, '0 B'],
+  [999_999, '1 MB'],
+  [1_250_000_000_000, '1.3 TB'],
+]) {
+  test(`formats ${sizeBytes} bytes as ${expectedText}`, () => {
+    assert.equal(formatBytes(sizeBytes), expectedText);
+  });
+}
+
+for (const baseUrl of [
+  'http://localhost:8080',
+  'http://127.0.0.1:8080',
+  'http://[::1]:8080',
+  'http://nas.local',
+]) {
+  test(`asks for an IP address in place of ${baseUrl}`, () => {
+    assert.match(getAddressHint(baseUrl), /IP address on your home network/);
+  });
+}
