@@ -6,6 +6,17 @@ import {
 } from '../../test/support/pageActivity.js';
 import { createTranslator } from '../../test/support/translator.js';
 
+// Playwright's fullPage option leaves fixed bars in the middle of the image.
+async function takeFullPageScreenshot(page, imagePath) {
+  const viewport = page.viewportSize();
+  const height = await page.evaluate(
+    () => document.documentElement.scrollHeight,
+  );
+  await page.setViewportSize({ ...viewport, height });
+  await page.screenshot({ path: imagePath });
+  await page.setViewportSize(viewport);
+}
+
 /** Runs `scenario` on one device, and returns `{ imagePaths, errors }`. */
 export async function runScenario(
   scenario,
@@ -27,7 +38,11 @@ export async function runScenario(
       );
       await page.emulateMedia({ colorScheme });
       await waitForPage(page);
-      await page.screenshot({ path: imagePath, fullPage });
+      if (fullPage) {
+        await takeFullPageScreenshot(page, imagePath);
+      } else {
+        await page.screenshot({ path: imagePath });
+      }
       imagePaths.push(imagePath);
     }
     await page.emulateMedia({ colorScheme: schemes[0] });

@@ -6,6 +6,24 @@ import { DEFAULT_TIMEOUT_MS } from './waitUntil.js';
 
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// This switch replaces Playwright's own, so it repeats the entries that keep
+// navigation deterministic and the browser off the network.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  // Each profile would start a renderer for the address bar: 1 s of CPU time.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 // Chromium logs each HTTP error status, which fault tests cause on purpose.
 const NETWORK_ERROR_PATTERN = /^Failed to load resource/;
 
@@ -30,6 +48,7 @@ export function launchBrowser() {
     executablePath: findChromium(),
     args: [
       '--disable-background-networking',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--no-proxy-server',
       // Only loopback resolves, so no request can leave the machine.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',

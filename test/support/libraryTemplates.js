@@ -30,6 +30,7 @@ const SEEDS_BY_LIBRARY_NAME = {
     const countries = new Set(
       Object.values(PLACES).map(place => place.country),
     );
+    // Its towns outnumber the others', and Los Angeles is seeded as a big city.
     countries.delete('United States');
     await seedPlaces(context.db, { countries: [...countries] });
     await seedDemoLibrary(context);
@@ -48,8 +49,9 @@ async function getTemplate(libraryName) {
     inputPaths: [
       fileURLToPath(import.meta.url),
       'dev/demo',
+      'server/geodata/versions.json',
       'server/migrations',
-      ...listDemoPhotoPaths(),
+      ...(libraryName === 'demo' ? listDemoPhotoPaths() : []),
     ],
     create: newEntry =>
       createLibrary(getLibrary(newEntry), SEEDS_BY_LIBRARY_NAME[libraryName]),
