@@ -2,7 +2,8 @@ import { PLACES } from './places.js';
 
 /**
  * The demo albums. Each entry of `days` becomes `photoCount` photos taken at
- * `place` by the `uploaders` in turn, and a video if `video` is set.
+ * `place` by the `uploaders` in turn, and a video if `video` is set. An album
+ * without dates sorts by `createdAt`.
  */
 export const ALBUMS = [
   {
@@ -144,13 +145,20 @@ export const ALBUMS = [
   },
   {
     title: 'From the attic',
+    createdAt: '2019-03-02',
     owner: 'grandpa',
     audience: 'everyone',
     uploaders: ['grandpa'],
     people: ['Grandma'],
     days: [{ photoCount: 2 }],
   },
-  { title: 'Next summer', owner: 'mum', audience: 'everyone', days: [] },
+  {
+    title: 'Someday',
+    createdAt: '2019-02-10',
+    owner: 'mum',
+    audience: 'everyone',
+    days: [],
+  },
 ];
 
 export const PHOTOS_IN_NO_ALBUM = {

@@ -32,9 +32,14 @@ function insertAlbum({ db }, album, userIds) {
       legModes,
     },
   });
-  return withLibraryLock(db, client =>
-    createAlbum(client, userIds[owner], fields),
-  );
+  return withLibraryLock(db, async client => {
+    const albumId = await createAlbum(client, userIds[owner], fields);
+    await client.query('UPDATE albums SET created_at = $2 WHERE id = $1', [
+      albumId,
+      album.createdAt ?? album.days[0].date,
+    ]);
+    return albumId;
+  });
 }
 
 async function transcodeVideos(context) {
