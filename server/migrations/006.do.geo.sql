@@ -25,7 +25,7 @@ CREATE INDEX journey_legs_album_id ON journey_legs (album_id);
 -- them, so a backup can omit their rows.
 CREATE TABLE places (
   id integer PRIMARY KEY,
-  kind text NOT NULL CHECK (kind IN ('town', 'country', 'airport')),
+  kind text NOT NULL CHECK (kind IN ('town', 'region', 'country', 'airport')),
   name text NOT NULL,
   region text,
   country text NOT NULL,
@@ -35,7 +35,7 @@ CREATE TABLE places (
   -- Normalized words of the region and country, for "springfield illinois".
   qualifier_key text NOT NULL,
   -- Approximate built-up area, in degrees. NULL for a place that never names a
-  -- photo: a country, an airport or a district of a city.
+  -- photo: a district of a city, or any kind but a town.
   bounds box
 );
 

@@ -1,8 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { createInterface } from 'node:readline';
 import { createBrotliDecompress } from 'node:zlib';
-import { GEODATA_FILES, getGeodataVersions } from './geodataFiles.js';
 import { withTransaction } from '../database/transaction.js';
+import { GEODATA_FILES, getGeodataVersions } from './geodataFiles.js';
 import { fillMissingPhotoPlaces } from './photoPlaces.js';
 import { formatTownBounds } from './townArea.js';
 
@@ -102,13 +102,7 @@ export async function importPlaces(db, lines, signal) {
   );
 }
 
-/** Imports the bundled places once per data version. `signal` stops it early. */
-export async function ensurePlaceData({ db }, { signal } = {}) {
-  try {
-    await importPlaces(db, readPlaceLines(), signal);
-  } catch (error) {
-    if (error !== signal?.reason) {
-      throw error;
-    }
-  }
+/** Imports the bundled places once per data version, unless `signal` aborts. */
+export function ensurePlaceData({ db }, { signal } = {}) {
+  return importPlaces(db, readPlaceLines(), signal);
 }

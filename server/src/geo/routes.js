@@ -19,7 +19,7 @@ import {
 
 const placeResponseSchema = z.object({
   name: z.string(),
-  kind: z.enum(['town', 'country', 'airport']),
+  kind: z.enum(['town', 'region', 'country', 'airport']),
   region: z.string().nullable(),
   country: z.string(),
   lat: latitudeSchema,
@@ -35,7 +35,7 @@ export default async function geoRoutes(app, { context }) {
     '/places',
     {
       schema: {
-        summary: 'Search towns, countries and airports by name',
+        summary: 'Search towns, regions, countries and airports by name',
         querystring: z.object({ q: z.string().max(MAX_SEARCH_QUERY_LENGTH) }),
         response: { 200: z.object({ places: z.array(placeResponseSchema) }) },
       },

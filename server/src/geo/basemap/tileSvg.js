@@ -15,15 +15,11 @@ const PIXEL_RATIO = 3;
 // In record units; smaller than a record's buffer, whose corners stay hidden.
 const CORNER_RADIUS = 14;
 
+// From this zoom, an estuary is wide enough to read as part of the coast.
+const MIN_BOLD_SHORE_ZOOM = 10;
+
 function getCoastWidth(zoom) {
   return Math.min(0.5 + zoom * 0.09, 1.2);
-}
-
-// Water polygons are split along grid lines. Stroking at double width under
-// the fill leaves the outer half of the shore and hides those inner edges.
-function drawWater(pathData, { fill, stroke, strokeWidth }) {
-  return `<path d="${pathData}" fill="${fill}" stroke="${stroke}"
-    stroke-width="${2 * strokeWidth}" paint-order="stroke"/>`;
 }
 
 function drawLines(pathData, { stroke, strokeWidth, dashes = 'none' }) {
@@ -31,36 +27,52 @@ function drawLines(pathData, { stroke, strokeWidth, dashes = 'none' }) {
     stroke-width="${strokeWidth}" stroke-dasharray="${dashes}"/>`;
 }
 
-function drawLayers(record, transform, palette, zoom) {
-  const decodeLayer = paths => paths.map(path => decodePath(path, transform));
-  const cornerRadius =
-    zoom > MAX_RECORD_ZOOM ? CORNER_RADIUS * transform.scale : 0;
+function drawLand(layers, palette, zoom) {
+  const isWorldView = zoom < 4;
   return [
-    drawLines(formatLines(decodeLayer(record.rivers)), {
+    drawLines(formatLines(layers.rivers), {
       stroke: palette.river,
       strokeWidth: 0.7,
     }),
-    drawWater(formatRings(decodeLayer(record.lakes), cornerRadius), {
-      fill: palette.water,
-      stroke: palette.shore,
-      strokeWidth: 0.5,
-    }),
-    drawLines(formatLines(decodeLayer(record.stateBorders)), {
+    drawLines(formatLines(layers.stateBorders), {
       stroke: palette.stateBorder,
       strokeWidth: 0.8,
       dashes: '1.6 2.4',
     }),
-    drawLines(formatLines(decodeLayer(record.countryBorders)), {
+    drawLines(formatLines(layers.countryBorders), {
       stroke: palette.countryBorder,
-      strokeWidth: zoom < 4 ? 0.6 : 1,
-      dashes: zoom < 4 ? '2.5 1.5' : '4.5 2.8',
-    }),
-    drawWater(formatRings(decodeLayer(record.seas), cornerRadius), {
-      fill: palette.water,
-      stroke: palette.coast,
-      strokeWidth: getCoastWidth(zoom),
+      strokeWidth: isWorldView ? 0.6 : 1,
+      dashes: isWorldView ? '2.5 1.5' : '4.5 2.8',
     }),
   ].join('');
+}
+
+// Shores are stroked at double width and then covered by the fills. That leaves
+// their outer half, and hides the edges where two water polygons meet.
+function drawWater(layers, palette, { zoom, scale }) {
+  const isMagnified = zoom > MAX_RECORD_ZOOM;
+  const cornerRadius = isMagnified ? CORNER_RADIUS * scale : 0;
+  const lakes = formatRings(layers.lakes, cornerRadius);
+  const seas = formatRings(layers.seas, cornerRadius);
+  const coastStyle = {
+    stroke: palette.coast,
+    strokeWidth: 2 * getCoastWidth(zoom),
+  };
+  const shoreStyle = { stroke: palette.shore, strokeWidth: 1 };
+  return [
+    drawLines(lakes, zoom >= MIN_BOLD_SHORE_ZOOM ? coastStyle : shoreStyle),
+    drawLines(seas, coastStyle),
+    `<g fill="${palette.water}"><path d="${lakes}"/><path d="${seas}"/></g>`,
+  ].join('');
+}
+
+function decodeLayers({ labels, ...layers }, transform) {
+  return Object.fromEntries(
+    Object.entries(layers).map(([name, paths]) => [
+      name,
+      paths.map(path => decodePath(path, transform)),
+    ]),
+  );
 }
 
 function listLabels(record, transform, zoom) {
@@ -88,13 +100,15 @@ export async function buildTileSvg(fonts, { scheme, z, x, y }) {
     offsetX: -(x % tilesPerRecord) * TILE_SIZE,
     offsetY: -(y % tilesPerRecord) * TILE_SIZE,
   };
+  const layers = decodeLayers(record, transform);
   const palette = PALETTES[scheme];
   const pixelSize = TILE_SIZE * PIXEL_RATIO;
   return `<svg xmlns="http://www.w3.org/2000/svg"
     width="${pixelSize}" height="${pixelSize}"
     viewBox="0 0 ${TILE_SIZE} ${TILE_SIZE}" stroke-linejoin="round">
     <rect width="100%" height="100%" fill="${palette.land}"/>
-    ${drawLayers(record, transform, palette, z)}
+    ${drawLand(layers, palette, z)}
+    ${drawWater(layers, palette, { zoom: z, scale: transform.scale })}
     ${drawLabels(fonts, palette, listLabels(record, transform, z))}
   </svg>`;
 }

@@ -40,6 +40,8 @@ export const basemapSource = {
 
   async loadTile({ scheme, z, x, y }) {
     poolPromise ??= createPool();
-    return (await poolPromise).run({ scheme, z, x, y });
+    const pool = await poolPromise;
+    // The PNG arrives from the child process as a plain Uint8Array.
+    return Buffer.from(await pool.run({ scheme, z, x, y }));
   },
 };
