@@ -35,6 +35,14 @@ setUpTests();
 notifyManager.setNotifyFunction(notify => {
   act(notify);
 });
+// FlashList sets its state from an animation frame in the same way.
+const requestFrame = global.requestAnimationFrame;
+global.requestAnimationFrame = callback =>
+  requestFrame(timestamp => {
+    act(() => {
+      callback(timestamp);
+    });
+  });
 
 export function renderWithProviders(element, options) {
   return mount(wrapper => render(element, { wrapper }), options);
