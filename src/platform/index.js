@@ -8,6 +8,7 @@ import { imageCache } from './imageCache';
 import { keepAwake } from './keepAwake';
 import { keyValueStorage } from './keyValueStorage';
 import { localization } from './localization';
+import { MapCanvas } from './MapCanvas';
 import { network } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
@@ -38,5 +39,6 @@ export const platform = {
   sso,
   CachedImage: FastImage,
   DatePicker,
+  MapCanvas,
   VideoPlayer,
 };

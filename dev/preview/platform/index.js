@@ -1,5 +1,6 @@
 import { CachedImage } from '../components/CachedImage/CachedImage';
 import { DatePicker } from '../components/DatePicker/DatePicker';
+import { MapCanvas } from '../components/MapCanvas/MapCanvas';
 import { VideoPlayer } from '../components/VideoPlayer/VideoPlayer';
 import { deviceState } from '../deviceState';
 import { backgroundFetch } from './backgroundFetch';
@@ -53,5 +54,6 @@ export const platform = {
   sso,
   CachedImage,
   DatePicker,
+  MapCanvas,
   VideoPlayer,
 };

@@ -1,0 +1,113 @@
+import { areOverlapping, getBoundingBox } from './boxes.js';
+import { layoutMarkers } from './markers.js';
+import { TILE_SIZE } from './mercator.js';
+import { getWorldSize, toCoordinates } from './worldPoints.js';
+
+// The built-in basemap is schematic above this zoom.
+const MAX_FITTED_ZOOM = 10;
+
+// Shows enough coast and towns around a lone place to recognise the region.
+export const SINGLE_PLACE_ZOOM = 8;
+
+// Tried in order: each leaves more room for labels and controls.
+const PADDINGS = [
+  { side: 36, top: 30, bottom: 40 },
+  { side: 68, top: 30, bottom: 40 },
+  { side: 36, top: 30, bottom: 72 },
+  { side: 68, top: 44, bottom: 72 },
+  { side: 100, top: 68, bottom: 72 },
+];
+
+// A large map gets wider margins: this fraction of its size beyond a phone's.
+const PADDING_GROWTH = 0.14;
+const PHONE_MAP_SIZE = 390;
+
+const EDGE_MARGIN = 4;
+const POINT_CLEARANCE = 14;
+
+function getFittedZoom(bounds, width, height) {
+  if (bounds.width === 0 && bounds.height === 0) {
+    return SINGLE_PLACE_ZOOM;
+  }
+  const worldSize = Math.min(width / bounds.width, height / bounds.height);
+  return Math.min(Math.log2(worldSize / TILE_SIZE), MAX_FITTED_ZOOM);
+}
+
+function getInnerSize(size, padding) {
+  const growth = 2 * PADDING_GROWTH * Math.max(size - PHONE_MAP_SIZE, 0);
+  return Math.max(size - padding - growth, size / 4);
+}
+
+/** Returns the zoom, and the viewport's centre in points at that zoom. */
+function fitBounds(bounds, { width, height }, { side, top, bottom }) {
+  // The map libraries keep the world at least as tall as the view.
+  const minZoom = Math.max(Math.log2(height / TILE_SIZE), 0);
+  const fittedZoom = getFittedZoom(
+    bounds,
+    getInnerSize(width, 2 * side),
+    getInnerSize(height, top + bottom),
+  );
+  const zoom = Math.max(fittedZoom, minZoom);
+  const worldSize = getWorldSize(zoom);
+  const y = bounds.y * worldSize + (bottom - top) / 2;
+  return {
+    zoom,
+    x: bounds.x * worldSize,
+    y: Math.max(height / 2, Math.min(worldSize - height / 2, y)),
+  };
+}
+
+function isAnyPointHidden(points, worldSize, obstacles) {
+  return points.some(([x, y]) => {
+    const box = { x: x * worldSize, y: y * worldSize, width: 0, height: 0 };
+    return obstacles.some(other => areOverlapping(box, other, POINT_CLEARANCE));
+  });
+}
+
+function countMarkers(markers, kind) {
+  return markers.filter(marker => marker.kind === kind).length;
+}
+
+/**
+ * Returns the closest `camera` that shows all of `route` with its labels, and
+ * the `markers` for it. `obstacles` are the boxes of the controls that cover
+ * the map, in points from its top left corner.
+ */
+export function fitRoute(route, { width, height, obstacles = [] }) {
+  const points = [
+    ...route.stops.map(stop => stop.point),
+    ...route.legs.flatMap(leg => leg.points),
+  ];
+  const bounds = getBoundingBox(points);
+  let best;
+
+  for (const padding of PADDINGS) {
+    const { zoom, x, y } = fitBounds(bounds, { width, height }, padding);
+    const worldSize = getWorldSize(zoom);
+    const worldObstacles = obstacles.map(box => ({
+      ...box,
+      x: box.x + x - width / 2,
+      y: box.y + y - height / 2,
+    }));
+    const markers = layoutMarkers(route, {
+      zoom,
+      viewport: {
+        x,
+        y,
+        width: width - 2 * EDGE_MARGIN,
+        height: height - 2 * EDGE_MARGIN,
+      },
+      obstacles: worldObstacles,
+    });
+    // A control over the route costs more than any number of missing labels.
+    const score =
+      countMarkers(markers, 'label') -
+      (isAnyPointHidden(points, worldSize, worldObstacles) ? points.length : 0);
+
+    if (!best || score > best.score) {
+      const center = toCoordinates([x / worldSize, y / worldSize]);
+      best = { score, camera: { center, zoom }, markers };
+    }
+  }
+  return { camera: best.camera, markers: best.markers };
+}

@@ -1,0 +1,60 @@
+import { isCrossedByLine } from './boxes.js';
+
+const LABEL_HEIGHT = 22;
+const LABEL_PADDING = 8;
+const MAX_LABEL_WIDTH = 156;
+
+// Upper bounds of the advance in Onest Bold 12 with a letter spacing of 1.2.
+const CHARACTER_WIDTHS = [
+  [/[I\s.,'’-]/u, 6],
+  [/[MWÆŒЖМФШЩЫЮ\u2E80-\uFFFF]/u, 14],
+  [/[EFJLPST\d]/u, 9.2],
+  [/./u, 10.6],
+];
+
+function estimateLabelWidth(text) {
+  const textWidth = [...text.toUpperCase()]
+    .map(character =>
+      CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character)),
+    )
+    .reduce((sum, [, width]) => sum + width, 0);
+  return Math.min(Math.ceil(textWidth) + 2 * LABEL_PADDING, MAX_LABEL_WIDTH);
+}
+
+/** Lists the boxes that touch `pin`, in order of preference. */
+function listCandidates(pin, width) {
+  const besideX = (pin.width + width) / 2;
+  const flushX = (width - pin.width) / 2;
+  const stackedY = (pin.height + LABEL_HEIGHT) / 2;
+
+  return [
+    [besideX, 0, 'start'],
+    [-besideX, 0, 'end'],
+    [0, stackedY, 'center'],
+    [0, -stackedY, 'center'],
+    [flushX, stackedY, 'start'],
+    [-flushX, stackedY, 'end'],
+    [flushX, -stackedY, 'start'],
+    [-flushX, -stackedY, 'end'],
+  ].map(([deltaX, deltaY, alignment]) => ({
+    x: pin.x + deltaX,
+    y: pin.y + deltaY,
+    width,
+    height: LABEL_HEIGHT,
+    alignment,
+  }));
+}
+
+/**
+ * Returns the box for the name of `pin`, on a side that hides none of `lines`
+ * if there is one. Returns undefined when `isFree` rejects every side.
+ */
+export function findLabelBox(pin, { lines, isFree }) {
+  const freeBoxes = listCandidates(pin, estimateLabelWidth(pin.name)).filter(
+    isFree,
+  );
+  const clearBox = freeBoxes.find(
+    box => !lines.some(line => isCrossedByLine(box, line)),
+  );
+  return clearBox ?? freeBoxes[0];
+}

@@ -1,0 +1,15 @@
+import { View } from 'react-native';
+import { Skeleton } from '@/components/atoms/Skeleton/Skeleton';
+import { useStyles } from './styles';
+import { useMapHeight } from './useMapHeight';
+
+export function AlbumMapSkeleton() {
+  const styles = useStyles();
+  const height = useMapHeight();
+
+  return (
+    <View style={styles.frame}>
+      <Skeleton style={{ height }} />
+    </View>
+  );
+}

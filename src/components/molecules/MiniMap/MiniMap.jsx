@@ -1,0 +1,22 @@
+import { buildPlacesRoute } from '@homeroll/common/journey/route';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { RouteMap } from '../RouteMap/RouteMap';
+import { useStyles } from './styles';
+
+/** A small, still map with one pin. */
+export function MiniMap({ lat, lon, accessibilityLabel, style }) {
+  const styles = useStyles();
+  const route = useMemo(() => buildPlacesRoute([{ lat, lon }]), [lat, lon]);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      style={[styles.frame, style]}
+    >
+      <RouteMap route={route} style={styles.map} />
+    </View>
+  );
+}
