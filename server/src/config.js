@@ -5,6 +5,23 @@ import { SetupError } from './SetupError.js';
 
 const ENV_FILE = '.env';
 
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const proxyAddressListSchema = z
+  .string()
+  .refine(
+    text =>
+      text
+        .split(',')
+        .every(address => proxyAddressSchema.safeParse(address.trim()).success),
+    'must be true, false, or IP addresses or CIDR ranges separated by commas',
+  );
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string('is required, for example postgresql://user:password@host/homeroll')
@@ -23,7 +40,7 @@ const environmentSchema = z.object({
       error: 'must be a URL such as https://photos.example.org',
     })
     .optional(),
-  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  TRUST_PROXY: z.union([z.stringbool(), proxyAddressListSchema]).default(false),
   TILE_UPSTREAM_URL: z
     .string()
     .regex(

@@ -4,6 +4,16 @@ import { SetupError } from '../SetupError.js';
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 60_000;
 
+const SESSION_SETTINGS = [
+  // The type parsers below read this format.
+  'DateStyle=ISO',
+  // JIT compilation takes longer than any of this server's queries.
+  'jit=off',
+  // The default of 4 assumes uncached indexes, and makes search totals scan the
+  // photos table instead of a covering index.
+  'random_page_cost=1.1',
+];
+
 function createTypeParsers() {
   const { DATE, INT8, TIMESTAMP } = pg.types.builtins;
   const types = new pg.TypeOverrides();
@@ -20,8 +30,7 @@ export function createPool(databaseUrl, logger) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
-    // JIT compilation takes longer than any of this server's queries.
-    options: '-c jit=off -c DateStyle=ISO',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
     types: createTypeParsers(),
   });
   // An 'error' event without a listener ends the process. The pool emits it for

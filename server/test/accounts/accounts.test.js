@@ -5,17 +5,20 @@ import { hashToken } from '../../src/accounts/tokens.js';
 import { assertApiError } from '../support/fixtures.js';
 import { createApiClient, createTestServer } from '../support/testServer.js';
 
+const PROXY_ADDRESS = '10.0.0.254';
 const PASSWORD = 'café au lait';
 
-const server = await createTestServer();
+const server = await createTestServer({
+  environment: { TRUST_PROXY: `${PROXY_ADDRESS}, 192.168.0.0/24` },
+});
 after(() => server.close());
 const { addUser, anonymous, app, db } = server;
 
-function logIn(username, password, remoteAddress) {
+function logIn(username, password, remoteAddress, headers) {
   return anonymous.post(
     '/auth/login',
     { username, password },
-    { remoteAddress },
+    { remoteAddress, headers },
   );
 }
 
@@ -80,6 +83,18 @@ describe('after 10 failed logins', async () => {
 
   test('accepts the user from another address', async () => {
     assert.equal((await logIn(username, PASSWORD, '10.0.0.2')).statusCode, 200);
+  });
+
+  test('refuses that address behind a trusted proxy', async () => {
+    const headers = { 'x-forwarded-for': '10.0.0.1' };
+    const response = await logIn(username, PASSWORD, PROXY_ADDRESS, headers);
+    assertApiError(response, 429, 'TOO_MANY_ATTEMPTS');
+  });
+
+  test('ignores a forwarded address from an untrusted client', async () => {
+    const headers = { 'x-forwarded-for': '10.0.0.2' };
+    const response = await logIn(username, PASSWORD, '10.0.0.1', headers);
+    assertApiError(response, 429, 'TOO_MANY_ATTEMPTS');
   });
 
   test('accepts the user again when the window has ended', async () => {

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
 import { parseConfig } from '../../src/config.js';
 import { closeContext, openContext } from '../../src/context.js';
 import { getPathPrefix } from '../../src/http/baseUrl.js';
@@ -9,6 +12,7 @@ import { assertFfmpegInstalled } from '../../src/requiredPrograms.js';
 import { getDatabaseUrl } from '../support/databases.js';
 import { createTestLibrary } from '../support/testServer.js';
 
+const MAIN_PATH = fileURLToPath(new URL('../../src/main.js', import.meta.url));
 const DATABASE_URL = 'postgresql:///homeroll';
 
 async function openAndClose(environment) {
@@ -30,6 +34,13 @@ describe('settings', () => {
     assert.throws(
       () => parseConfig({ DATABASE_URL, PORT: 'eighty' }),
       /PORT must be/,
+    );
+  });
+
+  test('refuse a host name in TRUST_PROXY', () => {
+    assert.throws(
+      () => parseConfig({ DATABASE_URL, TRUST_PROXY: 'nginx' }),
+      /TRUST_PROXY must be/,
     );
   });
 
@@ -90,4 +101,15 @@ describe('start-up', () => {
     process.env.PATH = '';
     await assert.rejects(assertFfmpegInstalled(), /Install ffmpeg/);
   });
+});
+
+test('the server exits with status 0 on SIGTERM', async t => {
+  const environment = await createLibrary(t);
+  const child = spawn(process.execPath, [MAIN_PATH], {
+    env: { ...process.env, ...environment },
+  });
+  // The setup link is the first output, and follows listening.
+  child.stdout.once('data', () => child.kill('SIGTERM'));
+  const [exitCode] = await once(child, 'exit');
+  assert.equal(exitCode, 0);
 });

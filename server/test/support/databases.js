@@ -61,7 +61,13 @@ export async function createDatabase(
 }
 
 export async function dropDatabase(client, databaseName) {
+  // WITH (FORCE) would fail for a role that may not signal an autovacuum worker.
   await client.query(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)} WITH (FORCE)`,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = $1 AND usename = current_user`,
+    [databaseName],
+  );
+  await client.query(
+    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(databaseName)}`,
   );
 }

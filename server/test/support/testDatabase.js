@@ -6,6 +6,7 @@ import {
   MIGRATIONS_DIRECTORY,
 } from '../../src/database/migrations.js';
 import { createPool } from '../../src/database/pool.js';
+import { installJobSchema } from '../../src/jobs/queue.js';
 import { createLogger } from '../../src/logger.js';
 import {
   createDatabase,
@@ -38,11 +39,14 @@ async function replaceTemplates(client, templateName) {
 
   // The final name appears only after every migration has succeeded.
   await createDatabase(client, UNFINISHED_TEMPLATE);
-  const db = createPool(
-    getDatabaseUrl(UNFINISHED_TEMPLATE),
-    createLogger({ logLevel: 'silent' }),
-  );
-  await migrateDatabase(db).finally(() => db.end());
+  const logger = createLogger({ logLevel: 'error' });
+  const db = createPool(getDatabaseUrl(UNFINISHED_TEMPLATE), logger);
+  try {
+    await migrateDatabase(db);
+    await installJobSchema({ db, logger });
+  } finally {
+    await db.end();
+  }
   await client.query(
     `ALTER DATABASE ${UNFINISHED_TEMPLATE} RENAME TO ${templateName}`,
   );
