@@ -134,7 +134,7 @@ const ERROR_PAGES_BY_STATUS = {
     artworkIcon: 'triangle-exclamation-point',
   },
   503: {
-    title: 'The database is away',
+    title: 'Database unavailable',
     description:
       'The server can’t reach PostgreSQL. It carries on by itself once the database is back.',
     artworkIcon: 'database-zap',

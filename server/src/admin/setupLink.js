@@ -19,6 +19,7 @@ export async function printSetupLink({ config, db }, serverUrl) {
   // make it hard to copy.
   console.log(`
 Open this link to create the administrator. It works once.
+From another computer, replace a 127.0.0.1 in it with this machine's address.
 
   ${config.publicUrl ?? serverUrl}/admin/setup?token=${token}
 `);

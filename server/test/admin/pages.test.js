@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import fc from 'fast-check';
 import { formatBytes } from '../../src/admin/format.js';
 import { getAddressHint } from '../../src/admin/libraryStatus.js';
 import { enqueueJob, listJobs } from '../../src/jobs/queue.js';
@@ -78,6 +79,29 @@ test('refuses a form over 16 kB', async () => {
   });
 
   assert.equal(response.statusCode, 413);
+});
+
+test('saves or refuses any text as the names of a member', async () => {
+  const { id } = await server.addUser();
+  const csrfToken = await administrator.getCsrfToken();
+  const text = fc.string({
+    unit: fc.oneof(
+      fc.string({ unit: 'binary', maxLength: 1 }),
+      fc.constantFrom('\0', '"', '&', '%'),
+    ),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(text, text, async (username, displayName) => {
+      const { statusCode } = await administrator.post(`/admin/members/${id}`, {
+        csrfToken,
+        username,
+        displayName,
+      });
+      return statusCode === 303 || statusCode === 400;
+    }),
+    { seed: 1, numRuns: 30 },
+  );
 });
 
 for (const url of ['/admin', '/admin/unknown']) {

@@ -141,6 +141,15 @@ test('reports an issuerUrl without discovery in the connection test', async () =
   assert.match(await testConnection({ issuerUrl }), /No OpenID provider/);
 });
 
+test('reports a different issuer in the connection test', async () => {
+  const issuerUrl = providerSettings.issuerUrl.replace(
+    '127.0.0.1',
+    'localhost',
+  );
+
+  assert.match(await testConnection({ issuerUrl }), /different issuer/);
+});
+
 test('never shows the saved clientSecret', async () => {
   const { body } = await administrator.get('/admin/sso');
 

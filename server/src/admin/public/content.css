@@ -92,6 +92,12 @@ li:nth-child(even) .avatar {
   box-shadow: none;
   translate: 2px 2px;
 }
+.card .row-text .display {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
 .card .tag {
   position: absolute;
   top: -14px;

@@ -53,6 +53,10 @@
   outline-offset: 7px;
 }
 
+.stack > .button.primary {
+  margin-top: var(--spacing-small);
+}
+
 .button.destructive {
   background: var(--color-danger);
   color: var(--color-background);
@@ -114,6 +118,11 @@
 
 .field [aria-invalid='true'] {
   border: var(--border-width-heavy) solid var(--color-danger);
+}
+
+.field input[aria-invalid='true']:focus-visible {
+  outline: var(--border-width-regular) solid var(--color-danger);
+  box-shadow: none;
 }
 
 .field .has-accessory {
