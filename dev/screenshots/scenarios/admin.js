@@ -1,93 +1,150 @@
-import { printSetupLink } from '../../../server/src/admin/setupLink.js';
+import { createSetupToken } from '../../../server/src/admin/setupLink.js';
+import { enqueueJob } from '../../../server/src/jobs/queue.js';
 import { recordIdentity } from '../../../server/src/sso/identities.js';
+import { getSsoSettings } from '../../../server/src/sso/settings.js';
 import { TEST_PASSWORD } from '../../demo/members.js';
 
-const FULL_PAGE = { fullPage: true };
-
-async function submitSignIn(page, password) {
-  await page.getByLabel('Username').fill('mum');
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).tap();
-}
-
-async function openAdminPage({ server, openPage }, pagePath) {
+/** Returns the steps that the scenarios share, on a page opened at /admin. */
+async function openAdministration({ server, openPage, capture }) {
   const page = await openPage(`${server.baseUrl}/admin`);
-  await submitSignIn(page, TEST_PASSWORD);
-  await page.waitForURL('**/admin');
-  await page.goto(`${server.baseUrl}/admin${pagePath}`);
-  return page;
+
+  async function activate(role, name) {
+    await Promise.all([
+      page.waitForEvent('load'),
+      page.getByRole(role, { name }).first().click(),
+    ]);
+  }
+
+  async function submit(buttonName, valuesByLabel = {}) {
+    for (const [label, value] of Object.entries(valuesByLabel)) {
+      await page.getByLabel(label, { exact: true }).fill(value);
+    }
+    await activate('button', buttonName);
+  }
+
+  return {
+    submit,
+    capturePage: name => capture(page, `admin-${name}`, { fullPage: true }),
+    followLink: name => activate('link', name),
+    openPath: path => page.goto(server.baseUrl + path),
+    signIn: (password = TEST_PASSWORD) =>
+      submit('Sign in', { Username: 'mum', Password: password }),
+  };
 }
 
-async function createSetupUrl({ context, baseUrl }) {
-  const messages = [];
-  const logger = { warn: message => messages.push(message) };
-  await printSetupLink({ ...context, logger }, baseUrl);
-  return messages[0].match(/http\S+/)[0];
+async function addFailedJob(db) {
+  await enqueueJob(db, {
+    taskName: 'transcodeVideo',
+    photoId: 'failed',
+    delaySec: 3600,
+  });
+  await db.query(
+    `SELECT FROM graphile_worker.permanently_fail_jobs(
+       ARRAY(SELECT id FROM graphile_worker.jobs WHERE key LIKE '%:failed'),
+       'ffmpeg exited with status 1: moov atom not found')`,
+  );
 }
 
 export const scenarios = [
   {
     name: 'setup',
     library: 'new',
-    async run({ server, openPage, capture }) {
-      const page = await openPage(`${server.baseUrl}/admin`);
-      await capture(page, 'admin-before-setup', FULL_PAGE);
-      await page.goto(await createSetupUrl(server));
-      await capture(page, 'admin-setup', FULL_PAGE);
-    },
-  },
-  {
-    name: 'sign-in',
-    library: 'empty',
-    async run({ server, openPage, capture }) {
-      const page = await openPage(`${server.baseUrl}/admin`);
-      await capture(page, 'admin-sign-in', FULL_PAGE);
-      await submitSignIn(page, 'wrong password');
-      await page.getByRole('alert').waitFor();
-      await capture(page, 'admin-sign-in-error', FULL_PAGE);
+    async run(tools) {
+      const { capturePage, openPath, submit } = await openAdministration(tools);
+      await capturePage('not-set-up');
+      await openPath('/admin/setup');
+      await capturePage('setup-link-invalid');
+      await openPath(
+        `/admin/setup?token=${await createSetupToken(tools.server.context.db)}`,
+      );
+      await capturePage('setup');
+      await submit('Create library', {
+        'Library name': 'Our Photos',
+        'Your name': 'Mum',
+        Username: 'mum',
+        Password: TEST_PASSWORD,
+      });
+      await capturePage('status-empty');
     },
   },
   {
     name: 'status',
-    async run({ server, openPage, capture }) {
-      const page = await openAdminPage({ server, openPage }, '');
-      await capture(page, 'admin-status', FULL_PAGE);
-      await page.goto(`${server.baseUrl}/admin/site`);
-      await capture(page, 'admin-site', FULL_PAGE);
+    async run(tools) {
+      const { capturePage, followLink, openPath, signIn } =
+        await openAdministration(tools);
+      await capturePage('sign-in');
+      await signIn('wrong password');
+      await capturePage('sign-in-refused');
+      await addFailedJob(tools.server.context.db);
+      await signIn();
+      await capturePage('status');
+      await followLink('Site');
+      await capturePage('site');
+      await openPath('/admin/unknown');
+      await capturePage('not-found');
     },
   },
   {
     name: 'members',
-    async run({ server, openPage, capture }) {
-      const page = await openAdminPage({ server, openPage }, '/members');
-      await capture(page, 'admin-members', FULL_PAGE);
-      await page.getByRole('link', { name: 'Add member' }).tap();
-      await page.waitForURL('**/members/new');
-      await capture(page, 'admin-new-member', FULL_PAGE);
-
-      const memberUrl = `${server.baseUrl}/admin/members/${server.users.leo.id}`;
-      await page.goto(memberUrl);
-      await capture(page, 'admin-member', FULL_PAGE);
-      await page.goto(`${memberUrl}/deactivate`);
-      await capture(page, 'admin-deactivate-member', FULL_PAGE);
+    library: 'empty',
+    async run(tools) {
+      const { capturePage, followLink, signIn, submit } =
+        await openAdministration(tools);
+      await signIn();
+      await followLink('Members');
+      await followLink('Add member');
+      await capturePage('new-member');
+      await submit('Add member', {
+        Name: 'Great-aunt Wilhelmina Featherstonehaugh-Cholmondeley',
+        Username: 'wilhelmina',
+        Password: 'short',
+      });
+      await capturePage('new-member-invalid');
+      await submit('Add member', { Password: TEST_PASSWORD });
+      await followLink('Leo');
+      await capturePage('member');
+      await followLink('Deactivate');
+      await capturePage('deactivate-member');
+      await submit('Deactivate');
+      await capturePage('members');
+      await followLink('Leo');
+      await capturePage('member-deactivated');
+      await followLink('Members');
+      await followLink('Mum');
+      await followLink('Deactivate');
+      await submit('Deactivate');
+      await capturePage('last-administrator');
     },
   },
   {
     name: 'sso',
     library: 'empty',
     hasSso: true,
-    async run({ server, openPage, capture }) {
-      const identityId = await recordIdentity(server.context.db, {
-        issuer: 'https://id.example.org',
-        subject: 'zoe',
-        displayName: 'Aunt Zoë',
-        username: 'zoe',
-        email: 'zoe@example.org',
+    async run(tools) {
+      const { db } = tools.server.context;
+      const { issuerUrl } = await getSsoSettings(db);
+      await recordIdentity(db, {
+        issuer: issuerUrl,
+        subject: 'cousin',
+        displayName: 'Cousin Léa',
+        username: 'lea',
+        email: 'lea@family.test',
       });
-      const page = await openAdminPage({ server, openPage }, '/sso');
-      await capture(page, 'admin-sso', FULL_PAGE);
-      await page.goto(`${server.baseUrl}/admin/sso/identities/${identityId}`);
-      await capture(page, 'admin-sso-identity', FULL_PAGE);
+
+      const { capturePage, followLink, openPath, signIn, submit } =
+        await openAdministration(tools);
+      await signIn();
+      await followLink('SSO');
+      await capturePage('sso');
+      await submit('Test connection');
+      await capturePage('sso-connected');
+      await followLink('Cousin Léa');
+      await capturePage('sso-identity');
+      await submit('Reject');
+      await submit('Test connection', { 'Client secret': 'wrong' });
+      await capturePage('sso-refused');
+      await openPath('/api/v1/auth/sso/callback');
+      await capturePage('sso-expired');
     },
   },
 ];
