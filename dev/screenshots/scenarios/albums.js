@@ -1,4 +1,5 @@
 const ALBUMS_PATH = '/api/v1/albums';
+const LONG_TITLE_PATTERN = /^#\d+ .{100}/;
 
 export const scenarios = [
   {
@@ -8,8 +9,13 @@ export const scenarios = [
       const { page } = app;
       await capture(page, 'albums');
 
-      await app.scrollTo(page.getByRole('button', { name: /^#5 / }));
+      await app.scrollTo(
+        page.getByRole('button', { name: LONG_TITLE_PATTERN }),
+      );
       await capture(page, 'albums-long-title');
+
+      await app.scrollTo(page.getByText(t('albums:noPhotos')));
+      await capture(page, 'albums-without-photos');
 
       await page.getByRole('radio', { name: t('albums:grouping.place') }).tap();
       await capture(page, 'albums-by-place');

@@ -1,9 +1,8 @@
 /**
- * Returns `{ key, title, albums }` groups in the order of `compareTitles`. Titles
- * that differ only in case share a group, and the group with a null title is
- * last. Albums keep their order and their numbers.
+ * Returns `{ key, title, albums }` groups in the order of their first album.
+ * Titles that differ only in case share a group; a missing title is null.
  */
-function groupAlbums(albums, getTitle, compareTitles) {
+function groupAlbums(albums, getTitle) {
   const groupsByKey = new Map();
 
   for (const album of albums) {
@@ -14,53 +13,66 @@ function groupAlbums(albums, getTitle, compareTitles) {
     }
     groupsByKey.get(key).albums.push(album);
   }
-
-  const groups = [...groupsByKey.values()];
-  return [
-    ...groups
-      .filter(group => group.title !== null)
-      .sort((first, second) => compareTitles(first.title, second.title)),
-    ...groups.filter(group => group.title === null),
-  ];
+  return [...groupsByKey.values()];
 }
 
-/** Groups by the year of startDate, newest first. */
+/**
+ * Groups `albums`, which are in number order, by the year of startDate. The
+ * undated group is not moved to the end, so that a new, empty album is on top.
+ */
 export function groupAlbumsByYear(albums) {
-  return groupAlbums(
-    albums,
-    album => album.startDate?.slice(0, 4),
-    (firstYear, secondYear) => secondYear - firstYear,
-  );
+  return groupAlbums(albums, album => album.startDate?.slice(0, 4));
 }
 
-/** Groups by placeName, in the alphabetical order of `locale`. */
+/** Groups by placeName in the alphabetical order of `locale`, unknown last. */
 export function groupAlbumsByPlace(albums, locale) {
   const collator = new Intl.Collator(locale);
-  return groupAlbums(
-    albums,
-    album => album.placeName,
-    (firstName, secondName) => collator.compare(firstName, secondName),
-  );
+  const groups = groupAlbums(albums, album => album.placeName);
+  const namedGroups = groups
+    .filter(group => group.title !== null)
+    .sort((first, second) => collator.compare(first.title, second.title));
+
+  return [...namedGroups, ...groups.filter(group => group.title === null)];
 }
 
-/** Flattens groups into list rows: a header, then rows of `columnCount` cards. */
+function createGroupRows({ key, title, albums }, columnCount) {
+  const header = { title, albumCount: albums.length, columnIndex: 0 };
+  const rows = [{ type: 'headers', key: `headers:${key}`, headers: [header] }];
+
+  for (let index = 0; index < albums.length; index += columnCount) {
+    rows.push({
+      type: 'cards',
+      key: albums[index].id,
+      albums: albums.slice(index, index + columnCount),
+      hasDivider: index > 0,
+    });
+  }
+  return rows;
+}
+
+/**
+ * Flattens groups into list rows: a header, then rows of `columnCount` cards.
+ * Groups that fit in one row together share it, and share the header row.
+ */
 export function buildListRows(groups, columnCount) {
   const rows = [];
 
-  for (const { key, title, albums } of groups) {
-    rows.push({
-      type: 'header',
-      key: `header:${key}`,
-      title,
-      albumCount: albums.length,
-    });
-    for (let index = 0; index < albums.length; index += columnCount) {
-      rows.push({
-        type: 'cards',
-        key: albums[index].id,
-        albums: albums.slice(index, index + columnCount),
-        hasDivider: index > 0,
+  for (const group of groups) {
+    const { title, albums } = group;
+    const [headerRow, cardRow] = rows.slice(-2);
+    const canShareRow =
+      headerRow?.type === 'headers' &&
+      cardRow.albums.length + albums.length <= columnCount;
+
+    if (canShareRow) {
+      headerRow.headers.push({
+        title,
+        albumCount: albums.length,
+        columnIndex: cardRow.albums.length,
       });
+      cardRow.albums.push(...albums);
+    } else {
+      rows.push(...createGroupRows(group, columnCount));
     }
   }
   return rows;

@@ -18,18 +18,25 @@ function summarizeGroups(groups) {
   ]);
 }
 
-test('orders years from the newest, with undated albums last', () => {
+test('groups albums by the year of their start date', () => {
   const albums = buildAlbums('startDate', [
-    null,
     '2023-08-08',
     '2023-01-01',
     '2019-12-31',
   ]);
 
   expect(summarizeGroups(groupAlbumsByYear(albums))).toEqual([
-    ['2023', [2, 3]],
-    ['2019', [4]],
-    [null, [1]],
+    ['2023', [1, 2]],
+    ['2019', [3]],
+  ]);
+});
+
+test('puts the undated group at the position of its first album', () => {
+  const albums = buildAlbums('startDate', [null, '2023-08-08', null]);
+
+  expect(summarizeGroups(groupAlbumsByYear(albums))).toEqual([
+    [null, [1, 3]],
+    ['2023', [2]],
   ]);
 });
 
@@ -55,8 +62,28 @@ test('splits a group into rows of columnCount cards under its header', () => {
   const albums = buildAlbums('title', ['A', 'B', 'C']);
 
   expect(buildListRows(groupAlbumsByYear(albums), 2)).toMatchObject([
-    { type: 'header', title: '2023', albumCount: 3 },
+    { type: 'headers', headers: [{ title: '2023', albumCount: 3 }] },
     { type: 'cards', albums: [albums[0], albums[1]] },
     { type: 'cards', albums: [albums[2]] },
+  ]);
+});
+
+test('puts groups that fit in one row side by side', () => {
+  const albums = buildAlbums('startDate', [
+    '2023-08-08',
+    '2022-07-01',
+    '2021-06-05',
+  ]);
+
+  expect(buildListRows(groupAlbumsByYear(albums), 2)).toMatchObject([
+    {
+      headers: [
+        { title: '2023', columnIndex: 0 },
+        { title: '2022', columnIndex: 1 },
+      ],
+    },
+    { albums: [albums[0], albums[1]] },
+    { headers: [{ title: '2021', columnIndex: 0 }] },
+    { albums: [albums[2]] },
   ]);
 });

@@ -1,5 +1,5 @@
 import { createStyleHook } from '@/theme';
 
 export const useStyles = createStyleHook(() => ({
-  submit: { flex: 1 },
+  submit: { flexGrow: 1 },
 }));

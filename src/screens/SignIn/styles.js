@@ -10,5 +10,5 @@ export const useStyles = createStyleHook(({ spacing }) => ({
     marginBottom: -spacing.medium,
   },
   address: { flexShrink: 1 },
-  submit: { flex: 1 },
+  submit: { flexGrow: 1 },
 }));

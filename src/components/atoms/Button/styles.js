@@ -25,7 +25,7 @@ export const useStyles = createStyleHook(
       borderColor: colors.border,
     },
     compact: { minHeight: 36, gap: 6, borderWidth: borderWidths.regular },
-    primary: { backgroundColor: colors.primary },
+    primary: { backgroundColor: colors.primary, borderColor: colors.onPrimary },
     secondary: { backgroundColor: colors.background },
     destructive: { backgroundColor: colors.danger },
     dashed: { borderWidth: borderWidths.regular, borderStyle: 'dashed' },
@@ -34,7 +34,12 @@ export const useStyles = createStyleHook(
     pressed: { opacity: 0.6 },
     pressedRaised: pressedOntoShadow,
     spinner: { height: 16 },
-    label: { flexShrink: 1, textAlign: 'center' },
+    label: {
+      flexShrink: 1,
+      minWidth: 0,
+      textAlign: 'center',
+      letterSpacing: 1.3,
+    },
     linkLabel: { textDecorationLine: 'underline' },
   }),
 );

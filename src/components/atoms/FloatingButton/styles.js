@@ -19,7 +19,7 @@ export const useStyles = createStyleHook(
       alignItems: 'center',
       justifyContent: 'center',
       borderWidth: borderWidths.heavy,
-      borderColor: colors.border,
+      borderColor: colors.onPrimary,
       backgroundColor: colors.primary,
     },
     disabled: { backgroundColor: colors.surface, borderColor: colors.disabled },

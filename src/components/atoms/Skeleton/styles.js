@@ -1,5 +1,5 @@
 import { createStyleHook } from '@/theme';
 
 export const useStyles = createStyleHook(({ colors }) => ({
-  block: { backgroundColor: colors.surface },
+  block: { backgroundColor: colors.divider },
 }));

@@ -8,13 +8,15 @@ const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 /**
  * A native modal with a scrim, shown while mounted. `children` sit at the bottom
- * edge, or in the middle when `isCentered`. The native animation is off because
- * iOS refuses to present a modal while another one is animating out.
+ * edge, or in the middle when `isCentered`; `overlay` is drawn over the whole
+ * window. The native animation is off because iOS refuses to present a modal
+ * while another one is animating out.
  */
 export function ModalLayer({
   accessibilityLabel,
   isCentered,
   onClose,
+  overlay,
   children,
 }) {
   const styles = useStyles();
@@ -49,6 +51,7 @@ export function ModalLayer({
           {children}
         </View>
       </KeyboardAvoidingView>
+      {overlay}
     </Modal>
   );
 }

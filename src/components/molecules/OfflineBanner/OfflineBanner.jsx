@@ -7,6 +7,9 @@ import { useIsOffline } from '@/store';
 import { useSideInsetStyle } from '@/theme';
 import { useStyles } from './styles';
 
+// The banner is on every screen, so it must leave room for the content.
+const MAX_FONT_SCALE = 1.3;
+
 export function OfflineBanner() {
   const { t } = useTranslation('common');
   const styles = useStyles();
@@ -25,13 +28,17 @@ export function OfflineBanner() {
     >
       <View style={styles.row}>
         <Icon icon={CloudOff} size={18} color="background" />
-        <Text variant="label" color="background">
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          color="background"
+        >
           {t('offline.title')}
         </Text>
         <Text
           variant="caption"
           color="divider"
-          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.message}
         >
           {t('offline.message')}

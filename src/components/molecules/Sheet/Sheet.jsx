@@ -24,6 +24,7 @@ function OpenSheet({ title, onClose, footer, isScrollable = true, children }) {
     <ModalLayer
       accessibilityLabel={title}
       isCentered={isTablet}
+      overlay={<OverlayHost />}
       onClose={onClose}
     >
       <Animated.View
@@ -61,7 +62,6 @@ function OpenSheet({ title, onClose, footer, isScrollable = true, children }) {
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
-      <OverlayHost />
     </ModalLayer>
   );
 }

@@ -28,7 +28,8 @@ export const useStyles = createStyleHook(
     footer: {
       gap: spacing.medium,
       padding: spacing.large,
-      paddingTop: spacing.small,
+      borderTopWidth: borderWidths.divider,
+      borderColor: colors.divider,
     },
   }),
 );

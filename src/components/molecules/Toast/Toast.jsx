@@ -10,7 +10,7 @@ import { useStyles } from './styles';
 
 const ENTRANCE_OFFSET_Y = -12;
 
-/** Sits at the top, where neither the keyboard nor a footer can cover it. */
+/** Sits under the header, where neither the keyboard nor a footer can cover it. */
 export function Toast({ message, isError }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

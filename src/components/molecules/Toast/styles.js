@@ -1,5 +1,7 @@
 import { createStyleHook } from '@/theme';
 
+const HEADER_CLEARANCE = 66;
+
 export const useStyles = createStyleHook(
   ({ colors, spacing, borderWidths, contentMaxWidth }) => ({
     layer: {
@@ -8,7 +10,7 @@ export const useStyles = createStyleHook(
       left: spacing.large,
       right: spacing.large,
       alignItems: 'center',
-      paddingTop: spacing.tiny,
+      paddingTop: HEADER_CLEARANCE,
       pointerEvents: 'none',
     },
     toast: {
@@ -18,6 +20,9 @@ export const useStyles = createStyleHook(
       alignItems: 'center',
       borderWidth: borderWidths.heavy,
       borderColor: colors.border,
+      outlineWidth: borderWidths.regular,
+      outlineStyle: 'solid',
+      outlineColor: colors.background,
       backgroundColor: colors.text,
     },
     badge: {

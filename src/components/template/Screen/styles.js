@@ -17,7 +17,7 @@ export const useStyles = createStyleHook(
       footer: {
         ...readableWidth,
         gap: spacing.medium,
-        paddingTop: spacing.small,
+        paddingTop: spacing.medium,
       },
     };
   },

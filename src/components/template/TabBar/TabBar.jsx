@@ -22,6 +22,7 @@ export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const sideInsetStyle = useSideInsetStyle();
   const { isTablet, isLandscape } = useWindowLayout();
+  const hasInlineLabels = isTablet || isLandscape;
 
   function selectTab(route, isSelected) {
     // useScrollToTop listens for tabPress on the selected tab.
@@ -53,11 +54,17 @@ export function TabBar({ state, navigation, insets }) {
               onPress={() => selectTab(route, isSelected)}
               style={({ pressed }) => [
                 styles.tab,
-                (isTablet || isLandscape) && styles.inlineTab,
+                hasInlineLabels && styles.inlineTab,
                 pressed && styles.pressed,
               ]}
             >
-              <View style={[styles.iconBox, isSelected && styles.selected]}>
+              <View
+                style={[
+                  styles.iconBox,
+                  hasInlineLabels && styles.inlineIconBox,
+                  isSelected && styles.selected,
+                ]}
+              >
                 <Icon
                   icon={icon}
                   size={21}

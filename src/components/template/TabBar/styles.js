@@ -33,6 +33,7 @@ export const useStyles = createStyleHook(
       alignItems: 'center',
       justifyContent: 'center',
     },
+    inlineIconBox: { width: 36 },
     selected: {
       borderWidth: borderWidths.regular,
       borderColor: colors.border,

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 import { Text } from '@/components/atoms/Text/Text';
+import { FormScrollView } from '@/components/molecules/FormScrollView/FormScrollView';
 import { PrintFan } from '@/components/molecules/PrintFan/PrintFan';
 import { useWindowLayout } from '@/theme';
 import { Screen } from '../Screen/Screen';
+import { useBottomInset } from '../Screen/useBottomInset';
 import { LighthouseScene } from './LighthouseScene';
 import { MountainScene } from './MountainScene';
 import { useStyles } from './styles';
@@ -10,10 +12,13 @@ import { SunsetScene } from './SunsetScene';
 
 const MIN_ARTWORK_WIDTH = 140;
 const MAX_ARTWORK_WIDTH = 440;
+// Beside the form, the artwork shares its column with the titles only.
+const LANDSCAPE_RESERVED_HEIGHT = 130;
 
 /**
- * The frame of the screens before sign-in: artwork, title, form and `actions`.
- * The artwork shrinks to leave `reservedHeight` for the rest.
+ * The frame of the screens before sign-in: artwork and titles, then the form in
+ * `children`, beside them in landscape. The artwork shrinks to leave
+ * `reservedHeight`, scaled with the text, for the rest.
  */
 export function WelcomeLayout({
   title,
@@ -24,38 +29,53 @@ export function WelcomeLayout({
   children,
 }) {
   const styles = useStyles();
-  const { height, isTablet, isLandscape } = useWindowLayout();
+  const bottomInset = useBottomInset();
+  const { height, fontScale, isTablet, isLandscape } = useWindowLayout();
+  const freeHeight =
+    height -
+    (isLandscape ? LANDSCAPE_RESERVED_HEIGHT : reservedHeight) * fontScale;
   const artworkWidth = Math.min(
-    Math.max(height - reservedHeight, MIN_ARTWORK_WIDTH),
+    Math.max(freeHeight, MIN_ARTWORK_WIDTH),
     MAX_ARTWORK_WIDTH,
   );
-  const isShortWindow = isLandscape && !isTablet;
-  const actionRow = (
-    <View style={[styles.actions, isTablet && styles.inlineActions]}>
-      {actions}
-    </View>
-  );
+  const hasFooter = !isTablet && !isLandscape;
+  const columnStyle = [styles.column, isLandscape && styles.sideColumn];
 
   return (
-    <Screen isScrollable footer={isTablet ? undefined : actionRow}>
-      <View style={[styles.content, isTablet && styles.centered]}>
-        <View style={[styles.hero, isShortWindow && styles.sideBySide]}>
-          <PrintFan
-            left={<MountainScene />}
-            center={<SunsetScene />}
-            right={<LighthouseScene />}
-            style={[styles.artwork, { width: artworkWidth }]}
-          />
-          <View style={styles.titles}>
-            <Text role="heading" variant={titleVariant}>
-              {title}
-            </Text>
-            {subtitle}
+    <Screen
+      footer={
+        hasFooter && (
+          <View style={[styles.actions, styles.footerActions]}>{actions}</View>
+        )
+      }
+    >
+      <FormScrollView
+        contentContainerStyle={[
+          styles.scrollContent,
+          !hasFooter && [styles.centered, { paddingBottom: bottomInset }],
+        ]}
+      >
+        <View style={[styles.content, isLandscape && styles.sideBySide]}>
+          <View style={columnStyle}>
+            <PrintFan
+              left={<MountainScene />}
+              center={<SunsetScene />}
+              right={<LighthouseScene />}
+              style={[styles.artwork, { width: artworkWidth }]}
+            />
+            <View>
+              <Text role="heading" variant={titleVariant}>
+                {title}
+              </Text>
+              {subtitle}
+            </View>
+          </View>
+          <View style={columnStyle}>
+            {children}
+            {!hasFooter && <View style={styles.actions}>{actions}</View>}
           </View>
         </View>
-        {children}
-        {isTablet && actionRow}
-      </View>
+      </FormScrollView>
     </Screen>
   );
 }

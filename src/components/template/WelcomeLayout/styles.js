@@ -1,20 +1,21 @@
 import { createStyleHook } from '@/theme';
 
 export const useStyles = createStyleHook(({ spacing }) => ({
-  content: {
-    flexGrow: 1,
-    gap: spacing.large,
-    paddingHorizontal: spacing.small,
-  },
-  centered: { justifyContent: 'center', paddingHorizontal: 44 },
-  hero: { gap: spacing.huge, paddingVertical: spacing.small },
-  sideBySide: { flexDirection: 'row', alignItems: 'center' },
-  artwork: { maxWidth: '100%', alignSelf: 'center' },
-  titles: { flexShrink: 1 },
-  actions: {
+  scrollContent: { flexGrow: 1 },
+  centered: { justifyContent: 'center' },
+  content: { alignItems: 'center', gap: spacing.huge, padding: spacing.huge },
+  sideBySide: {
     flexDirection: 'row',
-    gap: spacing.medium,
-    paddingHorizontal: spacing.small,
+    justifyContent: 'center',
+    gap: 2 * spacing.huge,
   },
-  inlineActions: { marginTop: spacing.large, paddingHorizontal: 0 },
+  column: { width: '100%', maxWidth: 440, gap: spacing.large },
+  sideColumn: { flexShrink: 1 },
+  artwork: {
+    maxWidth: '100%',
+    alignSelf: 'center',
+    marginBottom: spacing.small,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
+  footerActions: { paddingHorizontal: spacing.small },
 }));

@@ -9,8 +9,8 @@ import {
   groupAlbumsByPlace,
   groupAlbumsByYear,
 } from '../groupAlbums';
-import { GroupHeader } from '../GroupHeader/GroupHeader';
-import { useColumnCount } from '../useColumnCount';
+import { HeaderRow } from '../HeaderRow/HeaderRow';
+import { useColumnCount } from '../columns';
 import { useStyles } from './styles';
 
 // By default FlashList holds the visible rows still, which would leave an album
@@ -34,11 +34,12 @@ export function AlbumList({ albums, grouping, refreshControl, onAlbumPress }) {
   }, [albums, grouping, columnCount, i18n.language]);
 
   function renderRow({ item: row }) {
-    if (row.type === 'header') {
+    if (row.type === 'headers') {
       return (
-        <GroupHeader
-          title={row.title ?? t(`untitledGroup.${grouping}`)}
-          albumCount={row.albumCount}
+        <HeaderRow
+          headers={row.headers}
+          columnCount={columnCount}
+          fallbackTitle={t(`untitledGroup.${grouping}`)}
         />
       );
     }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Skeleton } from '@/components/atoms';
 import { CardRow } from '../CardRow/CardRow';
 import { CollageSkeleton } from '../Collage/Collage';
-import { useColumnCount } from '../useColumnCount';
+import { useColumnCount } from '../columns';
 import { useStyles } from './styles';
 
 const ROW_INDEXES = [0, 1, 2];

@@ -1,10 +1,11 @@
 import { createStyleHook } from '@/theme';
+import { COLUMN_GAP } from '../columns';
 
 export const useStyles = createStyleHook(
   ({ colors, spacing, borderWidths }) => ({
     row: {
       flexDirection: 'row',
-      gap: spacing.huge + spacing.small,
+      gap: COLUMN_GAP,
       marginHorizontal: spacing.large,
       paddingTop: spacing.medium,
       paddingBottom: spacing.medium,

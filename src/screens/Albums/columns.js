@@ -1,5 +1,7 @@
 import { useWindowLayout } from '@/theme';
 
+export const COLUMN_GAP = 24;
+
 const TWO_COLUMN_MIN_WIDTH = 560;
 const THREE_COLUMN_MIN_WIDTH = 800;
 const LARGE_FONT_SCALE = 1.3;
