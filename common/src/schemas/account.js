@@ -20,7 +20,7 @@ export const newPasswordSchema = z
   .min(MIN_PASSWORD_LENGTH)
   .max(MAX_PASSWORD_LENGTH);
 
-export const enteredPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+const enteredPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
 export const loginSchema = z.object({
   username: usernameSchema,

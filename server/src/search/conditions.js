@@ -5,6 +5,8 @@ import {
   buildPhotoVisibilitySql,
 } from '../albums/visibility.js';
 
+const MAX_ALBUMS_FOR_INDEX_MATCH = 50;
+
 /**
  * Returns `[{ prefixQuery, albumIds }]`, one for each word of `text`, where
  * `albumIds` are the visible albums whose title matches that word.
@@ -28,6 +30,15 @@ export async function resolveSearchTerms(db, userId, text = '') {
   return rows;
 }
 
+// `&&` can use an index, but compares a scanned photo with every album in turn.
+// `= ANY` uses no index here, but looks the album up in a hash table.
+function buildAlbumMatchSql(albumIdsSql, albumCount) {
+  return albumCount <= MAX_ALBUMS_FOR_INDEX_MATCH
+    ? `album_ids && ${albumIdsSql}`
+    : `EXISTS (SELECT FROM unnest(album_ids) AS album_id
+               WHERE album_id = ANY (${albumIdsSql}))`;
+}
+
 /**
  * Returns `{ whereSql, values }`: the condition for photos that `userId` (which
  * is $1) can see and that match `filters` and all `terms`.
@@ -43,11 +54,15 @@ export function buildSearchCondition({ userId, filters, terms }) {
 
   for (const { prefixQuery, albumIds } of terms) {
     const wordMatch = `search_words @@ ${addValue(prefixQuery)}::tsquery`;
-    conditions.push(
-      albumIds.length > 0
-        ? `(${wordMatch} OR album_ids && ${addValue(albumIds)})`
-        : wordMatch,
-    );
+    if (albumIds.length === 0) {
+      conditions.push(wordMatch);
+    } else {
+      const titleMatch = buildAlbumMatchSql(
+        addValue(albumIds),
+        albumIds.length,
+      );
+      conditions.push(`(${wordMatch} OR ${titleMatch})`);
+    }
   }
   if (q && terms.length === 0) {
     conditions.push('false');

@@ -94,6 +94,13 @@ describe('a search', () => {
     ]);
   });
 
+  test('matches a word that is in more than 50 album titles', async () => {
+    for (let index = 0; index < 50; index += 1) {
+      await createTestAlbum(owner, { title: `Mer ${index}` });
+    }
+    assert.deepEqual(await searchNames(member, { q: 'mer 2019' }), ['tromso']);
+  });
+
   test('counts the visible matches beyond the page', async () => {
     const response = await member.get('/search?person=Mum&limit=1');
     assert.equal(response.json().totalCount, 2);
