@@ -143,4 +143,9 @@ export default [
     ].map(pattern => [pattern, '**/*.{js,jsx}']),
     languageOptions: { globals: globals.browser },
   },
+  {
+    // The geodata build has its own dependencies, which are rarely installed.
+    files: ['tools/geodata/*.js'],
+    rules: { 'import-x/no-unresolved': ['error', { ignore: ['^[^.]'] }] },
+  },
 ];
