@@ -47,15 +47,21 @@ function isUnreachable(from, to) {
   return getDistanceKm(from, to) / getTravelHours(from, to) > MAX_TRAVEL_KMH;
 }
 
-function isOffRoute(previous, visit, next) {
-  if (!previous && !next) {
+function isOffRoute(visits, index) {
+  const [previous, visit, next] = [-1, 0, 1].map(step => visits[index + step]);
+  if (previous && next) {
+    const detourKm =
+      getDistanceKm(previous, visit) + getDistanceKm(visit, next);
+    return detourKm > STRAY_DETOUR_FACTOR * getDistanceKm(previous, next);
+  }
+  // An unreachable first or last visit is the stray only if a third visit
+  // shows that its neighbour is not.
+  if (visits.length < 3) {
     return false;
   }
-  if (!previous || !next) {
-    return isUnreachable(previous ?? visit, next ?? visit);
-  }
-  const detourKm = getDistanceKm(previous, visit) + getDistanceKm(visit, next);
-  return detourKm > STRAY_DETOUR_FACTOR * getDistanceKm(previous, next);
+  return next
+    ? isUnreachable(visit, next) && !isOffRoute(visits, index + 1)
+    : isUnreachable(previous, visit) && !isOffRoute(visits, index - 1);
 }
 
 /**
@@ -72,8 +78,6 @@ export function removeStrayVisits(visits) {
     return confirmedVisits;
   }
   return visits.filter(
-    (visit, index) =>
-      visit.photoCount > 1 ||
-      !isOffRoute(visits[index - 1], visit, visits[index + 1]),
+    (visit, index) => visit.photoCount > 1 || !isOffRoute(visits, index),
   );
 }

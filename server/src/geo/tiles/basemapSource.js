@@ -10,16 +10,20 @@ let poolPromise;
 
 // Renderers are child processes that exit when idle, which returns their
 // memory to the system; a thread's native allocations would stay.
-async function createPool() {
+async function createPool(logger) {
   const { Tinypool } = await import('tinypool');
-  return new Tinypool({
+  const pool = new Tinypool({
     filename: new URL('../basemap/renderWorker.js', import.meta.url).href,
     runtime: 'child_process',
     serialization: 'advanced',
+    execArgv: [],
     minThreads: 0,
     maxThreads: RENDERER_COUNT,
     idleTimeout: RENDERER_IDLE_TIMEOUT_MS,
   });
+  // Without a listener, the exit of an idle renderer would end the server.
+  pool.on('error', error => logger.warn({ err: error }, 'A renderer exited'));
+  return pool;
 }
 
 /** Stops the renderers. A later tile starts them again. */
@@ -29,19 +33,21 @@ export async function stopRenderers() {
   await pool?.destroy();
 }
 
-/** The tile source that draws from the bundled data. */
-export const basemapSource = {
-  maxAgeMs: Infinity,
+/** Returns the tile source that draws from the bundled data. */
+export function createBasemapSource(logger) {
+  return {
+    maxAgeMs: Infinity,
 
-  async getCacheKey({ scheme, z, x, y }) {
-    const { basemap } = await getGeodataVersions();
-    return `${basemap}-${STYLE_VERSION}-${scheme}-${z}-${x}-${y}`;
-  },
+    async getCacheKey({ scheme, z, x, y }) {
+      const { basemap } = await getGeodataVersions();
+      return `${basemap}-${STYLE_VERSION}-${scheme}-${z}-${x}-${y}`;
+    },
 
-  async loadTile({ scheme, z, x, y }) {
-    poolPromise ??= createPool();
-    const pool = await poolPromise;
-    // The PNG arrives from the child process as a plain Uint8Array.
-    return Buffer.from(await pool.run({ scheme, z, x, y }));
-  },
-};
+    async loadTile({ scheme, z, x, y }) {
+      poolPromise ??= createPool(logger);
+      const pool = await poolPromise;
+      // The PNG arrives from the child process as a plain Uint8Array.
+      return Buffer.from(await pool.run({ scheme, z, x, y }));
+    },
+  };
+}

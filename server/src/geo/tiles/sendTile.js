@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ApiError } from '../../http/ApiError.js';
-import { basemapSource } from './basemapSource.js';
+import { createBasemapSource } from './basemapSource.js';
 import { detectImageType } from './imageType.js';
 import { readCachedTile, writeCachedTile } from './tileCache.js';
 import { getTileSettings } from './tileSettings.js';
@@ -57,11 +57,11 @@ async function loadThroughCache({ config, logger }, source, key, tile) {
 
 /** Sends the tile `{ scheme, z, x, y }`. The caller authorizes the request. */
 export async function sendTile(context, reply, tile) {
-  const { config } = context;
+  const { config, logger } = context;
   assertTileExists(config, tile);
   const source = config.tileUpstreamUrl
     ? createUpstreamSource(config.tileUpstreamUrl)
-    : basemapSource;
+    : createBasemapSource(logger);
   const key = await source.getCacheKey(tile);
   if (!pendingLoadsByKey.has(key)) {
     pendingLoadsByKey.set(
