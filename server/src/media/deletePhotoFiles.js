@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { enqueueJob, removeJob } from '../jobs/queue.js';
+import { cancelDisplayJobs } from './displayJobs.js';
 import { findPhotoFile } from './queries.js';
 import { getOriginalPath, listPossibleRenditionPaths } from './storage.js';
 
@@ -19,7 +20,7 @@ export function cancelFileDeletion(db, { id }) {
   return removeJob(db, { taskName: TASK_NAME, photoId: id });
 }
 
-/** Deletes a photo's original and renditions, unless its row exists. */
+/** Deletes a photo's original, renditions and display job, unless its row exists. */
 export async function deletePhotoFiles({ config, db }, photo) {
   if (await findPhotoFile(db, photo.id)) {
     return;
@@ -29,4 +30,5 @@ export async function deletePhotoFiles({ config, db }, photo) {
     ...listPossibleRenditionPaths(config, photo.id),
   ];
   await Promise.all(filePaths.map(filePath => rm(filePath, { force: true })));
+  await cancelDisplayJobs(db, photo.id);
 }

@@ -1,4 +1,4 @@
-import { enqueueJob, getJobState } from '../jobs/queue.js';
+import { enqueueJob, getJobState, removeJob } from '../jobs/queue.js';
 
 // A named queue runs one job at a time, which leaves a worker for the images.
 const JOBS_BY_KIND = {
@@ -13,4 +13,10 @@ export function scheduleDisplayJob(db, { id, kind }) {
 
 export function getDisplayJobState(db, { id, kind }) {
   return getJobState(db, { ...JOBS_BY_KIND[kind], photoId: id });
+}
+
+export async function cancelDisplayJobs(db, photoId) {
+  for (const { taskName } of Object.values(JOBS_BY_KIND)) {
+    await removeJob(db, { taskName, photoId });
+  }
 }

@@ -65,8 +65,8 @@ function commitPhoto(db, photo, request) {
  *
  * `request` is `{ sourcePath, fileName, uploaderId, albumId?,
  * shouldWriteEvent?, fallback?, canDeferDisplay? }`. parseMetadata describes
- * `fallback`. `canDeferDisplay` lets a job make a large JPEG's display image,
- * which halves the wait and costs a second decode.
+ * `fallback`. `canDeferDisplay` lets a job make the display image where that
+ * shortens the wait.
  */
 export async function ingestFile(context, request) {
   const { db } = context;

@@ -2,12 +2,11 @@ import { withLibraryLock } from '../database/transaction.js';
 import { ApiError } from '../http/ApiError.js';
 import { deletePhotoFiles } from './deletePhotoFiles.js';
 import { getDisplayJobState, scheduleDisplayJob } from './displayJobs.js';
-import { createMissingOriginalError } from './mediaErrors.js';
 import { findPhotoFile, setDisplayReady } from './queries.js';
 import {
-  getOriginalPath,
   getRenditionPath,
   hasFile,
+  locateOriginal,
   writeRenditions,
 } from './storage.js';
 
@@ -26,19 +25,15 @@ async function renderVariant(originalPath, photo, variant) {
 }
 
 async function renderAndStore(context, photo, variant) {
-  const originalPath = getOriginalPath(context.config, photo);
-  if (!(await hasFile(originalPath))) {
-    throw createMissingOriginalError(photo);
-  }
+  const originalPath = await locateOriginal(context.config, photo);
   const renditions = await renderVariant(originalPath, photo, variant);
   await writeRenditions(context.config, photo, renditions);
   // Has an effect only if the photo was deleted in the meantime.
   await deletePhotoFiles(context, photo);
-  return renditions[variant];
 }
 
 /**
- * Stores and returns a missing thumbnail or display image. Concurrent calls
+ * Stores a missing thumbnail or display image. Concurrent calls
  * for one rendition share the work.
  */
 export function createRendition(context, photo, variant) {

@@ -15,6 +15,11 @@ import {
 // For small files, this costs less CPU time than fs/promises.
 const readFileAsync = promisify(readFile);
 
+const IMAGE_TYPES_BY_VARIANT = {
+  thumbnail: 'image/webp',
+  display: 'image/jpeg',
+};
+
 // A photo's pixels never change. `private` keeps them out of shared caches.
 const CACHE_CONTROL = 'private, max-age=31536000, immutable';
 
@@ -50,33 +55,46 @@ function sendFile(reply, { statusCode, headers, stream }, mimeType) {
     .send(statusCode === 304 ? undefined : stream);
 }
 
+async function sendImageRendition(context, request, reply, photo, variant) {
+  const filePath = getRenditionPath(context.config, photo, variant);
+  let file = await openFile(request, filePath);
+  if (!file) {
+    await createRendition(context, photo, variant);
+    file = await openFile(request, filePath);
+  }
+  if (!file) {
+    throw new ApiError('NOT_FOUND', `Photo ${photo.id} has been deleted`);
+  }
+  return sendFile(reply, file, IMAGE_TYPES_BY_VARIANT[variant]);
+}
+
 // A grid requests hundreds of these, and one read is twice as fast as a stream.
 async function sendThumbnail(context, request, reply, photo) {
-  const etag = `"${photo.id}"`;
-  const headers = { etag, 'cache-control': CACHE_CONTROL };
-  if (request.headers['if-none-match']?.includes(etag)) {
+  const headers = { etag: `"${photo.id}"`, 'cache-control': CACHE_CONTROL };
+  if (request.headers['if-none-match']?.includes(headers.etag)) {
     return reply.code(304).headers(headers).send();
   }
   const filePath = getRenditionPath(context.config, photo, 'thumbnail');
-  const stored = await readFileAsync(filePath).catch(ignoreMissingFile);
-  const thumbnail =
-    stored ?? (await createRendition(context, photo, 'thumbnail'));
-  return reply.headers(headers).type('image/webp').send(thumbnail);
+  const content = await readFileAsync(filePath).catch(ignoreMissingFile);
+  if (!content || request.headers.range) {
+    return sendImageRendition(context, request, reply, photo, 'thumbnail');
+  }
+  return reply
+    .headers(headers)
+    .type(IMAGE_TYPES_BY_VARIANT.thumbnail)
+    .send(content);
 }
 
 async function sendDisplay(context, request, reply, photo) {
-  const filePath = getRenditionPath(context.config, photo, 'display');
-  const mimeType = photo.kind === 'video' ? 'video/mp4' : 'image/jpeg';
-  const file = await openFile(request, filePath);
-  if (file) {
-    return sendFile(reply, file, mimeType);
+  if (photo.kind === 'image') {
+    return sendImageRendition(context, request, reply, photo, 'display');
   }
-  if (photo.kind === 'video') {
+  const filePath = getRenditionPath(context.config, photo, 'display');
+  const file = await openFile(request, filePath);
+  if (!file) {
     throw await requestDisplayVideo(context, photo);
   }
-  await createRendition(context, photo, 'display');
-  // If the photo has been deleted meanwhile, createRendition now throws.
-  return sendDisplay(context, request, reply, photo);
+  return sendFile(reply, file, 'video/mp4');
 }
 
 async function sendOriginal(context, request, reply, photo) {

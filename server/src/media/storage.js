@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { constants, createReadStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { createMissingOriginalError } from './mediaErrors.js';
 
 const HASH_CHUNK_BYTES = 1024 * 1024;
 const TEMPORARY_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
@@ -57,6 +58,15 @@ export function ignoreMissingFile(error) {
 
 export async function hasFile(filePath) {
   return (await fs.stat(filePath).catch(ignoreMissingFile)) !== null;
+}
+
+/** Returns the path of a photo's original, which must exist. */
+export async function locateOriginal(config, photo) {
+  const originalPath = getOriginalPath(config, photo);
+  if (!(await hasFile(originalPath))) {
+    throw createMissingOriginalError(photo);
+  }
+  return originalPath;
 }
 
 /** Returns the file's SHA-256 as a Buffer. */

@@ -3,8 +3,8 @@ import { scheduleDisplayJob } from './displayJobs.js';
 import { findPhotoFile, setDisplayReady } from './queries.js';
 import {
   flushToDisk,
-  getOriginalPath,
   getRenditionPath,
+  locateOriginal,
   moveDurably,
   withTemporaryPath,
 } from './storage.js';
@@ -12,7 +12,7 @@ import { encodeVideo } from './video/encodeVideo.js';
 import { probeVideo } from './video/probeVideo.js';
 
 async function writeDisplayVideo(config, photo, signal) {
-  const originalPath = getOriginalPath(config, photo);
+  const originalPath = await locateOriginal(config, photo);
   const video = await probeVideo(originalPath, photo.mimeType);
   await withTemporaryPath(config, async temporaryPath => {
     await encodeVideo(video, temporaryPath, signal);

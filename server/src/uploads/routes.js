@@ -15,13 +15,12 @@ const SUMMARIES_BY_METHOD = {
 const completionSchema = z.object({ albumId: idSchema.nullish() });
 
 async function registerTusRoutes(app, { context }) {
-  let tusHandlerPromise;
+  let tusHandler;
 
   async function handleTusRequest(request, reply) {
-    tusHandlerPromise ??= import('./tusHandler.js').then(tus =>
-      tus.createTusHandler(context),
-    );
-    return (await tusHandlerPromise)(request, reply);
+    const { createTusHandler } = await import('./tusHandler.js');
+    tusHandler ??= await createTusHandler(context);
+    return tusHandler(request, reply);
   }
 
   // The tus server streams the body to disk itself.

@@ -1,9 +1,10 @@
 import { MAX_UPLOAD_BYTES } from '@homeroll/common/limits';
 import { ERRORS, Server } from '@tus/server';
-import { statfs } from 'node:fs/promises';
+import { mkdir, statfs } from 'node:fs/promises';
 import { v7 as createUuid } from 'uuid';
 import { ApiError } from '../http/ApiError.js';
 import { normalizeFileName } from '../media/fileName.js';
+import { getUploadDirectory } from '../media/storage.js';
 import { UploadStore } from './UploadStore.js';
 
 // Room for renditions, and for PostgreSQL if it shares the disk.
@@ -13,6 +14,7 @@ const ERROR_CODES_BY_TUS_STATUS = {
   404: 'NOT_FOUND',
   409: 'UPLOAD_OFFSET_MISMATCH',
   410: 'NOT_FOUND',
+  500: 'INTERNAL_ERROR',
 };
 
 const TUS_RESPONSE_HEADERS = [
@@ -33,6 +35,9 @@ async function assertFreeSpace({ dataDirectory }, neededBytes) {
 }
 
 async function assertAcceptableSize(config, sizeBytes) {
+  if (!Number.isInteger(sizeBytes)) {
+    throw new ApiError('INVALID_INPUT', 'Upload-Length must be an integer');
+  }
   if (sizeBytes > MAX_UPLOAD_BYTES) {
     throw new ApiError(
       'FILE_TOO_LARGE',
@@ -57,8 +62,10 @@ function createWebRequest(request) {
 }
 
 /** Returns a Fastify handler of the tus protocol. The caller authorizes. */
-export function createTusHandler(context) {
+export async function createTusHandler(context) {
   const { config } = context;
+  // The store's own attempt ends the process if it fails, as on a full disk.
+  await mkdir(getUploadDirectory(config), { recursive: true });
   const userIdsByRequest = new WeakMap();
 
   const server = new Server({
@@ -81,9 +88,9 @@ export function createTusHandler(context) {
       if (error === ERRORS.FILE_WRITE_ERROR) {
         await assertFreeSpace(config, 0);
       }
-      // Only the protocol's own errors have a `status_code`.
-      if (!(error.status_code < 500)) {
-        throw error.body ? new Error(error.body) : error;
+      // The protocol's own errors are plain objects, and become the response.
+      if (error instanceof Error && !error.status_code) {
+        throw error;
       }
     },
   });

@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 const UPLOADS_PATH = '/api/v1/uploads';
 
 export function sendTusRequest(app, headers, request) {
@@ -64,4 +66,11 @@ export async function sendFile(
 export async function uploadFile(app, headers, { albumId, ...file }) {
   const uploadPath = await sendFile(app, headers, file);
   return completeUpload(app, headers, { uploadPath, albumId });
+}
+
+/** Uploads as a user of createTestServer, and returns the Photo. */
+export async function uploadPhoto(server, user, file) {
+  const response = await uploadFile(server.app, user.headers, file);
+  assert.equal(response.statusCode, 200, response.body);
+  return response.json();
 }

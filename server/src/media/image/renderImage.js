@@ -39,9 +39,15 @@ async function createDisplayImage(filePath, header) {
   return iccProfile ? attachIccProfile(jpeg, iccProfile) : jpeg;
 }
 
-// Only JPEG decodes faster at a reduced size.
-function isLargeJpeg({ format, autoOrient: size }) {
-  return format === 'jpeg' && fitSize(size, DISPLAY_BOUNDS).width < size.width;
+// A JPEG decodes faster at thumbnail size, so making the thumbnail alone halves
+// the wait. The second decode adds a third to the CPU time, which only pays
+// while no other image competes for it.
+function shouldDeferDisplay({ format, autoOrient: size }) {
+  return (
+    format === 'jpeg' &&
+    fitSize(size, DISPLAY_BOUNDS).width < size.width &&
+    limitDecodes.activeCount === 0
+  );
 }
 
 export async function renderDisplayImage(filePath) {
@@ -55,7 +61,7 @@ export async function renderDisplayImage(filePath) {
 export async function renderImage(filePath, { canDeferDisplay }) {
   const header = await readHeader(filePath);
   const size = header.autoOrient;
-  if (canDeferDisplay && isLargeJpeg(header)) {
+  if (canDeferDisplay && shouldDeferDisplay(header)) {
     const thumbnail = await encodeOriginal(encodeThumbnail, filePath, header);
     return { ...size, renditions: { thumbnail } };
   }

@@ -12,7 +12,7 @@ export function extractPoster(video) {
     `tpad=stop_mode=clone:stop=${POSTER_FRAME_INDEX}`,
     `trim=start_frame=${POSTER_FRAME_INDEX}`,
     ...getFrameFilters(video, THUMBNAIL_BOUNDS),
-    'scale=in_color_matrix=bt709:in_range=tv',
+    'scale=in_color_matrix=bt709:in_range=tv:flags=accurate_rnd+full_chroma_int',
     'format=rgb24',
   ];
   return readFfmpegOutput([

@@ -2,13 +2,17 @@ import { fitSize } from '../dimensions.js';
 
 const MIN_HD_SHORT_SIDE = 720;
 
-const TONE_MAP_FILTERS = [
-  'zscale=transfer=linear:npl=100',
-  'format=gbrpf32le',
-  'zscale=primaries=bt709',
-  'tonemap=hable:desat=0',
-  'zscale=transfer=bt709:matrix=bt709:range=tv',
-];
+function getToneMapFilters({ colorMatrix, colorPrimaries }) {
+  return [
+    // zscale refuses a frame with an untagged matrix or primaries.
+    `setparams=colorspace=${colorMatrix ?? 'bt2020nc'}:color_primaries=${colorPrimaries ?? 'bt2020'}`,
+    'zscale=transfer=linear:npl=100',
+    'format=gbrpf32le',
+    'zscale=primaries=bt709',
+    'tonemap=hable:desat=0',
+    'zscale=transfer=bt709:matrix=bt709:range=tv',
+  ];
+}
 
 // Players assume BT.709 for untagged HD video; ffmpeg always assumes BT.601.
 function getInputMatrix(video) {
@@ -29,7 +33,7 @@ export function getFrameFilters(video, bounds) {
   const { width, height } = fitSize(video, bounds);
   const scaleFilter = `scale=${roundToEven(width)}:${roundToEven(height)}`;
   const colorFilters = video.isHdr
-    ? [scaleFilter, ...TONE_MAP_FILTERS]
+    ? [scaleFilter, ...getToneMapFilters(video)]
     : [
         `${scaleFilter}:in_color_matrix=${getInputMatrix(video)}:out_color_matrix=bt709:out_range=tv`,
       ];

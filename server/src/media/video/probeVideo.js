@@ -52,6 +52,7 @@ export async function probeVideo(filePath, mimeType) {
     videoCodec: video.codec_name,
     pixelFormat: video.pix_fmt,
     colorMatrix: video.color_space ?? null,
+    colorPrimaries: video.color_primaries ?? null,
     hasSquarePixels: getPixelAspectRatio(video) === 1,
     isHdr: HDR_TRANSFERS.includes(video.color_transfer),
     isInterlaced: INTERLACED_FIELD_ORDERS.includes(video.field_order),
