@@ -31,8 +31,8 @@ export async function prepareDevLibrary({ shouldReset }) {
     hasDatabase(client, DEV_LIBRARY.databaseName),
   );
   if (shouldReset || !isDatabasePresent || !existsSync(MARKER_PATH)) {
-    console.log('Creating the demo library. This takes about a minute, once.');
     await createLibrary(DEV_LIBRARY, async context => {
+      console.log('Creating the demo library. Later starts skip this.');
       await ensurePlaceData(context);
       await seedDemoLibrary(context);
     });

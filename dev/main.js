@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { createServer } from 'vite';
 import { getAdvertisedHost, printBanner } from './banner.js';
@@ -28,6 +27,13 @@ async function startPreview(port) {
   return preview.listen();
 }
 
+// The listeners stay, because npm forwards Ctrl-C as a second SIGINT.
+function waitForStopSignal() {
+  return new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+}
+
 await runCommand(async () => {
   const { values } = parseArgs({ options: { reset: { type: 'boolean' } } });
   const ports = await getPorts();
@@ -49,7 +55,7 @@ await runCommand(async () => {
   const metro = await startMetro({ host, port: ports.metro });
   printBanner({ serverUrl, ports });
 
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  await waitForStopSignal();
   await Promise.all(
     [metro, preview, provider, server].map(service => service.close()),
   );

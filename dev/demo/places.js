@@ -3,6 +3,7 @@ function createPlace(name, country, lat, lon, sceneNames) {
 }
 
 const SEASIDE = ['coast', 'beach', 'village'];
+const ISLANDS = ['beach', 'village', 'coast'];
 const TOWN = ['village', 'meadow', 'city'];
 const HIGHLANDS = ['mountains', 'lake', 'meadow'];
 const METROPOLIS = ['city', 'lake', 'coast'];
@@ -21,9 +22,9 @@ export const PLACES = {
   innsbruck: createPlace('Innsbruck', 'Austria', 47.2627, 11.3945, HIGHLANDS),
   salzburg: createPlace('Salzburg', 'Austria', 47.7994, 13.044, COUNTRYSIDE),
   vienna: createPlace('Vienna', 'Austria', 48.2085, 16.3721, TOWN),
-  piraeus: createPlace('Piraeus', 'Greece', 37.942, 23.6462, SEASIDE),
-  naxos: createPlace('Naxos', 'Greece', 37.1056, 25.3764, SEASIDE),
-  santorini: createPlace('Santorini', 'Greece', 36.4209, 25.4309, SEASIDE),
+  piraeus: createPlace('Piraeus', 'Greece', 37.942, 23.6462, ISLANDS),
+  naxos: createPlace('Naxos', 'Greece', 37.1056, 25.3764, ISLANDS),
+  santorini: createPlace('Santorini', 'Greece', 36.4209, 25.4309, ISLANDS),
   kyoto: createPlace('Kyoto', 'Japan', 35.0211, 135.7538, COUNTRYSIDE),
   tokyo: createPlace('Tokyo', 'Japan', 35.6895, 139.6917, METROPOLIS),
   losAngeles: createPlace('Los Angeles', 'United States', 34.0522, -118.2437, [

@@ -1,6 +1,7 @@
 import { getSettings, updateSettings } from './deviceSettings';
 import { deviceState } from './deviceState';
 import { runBackgroundFetch } from './platform/backgroundFetch';
+import { setAirplaneMode } from './platform/network';
 import { pressNotification } from './platform/notifications';
 import { addLibraryAssets } from './platform/photoLibrary';
 
@@ -20,6 +21,7 @@ export const device = {
   getState: () => deviceState,
   pressNotification,
   runBackgroundFetch,
+  setAirplaneMode,
   setAppState,
   updateSettings,
 };

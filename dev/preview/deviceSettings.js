@@ -3,6 +3,7 @@ const STORAGE_KEY = 'device:settings';
 const DEFAULT_SETTINGS = {
   fontScale: 1,
   hasLibraryGrid: false,
+  isAirplaneMode: false,
   isLocationWithheld: false,
   // The album of the notification that launched the app.
   initialAlbumId: null,

@@ -1,5 +1,5 @@
 /** Drives `window.device` of dev/preview in `page`. */
-export function createDeviceControls(page) {
+export function createDeviceControls(page, serverUrl) {
   function callDevice(methodName, argument) {
     return page.evaluate(
       ([name, value]) => window.device[name](value),
@@ -13,7 +13,19 @@ export function createDeviceControls(page) {
     runBackgroundFetch: () => callDevice('runBackgroundFetch'),
     setAppState: appState => callDevice('setAppState', appState),
     updateDeviceSettings: changes => callDevice('updateSettings', changes),
-    setAirplaneMode: isOffline => page.context().setOffline(isOffline),
+
+    /** Cuts off only `serverUrl`, so the app can still restart. */
+    async setAirplaneMode(isAirplaneMode) {
+      const urlPattern = `${serverUrl}/**`;
+      if (isAirplaneMode) {
+        await page.route(urlPattern, route =>
+          route.abort('internetdisconnected'),
+        );
+      } else {
+        await page.unroute(urlPattern);
+      }
+      await callDevice('setAirplaneMode', isAirplaneMode);
+    },
 
     /** Taps `locator`, and chooses `files` in the picker that it opens. */
     async pickFiles(locator, files) {

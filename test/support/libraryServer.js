@@ -9,7 +9,7 @@ import { createSession } from '../../server/src/accounts/sessions.js';
 import { getUserByUsername } from '../../server/src/accounts/users.js';
 import { ingestFile } from '../../server/src/media/ingest.js';
 import { createApiClient } from '../../server/test/support/testServer.js';
-import { cloneLibrary } from './libraryTemplates.js';
+import { cloneLibrary } from './cloneLibrary.js';
 
 async function getUsers(db) {
   const users = await Promise.all(

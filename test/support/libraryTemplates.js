@@ -1,6 +1,3 @@
-import { randomBytes } from 'node:crypto';
-import { cp, mkdtemp } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { listDemoPhotoPaths } from '../../dev/demo/pictures.js';
@@ -9,7 +6,6 @@ import { seedDemoLibrary } from '../../dev/demo/seedDemoLibrary.js';
 import { seedMembers } from '../../dev/demo/seedMembers.js';
 import { createLibrary } from '../../dev/library.js';
 import {
-  createDatabase,
   dropDatabase,
   hasDatabase,
   withMaintenanceClient,
@@ -37,7 +33,7 @@ const SEEDS_BY_LIBRARY_NAME = {
   },
 };
 
-async function getTemplate(libraryName) {
+async function loadTemplate(libraryName) {
   const getDatabaseName = key => `homeroll_seed_${libraryName}_${key}`;
   const getLibrary = ({ key, directory }) => ({
     databaseName: getDatabaseName(key),
@@ -69,17 +65,8 @@ async function getTemplate(libraryName) {
 
 const templatesByLibraryName = {};
 
-/** Returns a private copy of the 'new', 'empty' or 'demo' library. */
-export async function cloneLibrary(libraryName) {
-  templatesByLibraryName[libraryName] ??= getTemplate(libraryName);
-  const template = await templatesByLibraryName[libraryName];
-  const databaseName = `homeroll_clone_${randomBytes(8).toString('hex')}`;
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'homeroll-clone-'));
-  await Promise.all([
-    withMaintenanceClient(client =>
-      createDatabase(client, databaseName, template.databaseName),
-    ),
-    cp(template.dataDirectory, dataDirectory, { recursive: true }),
-  ]);
-  return { databaseName, dataDirectory };
+/** Returns the seeded 'new', 'empty' or 'demo' library, for copying only. */
+export function getTemplate(libraryName) {
+  templatesByLibraryName[libraryName] ??= loadTemplate(libraryName);
+  return templatesByLibraryName[libraryName];
 }

@@ -80,7 +80,7 @@ export async function openApp(
   await loadApp(page, previewUrl);
 
   return {
-    ...createDeviceControls(page),
+    ...createDeviceControls(page, server.baseUrl),
     gestures: createGestures(cdpSession),
     page,
     requestedUrls,

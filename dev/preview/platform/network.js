@@ -1,13 +1,19 @@
+import { getSettings, updateSettings } from '../deviceSettings';
+
+const listeners = new Set();
+
+export function setAirplaneMode(isAirplaneMode) {
+  updateSettings({ isAirplaneMode });
+  listeners.forEach(listener => listener(!isAirplaneMode));
+}
+
+// navigator.onLine is false on a machine that has only loopback, where the dev
+// server is still reachable, so a setting decides instead.
 export const network = {
   subscribe(listener) {
-    const notifyListener = () => listener(navigator.onLine);
-    window.addEventListener('online', notifyListener);
-    window.addEventListener('offline', notifyListener);
+    listeners.add(listener);
     // NetInfo also reports the current state to a new listener.
-    notifyListener();
-    return () => {
-      window.removeEventListener('online', notifyListener);
-      window.removeEventListener('offline', notifyListener);
-    };
+    listener(!getSettings().isAirplaneMode);
+    return () => listeners.delete(listener);
   },
 };
