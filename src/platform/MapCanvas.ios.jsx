@@ -16,6 +16,10 @@ const CAMERA_DURATION_MS = 400;
 // An expired tile is still shown while it reloads, and offline.
 const TILE_CACHE_MAX_AGE_SEC = 3600;
 
+// maxZoomLevel counts tiles of 512 points, which is one level. The other level
+// is a margin: MapKit draws no tile beyond maximumZ.
+const MAX_ZOOM_OFFSET = 2;
+
 export function MapCanvas({
   size,
   scheme,
@@ -48,7 +52,7 @@ export function MapCanvas({
       ref={mapRef}
       style={size}
       initialRegion={toRegion(camera, size)}
-      maxZoomLevel={tiles?.maxZoom}
+      maxZoomLevel={tiles && tiles.maxZoom - MAX_ZOOM_OFFSET}
       userInterfaceStyle={scheme}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

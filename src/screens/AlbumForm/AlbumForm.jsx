@@ -1,3 +1,49 @@
-export function AlbumFormScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Skeleton } from '@/components/atoms';
+import { ErrorState } from '@/components/molecules';
+import { Header, Screen } from '@/components/template';
+import { useAlbumQuery } from '@/services';
+import { AlbumEditor } from './AlbumEditor/AlbumEditor';
+import { useStyles } from './styles';
+
+const SKELETON_FIELDS = ['name', 'place', 'dates', 'audience'];
+
+export function AlbumFormScreen({ navigation, route }) {
+  const { t } = useTranslation('albumForm');
+  const styles = useStyles();
+  const albumId = route.params?.albumId;
+  const albumQuery = useAlbumQuery(albumId);
+
+  if (albumId === undefined) {
+    return <AlbumEditor />;
+  }
+  // The placeholder lacks the journey.
+  if (albumQuery.data && !albumQuery.isPlaceholderData) {
+    return <AlbumEditor album={albumQuery.data} />;
+  }
+
+  const header = <Header title={t('editTitle')} onClose={navigation.goBack} />;
+
+  if (albumQuery.error) {
+    return (
+      <Screen header={header}>
+        <ErrorState
+          error={albumQuery.error}
+          onRetry={albumQuery.refetch}
+          isRetrying={albumQuery.isFetching}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} isScrollable>
+      {SKELETON_FIELDS.map(field => (
+        <View key={field} style={styles.skeletonField}>
+          <Skeleton style={styles.skeletonLabel} />
+          <Skeleton style={styles.skeletonInput} />
+        </View>
+      ))}
+    </Screen>
+  );
 }

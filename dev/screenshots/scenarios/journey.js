@@ -1,0 +1,60 @@
+const ALBUM_TITLES_BY_CAPTURE = {
+  'coastal-drive': 'Coast 2023',
+  'inland-trip': 'Across the Alps by train',
+  'island-ferry': 'Island hopping',
+  'pacific-flight': 'Over the Pacific',
+  'round-trip': 'Highland loop',
+  walk: 'Picos on foot',
+  'single-stop': 'The weekend when Grandpa',
+  'no-journey': 'Present ideas',
+  invitation: 'Next summer',
+};
+
+function getMapButton(page) {
+  return page
+    .getByRole('button')
+    .filter({ has: page.getByTestId('route-map') });
+}
+
+export const scenarios = [
+  ...Object.entries(ALBUM_TITLES_BY_CAPTURE).map(([name, title]) => ({
+    name: `map-${name}`,
+    async run({ openApp, capture }) {
+      const app = await openApp({ username: 'mum' });
+      await app.openAlbum(title);
+      await capture(app.page, `journey-${name}`);
+    },
+  })),
+  {
+    name: 'failed-tiles',
+    async run({ server, openApp, capture }) {
+      server.faults.set({ kind: 'failed', path: '/api/v1/tiles/' });
+      const app = await openApp({ username: 'mum' });
+      await app.openAlbum('Coast 2023');
+      await capture(app.page, 'journey-failed-tiles');
+    },
+  },
+  {
+    name: 'full-screen',
+    async run({ openApp, capture, t }) {
+      const app = await openApp({ username: 'mum' });
+      const { page } = app;
+      await app.openAlbum('Coast 2023');
+      await getMapButton(page).tap();
+      await capture(page, 'journey-full-screen');
+
+      const name = t('journey:stop', { number: 2, name: 'Nazaré' });
+      await page.getByRole('button', { name }).tap();
+      await capture(page, 'journey-full-screen-stop');
+    },
+  },
+  {
+    name: 'full-screen-pacific',
+    async run({ openApp, capture }) {
+      const app = await openApp({ username: 'mum' });
+      await app.openAlbum('Over the Pacific');
+      await getMapButton(app.page).tap();
+      await capture(app.page, 'journey-full-screen-pacific');
+    },
+  },
+];

@@ -1,0 +1,5 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(({ spacing }) => ({
+  name: { flex: 1, marginLeft: spacing.medium },
+}));

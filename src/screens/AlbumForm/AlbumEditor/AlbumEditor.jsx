@@ -1,0 +1,119 @@
+import { MAX_ALBUM_TITLE_LENGTH } from '@homeroll/common/limits';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { Button } from '@/components/atoms';
+import { ErrorMessage, TextField } from '@/components/molecules';
+import { Header, Screen } from '@/components/template';
+import { useCreateAlbumMutation, useUpdateAlbumMutation } from '@/services';
+import { useIsOffline } from '@/store';
+import { getErrorMessage } from '@/utils/errors';
+import {
+  albumFormSchema,
+  getChangedFields,
+  getFormValues,
+} from '../albumFormValues';
+import { AudienceField } from '../AudienceField/AudienceField';
+import { DatesField } from '../DatesField/DatesField';
+import { JourneyEditor } from '../JourneyEditor/JourneyEditor';
+import { PlaceField } from '../PlaceField/PlaceField';
+import { useDiscardConfirmation } from '../useDiscardConfirmation';
+
+/** Edits `album`, or creates one without it. */
+export function AlbumEditor({ album }) {
+  const { t } = useTranslation('albumForm');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const scrollRef = useAnimatedRef();
+  const isNew = album === undefined;
+  const createAlbum = useCreateAlbumMutation();
+  const updateAlbum = useUpdateAlbumMutation(album?.id);
+  const mutation = isNew ? createAlbum : updateAlbum;
+  const savedAlbumId = mutation.data?.id;
+  const [initialValues] = useState(() => getFormValues(album));
+  const form = useForm({
+    resolver: zodResolver(albumFormSchema),
+    defaultValues: initialValues,
+  });
+
+  useDiscardConfirmation(form.formState.isDirty && !savedAlbumId);
+
+  // An effect, so that the confirmation is off before the screen is removed.
+  useEffect(() => {
+    if (savedAlbumId && isNew) {
+      navigation.replace('Album', { albumId: savedAlbumId });
+    } else if (savedAlbumId) {
+      navigation.goBack();
+    }
+  }, [savedAlbumId, isNew, navigation]);
+
+  const saveAlbum = form.handleSubmit(
+    fields => {
+      Keyboard.dismiss();
+      mutation.mutate(isNew ? fields : getChangedFields(fields, initialValues));
+    },
+    () => scrollRef.current.scrollTo({ y: 0 }),
+  );
+
+  return (
+    <Screen
+      isScrollable
+      scrollRef={scrollRef}
+      header={
+        <Header
+          title={t(isNew ? 'newTitle' : 'editTitle')}
+          onClose={navigation.goBack}
+        >
+          <Button
+            variant="primary"
+            isCompact
+            label={t('common:save')}
+            isBusy={mutation.isPending || mutation.isSuccess}
+            isDisabled={isOffline}
+            onPress={saveAlbum}
+          />
+        </Header>
+      }
+      footer={
+        mutation.error && (
+          <ErrorMessage
+            message={t('saveFailed')}
+            advice={getErrorMessage(t, mutation.error)}
+          />
+        )
+      }
+    >
+      <FormProvider {...form}>
+        <Controller
+          name="title"
+          render={({ field, fieldState: { error } }) => (
+            <TextField
+              ref={field.ref}
+              label={t('name.label')}
+              placeholder={t('name.placeholder')}
+              value={field.value}
+              error={
+                error &&
+                t([`name.errors.${error.type}`, 'invalidText'], {
+                  maxLength: MAX_ALBUM_TITLE_LENGTH,
+                })
+              }
+              autoFocus={isNew}
+              returnKeyType="done"
+              onChangeText={field.onChange}
+              onBlur={field.onBlur}
+            />
+          )}
+        />
+        <PlaceField />
+        <DatesField />
+        <AudienceField />
+        <JourneyEditor album={album} scrollRef={scrollRef} />
+      </FormProvider>
+    </Screen>
+  );
+}

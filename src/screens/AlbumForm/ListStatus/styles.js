@@ -1,0 +1,6 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(({ spacing }) => ({
+  status: { gap: spacing.large, paddingVertical: spacing.medium },
+  skeleton: { height: 36 },
+}));

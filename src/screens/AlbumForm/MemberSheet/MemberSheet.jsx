@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Button, Text } from '@/components/atoms';
+import { ListRow, Sheet } from '@/components/molecules';
+import { useUsersQuery } from '@/services';
+import { useStores } from '@/store';
+import { ListStatus } from '../ListStatus/ListStatus';
+
+const AVATAR_SIZE = 36;
+
+export function MemberSheet({ memberIds, onChange, onClose }) {
+  const { t } = useTranslation('albumForm');
+  const { session } = useStores();
+  const usersQuery = useUsersQuery();
+  const otherUsers = usersQuery.data?.filter(
+    user => user.id !== session.userId,
+  );
+
+  function toggleMember(userId) {
+    onChange(
+      memberIds.includes(userId)
+        ? memberIds.filter(memberId => memberId !== userId)
+        : [...memberIds, userId],
+    );
+  }
+
+  return (
+    <Sheet
+      isVisible
+      title={t('audience.label')}
+      onClose={onClose}
+      footer={
+        <Button variant="primary" label={t('common:done')} onPress={onClose} />
+      }
+    >
+      <View>
+        <Text color="textMuted">{t('members.hint')}</Text>
+        {!otherUsers && <ListStatus query={usersQuery} />}
+        {otherUsers?.length === 0 && <ListStatus message={t('members.none')} />}
+        {otherUsers?.map(({ id, displayName }) => (
+          <ListRow
+            key={id}
+            title={displayName}
+            accessibilityLabel={displayName}
+            leading={<Avatar name={displayName} size={AVATAR_SIZE} />}
+            isChecked={memberIds.includes(id)}
+            onPress={() => toggleMember(id)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(({ colors, borderWidths }) => ({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  showAll: { position: 'absolute', top: 9, right: 9 },
+  bottomPanel: {
+    maxHeight: '38%',
+    borderTopWidth: borderWidths.heavy,
+    borderColor: colors.border,
+  },
+  sidePanel: {
+    width: '36%',
+    maxWidth: 360,
+    borderLeftWidth: borderWidths.heavy,
+    borderColor: colors.border,
+  },
+}));

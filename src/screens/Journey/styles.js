@@ -1,0 +1,3 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(() => ({ skeleton: { flex: 1 } }));
