@@ -37,7 +37,7 @@ export const colorsByScheme = {
     danger: '#F08A74',
     onDanger: '#1A1A1A',
     hatching: 'rgba(0, 255, 0, 0.3)',
-    printShadow: 'rgba(0, 0, 0, 0.55)',
+    printShadow: 'rgba(0, 0, 0, 0.25)',
     scrim: 'rgba(0, 0, 0, 0.72)',
     mapWater: '#22282A',
   },

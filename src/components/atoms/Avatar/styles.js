@@ -5,7 +5,7 @@ export const useStyles = createStyleHook(({ colors, borderWidths }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: borderWidths.heavy,
-    borderColor: colors.border,
+    borderColor: colors.onPrimary,
     backgroundColor: colors.primary,
     transform: [{ rotate: '-2deg' }],
   },

@@ -36,7 +36,7 @@ export const useStyles = createStyleHook(
     inlineIconBox: { width: 36 },
     selected: {
       borderWidth: borderWidths.regular,
-      borderColor: colors.border,
+      borderColor: colors.onPrimary,
       backgroundColor: colors.primary,
       transform: [{ rotate: '-2deg' }],
     },
