@@ -15,11 +15,15 @@ function clampDate(date, minimumDate, maximumDate) {
   return maximumDate && date > maximumDate ? maximumDate : date;
 }
 
-/** Props not named here go to PressableField. */
+/**
+ * Without a `value`, the picker opens on `defaultDate`, or else today. Props not
+ * named here go to PressableField.
+ */
 export function DateField({
   label,
   value,
   onChange,
+  defaultDate,
   minimumDate,
   maximumDate,
   ...fieldProps
@@ -32,7 +36,9 @@ export function DateField({
 
   function openPicker() {
     Keyboard.dismiss();
-    setDraftDate(clampDate(value ?? new Date(), minimumDate, maximumDate));
+    setDraftDate(
+      clampDate(value ?? defaultDate ?? new Date(), minimumDate, maximumDate),
+    );
   }
 
   function closePicker() {

@@ -7,6 +7,8 @@ import { useWindowLayout } from '@/theme';
 import { PrintFan } from '../PrintFan/PrintFan';
 import { useStyles } from './styles';
 
+const LARGE_ARTWORK_MIN_HEIGHT = 700;
+
 /** `action` holds the props of a Button, primary unless it says otherwise. */
 export function EmptyState({
   icon,
@@ -17,7 +19,7 @@ export function EmptyState({
   refreshControl,
 }) {
   const styles = useStyles();
-  const { isLandscape, isTablet } = useWindowLayout();
+  const { height, isLandscape, isTablet } = useWindowLayout();
   const isShortWindow = isLandscape && !isTablet;
 
   return (
@@ -33,7 +35,11 @@ export function EmptyState({
         left={<Hatching />}
         center={<Icon icon={icon} size={44} color={iconColor} />}
         right={<Hatching />}
-        style={styles.artwork}
+        style={
+          height < LARGE_ARTWORK_MIN_HEIGHT
+            ? styles.smallArtwork
+            : styles.artwork
+        }
       />
       <View style={styles.texts}>
         <Text role="heading" variant="headline" isCentered>

@@ -10,6 +10,7 @@ export const useStyles = createStyleHook(({ spacing }) => ({
   },
   sideBySide: { flexDirection: 'row' },
   artwork: { width: 256 },
+  smallArtwork: { width: 176 },
   texts: {
     width: '100%',
     maxWidth: 290,

@@ -1,13 +1,14 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput } from 'react-native';
 
 // Room for the hint or the error under the input.
 const INPUT_MARGIN = 48;
 
 /** A ScrollView that brings the focused input into view above the keyboard. */
-export function FormScrollView(scrollViewProps) {
+export function FormScrollView({ ref, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
   const viewport = useRef({ offsetY: 0, height: 0 });
+  useImperativeHandle(ref, () => scrollViewRef.current, []);
 
   useEffect(() => {
     function scrollToInput(_left, top, _width, height) {

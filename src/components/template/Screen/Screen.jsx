@@ -9,9 +9,15 @@ import { useBottomInset } from './useBottomInset';
 /**
  * `isScrollable` puts `children` in a padded, scrolling column of readable
  * width; otherwise they fill the screen. `footer` stays above the keyboard.
- * The Offline banner goes under `header`.
+ * The Offline banner goes under `header`. `scrollRef` receives the ScrollView.
  */
-export function Screen({ header, footer, isScrollable = false, children }) {
+export function Screen({
+  header,
+  footer,
+  isScrollable = false,
+  scrollRef,
+  children,
+}) {
   const { isDark } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -32,6 +38,7 @@ export function Screen({ header, footer, isScrollable = false, children }) {
       <View style={[styles.body, sideInsetStyle]}>
         {isScrollable ? (
           <FormScrollView
+            ref={scrollRef}
             contentContainerStyle={[
               styles.scrollContent,
               !footer && { paddingBottom: bottomInset },
