@@ -3,6 +3,7 @@ import { createI18n } from '@/translations';
 import { shareInFlight } from '@/utils/shareInFlight';
 import { createApiClient } from './apiClient';
 import { pollEvents } from './events';
+import { createKeepAwakeLock } from './keepAwake';
 import { createQueryClient } from './queryClient';
 import { restoreQueryCache } from './queryPersistence';
 
@@ -25,6 +26,7 @@ async function createAppContext(platform) {
   const context = {
     platform,
     stores,
+    acquireKeepAwake: createKeepAwakeLock(platform),
     api: createApiClient({ platform, stores }),
     i18n: createI18n(platform.localization.getLanguageTags()),
     queryClient: createQueryClient(stores),

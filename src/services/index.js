@@ -19,6 +19,7 @@ export {
   useSsoSignInMutation,
 } from './auth';
 export { startConnectivityMonitor } from './connectivity';
+export { useKeepAwake } from './keepAwake';
 export { startSignedInTasks } from './lifecycle';
 export {
   useAddPhotosToAlbumMutation,
@@ -35,6 +36,7 @@ export {
   useRevokeShareLinkMutation,
   useShareLinksQuery,
 } from './shareLinks';
+export { useCancelUploads } from './uploads/cancelUploads';
 export { useApi } from './useApi';
 export { useMediaSource } from './useMediaSource';
-export { useClearCacheMutation } from './userData';
+export { useCacheSizeQuery, useClearCacheMutation } from './userData';

@@ -3,6 +3,7 @@ import { reaction } from 'mobx';
 import { AppState } from 'react-native';
 import { getMeQueryOptions } from './account';
 import { startQueryPersistence } from './queryPersistence';
+import { startUploadRunner } from './uploads/uploadRunner';
 
 /**
  * Starts the work that runs while a user is signed in and the interface is
@@ -13,6 +14,7 @@ export function startSignedInTasks(context) {
   const stopFunctions = [
     startQueryPersistence(context),
     startForegroundPolling(context),
+    startUploadRunner(context),
   ];
 
   // Loaded ahead so that opening an album needs no request for tile settings.

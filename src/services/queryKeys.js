@@ -16,6 +16,9 @@ export const queryKeys = {
   facets: filters => ['facets', filters],
   places: text => ['places', text],
 
+  cacheSize: ['cacheSize'],
+  deviceAssets: ['deviceAssets'],
+
   me: ['me'],
   users: ['users'],
   serverInfo: baseUrl => ['serverInfo', baseUrl],

@@ -1,5 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useAppContext } from '@/store';
+import { queryKeys } from './queryKeys';
 import { clearQueryCache } from './queryPersistence';
 
 const OWNER_KEY = 'userDataOwner';
@@ -10,6 +11,7 @@ export async function clearUserData(context) {
   clearQueryCache(context);
   stores.newPhotos.clear();
   await Promise.all([
+    stores.uploadQueue.clear(),
     platform.notifications.clearAll(),
     platform.imageCache.clear(),
     platform.fileSystem.clearTemporaryFiles(),
@@ -29,6 +31,15 @@ export async function assignUserData(context, userId) {
   keyValueStorage.setString(OWNER_KEY, owner);
 }
 
+/** The size in bytes of the cached images and map tiles. */
+export function useCacheSizeQuery() {
+  const { platform } = useAppContext();
+  return useQuery({
+    queryKey: queryKeys.cacheSize,
+    queryFn: () => platform.imageCache.getSizeBytes(),
+  });
+}
+
 /** Clears cached images, and the lists that no mounted screen shows. */
 export function useClearCacheMutation() {
   const { platform, queryClient } = useAppContext();
@@ -37,5 +48,7 @@ export function useClearCacheMutation() {
       queryClient.removeQueries({ type: 'inactive' });
       await platform.imageCache.clear();
     },
+    onSettled: () =>
+      queryClient.invalidateQueries({ queryKey: queryKeys.cacheSize }),
   });
 }

@@ -1,0 +1,148 @@
+import { makeAutoObservable, observableRef } from 'mobx';
+import { readJson, writeJson } from '@/utils/json';
+import { getSizeErrorCode, UploadItem } from './UploadItem';
+
+// One key an item, so that saving an offset does not rewrite the whole queue.
+const KEY_PREFIX = 'upload:';
+
+function sumValues(items, getValue) {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** The persistent upload queue. `startUploadRunner` sends its items. */
+export class UploadQueueStore {
+  /** In order of addition. */
+  items = [];
+
+  constructor(platform) {
+    this.platform = platform;
+    makeAutoObservable(this, { platform: false, items: observableRef });
+    this.restoreItems();
+  }
+
+  get itemsByState() {
+    const itemsByState = { uploading: [], failed: [], queued: [], done: [] };
+    for (const item of this.items) {
+      itemsByState[item.state].push(item);
+    }
+    return itemsByState;
+  }
+
+  get pendingCount() {
+    const { queued, uploading } = this.itemsByState;
+    return queued.length + uploading.length;
+  }
+
+  get unfinishedItems() {
+    const { uploading, failed, queued } = this.itemsByState;
+    return [...uploading, ...failed, ...queued];
+  }
+
+  get totalBytes() {
+    return sumValues(this.items, item =>
+      isRefusedBySize(item) ? 0 : item.file.sizeBytes,
+    );
+  }
+
+  // Computed apart from `progress`, so that a progress event reads only the
+  // uploading items.
+  get inactiveSentBytes() {
+    const { queued, done } = this.itemsByState;
+    return sumValues([...queued, ...done], item => item.sentBytes);
+  }
+
+  /** The fraction of `totalBytes` that the server has. */
+  get progress() {
+    const { uploading } = this.itemsByState;
+    const sentBytes =
+      this.inactiveSentBytes + sumValues(uploading, item => item.sentBytes);
+    return this.totalBytes === 0 ? 0 : sentBytes / this.totalBytes;
+  }
+
+  addFiles({ albumId, files, isLocationWithheld = false }) {
+    this.removeFinishedBatch();
+    const firstId = (this.items.at(-1)?.id ?? 0) + 1;
+    const addedItems = files.map(
+      (file, index) =>
+        new UploadItem({
+          id: firstId + index,
+          albumId,
+          file,
+          isLocationWithheld,
+        }),
+    );
+    this.items = [...this.items, ...addedItems];
+
+    for (const item of addedItems) {
+      const errorCode = getSizeErrorCode(item.file.sizeBytes);
+      if (errorCode) {
+        this.updateItem(item, { state: 'failed', errorCode });
+        this.deleteTemporaryCopy(item);
+      } else {
+        this.saveItem(item);
+      }
+    }
+  }
+
+  updateItem(item, changes) {
+    Object.assign(item, changes);
+    this.saveItem(item);
+  }
+
+  retryItems(items) {
+    for (const item of items) {
+      this.updateItem(item, { state: 'queued', errorCode: null });
+    }
+  }
+
+  async removeItems(items) {
+    const removedItems = new Set(items);
+    this.items = this.items.filter(item => !removedItems.has(item));
+    for (const item of items) {
+      this.platform.keyValueStorage.remove(KEY_PREFIX + item.id);
+    }
+    await Promise.all(
+      items
+        .filter(item => item.state !== 'done')
+        .map(item => this.deleteTemporaryCopy(item)),
+    );
+  }
+
+  clear() {
+    return this.removeItems(this.items);
+  }
+
+  /** Never rejects: a copy that is left behind does not fail its upload. */
+  async deleteTemporaryCopy({ file }) {
+    if (file.isTemporaryCopy) {
+      await Promise.allSettled([this.platform.fileSystem.deleteFile(file.uri)]);
+    }
+  }
+
+  removeFinishedBatch() {
+    if (this.pendingCount === 0) {
+      this.removeItems(this.itemsByState.done);
+    }
+  }
+
+  saveItem(item) {
+    writeJson(this.platform.keyValueStorage, KEY_PREFIX + item.id, {
+      ...item,
+      state: item.state === 'uploading' ? 'queued' : item.state,
+    });
+  }
+
+  restoreItems() {
+    const { keyValueStorage } = this.platform;
+    this.items = keyValueStorage
+      .getAllKeys()
+      .filter(key => key.startsWith(KEY_PREFIX))
+      .map(key => new UploadItem(readJson(keyValueStorage, key)))
+      .sort((first, second) => first.id - second.id);
+    this.removeFinishedBatch();
+  }
+}
+
+function isRefusedBySize(item) {
+  return getSizeErrorCode(item.file.sizeBytes) !== null;
+}
