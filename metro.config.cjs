@@ -1,3 +1,10 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    // Test runs create and delete thousands of files in .dev while Metro watches.
+    blockList: [defaultConfig.resolver.blockList, /\/\.dev(\/|$)/].flat(),
+  },
+});
