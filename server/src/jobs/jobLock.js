@@ -22,11 +22,11 @@ export async function withJobLock(db, job, task) {
 
 export async function unlockAbandonedJobs(db) {
   await db.query(
-    `WITH locked_jobs AS MATERIALIZED (
-       SELECT id, locked_by FROM graphile_worker.jobs WHERE locked_by IS NOT NULL
-     )
-     SELECT graphile_worker.force_unlock_workers(array_agg(locked_by))
-     FROM locked_jobs
-     WHERE pg_try_advisory_xact_lock(${getLockKeySql('id::text')})`,
+    `SELECT graphile_worker.force_unlock_workers(ARRAY(
+       SELECT locked_by FROM graphile_worker.jobs
+       WHERE locked_by IS NOT NULL
+       GROUP BY locked_by
+       HAVING bool_and(pg_try_advisory_xact_lock(${getLockKeySql('id::text')}))
+     ))`,
   );
 }

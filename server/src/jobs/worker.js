@@ -35,6 +35,7 @@ async function runMaintenance(context) {
 
 /** Resolves once `stopRequest` has stopped the runner, or it has exited. */
 async function runJobs(context, stopRequest) {
+  await unlockAbandonedJobs(context.db);
   const runner = await run({
     ...getQueueOptions(context),
     taskList: createTaskList(context),
@@ -42,6 +43,9 @@ async function runJobs(context, stopRequest) {
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
+    // Unbatched, a failure to record a job's result is an unhandled rejection,
+    // which ends the process. Batched, it ends only the runner.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
   const isRunning = await Promise.race([
     runner.promise.then(() => false),

@@ -48,7 +48,7 @@ async function assertAcceptableSize(config, sizeBytes) {
   await assertFreeSpace(config, 2 * sizeBytes);
 }
 
-function createWebRequest(request) {
+function createWebRequest(request, chunks) {
   const uploadPath = request.params.id ? `/${request.params.id}` : '';
   return new Request(`http://localhost/uploads${uploadPath}`, {
     method: request.method,
@@ -56,7 +56,7 @@ function createWebRequest(request) {
       /^(content-|tus-|upload-)/.test(name),
     ),
     // Unlike Readable.toWeb, this applies backpressure by reading on demand.
-    body: request.method === 'PATCH' ? ReadableStream.from(request.raw) : null,
+    body: request.method === 'PATCH' ? ReadableStream.from(chunks) : null,
     duplex: 'half',
   });
 }
@@ -96,9 +96,13 @@ export async function createTusHandler(context) {
   });
 
   return async function handleTusRequest(request, reply) {
-    const webRequest = createWebRequest(request);
+    const chunks = request.raw.iterator({ destroyOnReturn: false });
+    const webRequest = createWebRequest(request, chunks);
     userIdsByRequest.set(webRequest, request.user.id);
-    const response = await server.handleWeb(webRequest);
+    const response = await server.handleWeb(webRequest).finally(() => {
+      // The unread rest of a failed chunk would block its connection.
+      chunks.return().then(() => request.raw.resume());
+    });
 
     for (const name of TUS_RESPONSE_HEADERS) {
       if (response.headers.has(name)) {

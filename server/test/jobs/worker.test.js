@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, beforeEach, it } from 'node:test';
+import { closeContext, createContext } from '../../src/context.js';
+import { withLibraryLock } from '../../src/database/transaction.js';
 import { unlockAbandonedJobs, withJobLock } from '../../src/jobs/jobLock.js';
 import { listJobs, retryJob } from '../../src/jobs/queue.js';
 import { startWorker } from '../../src/jobs/worker.js';
@@ -15,6 +17,7 @@ import {
 } from '../../src/media/storage.js';
 import { findPhotoFile } from '../../src/media/queries.js';
 import { transcodeVideo } from '../../src/media/transcodeVideo.js';
+import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { assertApiError, insertTestPhoto } from '../support/fixtures.js';
 import { createJpeg, createVideo } from '../support/mediaFixtures.js';
 import { createTestServer } from '../support/testServer.js';
@@ -146,6 +149,27 @@ it('drops the failed job of a deleted video', async () => {
 it('takes over the job of a killed process', async () => {
   const photo = await insertPendingVideo({ hasOriginal: true });
   await updateJob(photo.id, `locked_by = 'killed', locked_at = now()`);
+
+  await runAllJobs();
+
+  assert.equal((await findPhotoFile(db, photo.id)).isDisplayReady, true);
+});
+
+it('finishes a job that a database outage interrupted', async () => {
+  const photo = await insertPendingVideo({ hasOriginal: true });
+  const proxy = await startDatabaseProxy(config.databaseUrl);
+  const proxiedContext = createContext({
+    ...config,
+    databaseUrl: proxy.databaseUrl,
+  });
+  const worker = startWorker(proxiedContext);
+  // The lock keeps the job from finishing before the outage.
+  await withLibraryLock(db, async () => {
+    await waitUntil(async () => (await findJob(photo.id)).state === 'running');
+    await proxy.stop();
+    await worker.stop();
+  });
+  await closeContext(proxiedContext);
 
   await runAllJobs();
 

@@ -147,6 +147,14 @@ describe('orientation', () => {
 });
 
 describe('colour', () => {
+  async function createNclxHeic() {
+    const content = await readHeicFixture();
+    // Primaries 12, transfer 13, matrix 6 and full range replace the profile.
+    const nclxBox = Buffer.from('nclx\0\x0c\0\x0d\0\x06\x80', 'latin1');
+    nclxBox.copy(content, content.indexOf('colrprof') + 'colr'.length);
+    return content;
+  }
+
   // Without its profile, the Display P3 blue has 18 more of red.
   const cases = [
     ['JPEG', () => createTestImage().withIccProfile('p3').jpeg().toBuffer()],
@@ -160,6 +168,7 @@ describe('colour', () => {
           .toBuffer(),
     ],
     ['HEIC', readHeicFixture],
+    ['HEIC without an ICC profile', createNclxHeic],
   ];
   for (const [title, createContent] of cases) {
     it(`keeps the colours of a Display P3 ${title}`, async () => {

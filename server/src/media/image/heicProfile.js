@@ -11,8 +11,8 @@ const ICC_SEGMENT_PREFIX = Buffer.from('ICC_PROFILE\0\x01\x01', 'latin1');
 const MAX_SEGMENT_PROFILE_BYTES = 65_519;
 
 async function loadDisplayP3Profile() {
-  const labelledImage = await openImage({
-    create: { width: 1, height: 1, channels: 3, background: 'black' },
+  const labelledImage = await openImage(Buffer.alloc(3), {
+    raw: { width: 1, height: 1, channels: 3 },
   })
     .withIccProfile('p3')
     .jpeg()
