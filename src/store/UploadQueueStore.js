@@ -33,9 +33,8 @@ export class UploadQueueStore {
     return queued.length + uploading.length;
   }
 
-  get unfinishedItems() {
-    const { uploading, failed, queued } = this.itemsByState;
-    return [...uploading, ...failed, ...queued];
+  get unfinishedCount() {
+    return this.pendingCount + this.itemsByState.failed.length;
   }
 
   get totalBytes() {

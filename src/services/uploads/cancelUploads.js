@@ -1,14 +1,11 @@
 import { useAppContext } from '@/store';
+import { runBatch } from '../batch';
+import { createTusClient } from './tusClient';
 
 /** Frees the partial files of `items`. The server expires any that it misses. */
 export async function deleteServerUploads(api, items) {
-  for (const { uploadId } of items.filter(item => item.uploadId)) {
-    try {
-      await api.deleteResource(`/uploads/${uploadId}`);
-    } catch {
-      return;
-    }
-  }
+  const uploadIds = items.map(item => item.uploadId).filter(Boolean);
+  await runBatch(uploadIds, createTusClient(api).deleteUpload);
 }
 
 /** Returns a function that removes `items` from the queue and the server. */

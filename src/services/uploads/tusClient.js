@@ -10,7 +10,7 @@ function encodeBase64(text) {
 }
 
 /** The requests of one upload. Aborting `signal` cancels the current one. */
-export function createTusClient(api, signal) {
+export function createTusClient(api, signal = new AbortController().signal) {
   function sendRequest(method, path, { headers, ...options }) {
     return api.withAuthorization(authorizationHeaders =>
       sendTusRequest({
@@ -54,6 +54,12 @@ export function createTusClient(api, signal) {
         resultHeader: 'Upload-Offset',
       });
       return Number(nextOffset);
+    },
+
+    async deleteUpload(uploadId) {
+      await sendRequest('DELETE', `/uploads/${uploadId}`, {
+        resultHeader: 'Tus-Resumable',
+      });
     },
 
     /** Resolves with the stored photo. */

@@ -52,12 +52,9 @@ function sendXmlHttpRequest({ method, url, headers, body, signal }) {
 
     request.onload = () => resolve(request);
     request.onerror = () => rejectAsUnreachable(request.responseText);
-    // iOS reports its own idle timeout as this event instead of an error.
+    // React Native reports a socket timeout as this event instead of an error.
     request.ontimeout = () => rejectAsUnreachable('native timeout');
-    request.onabort = () =>
-      signal.aborted
-        ? reject(signal.reason)
-        : rejectAsUnreachable(`idle for STALL_TIMEOUT_MS ${STALL_TIMEOUT_MS}`);
+    request.onabort = () => rejectAsUnreachable('cancelled or stalled');
     request.upload.onprogress = restartStallTimer;
 
     request.open(method, url);
@@ -71,5 +68,6 @@ function sendXmlHttpRequest({ method, url, headers, body, signal }) {
   }).finally(() => {
     clearTimeout(stallTimer);
     signal.removeEventListener('abort', abortRequest);
+    signal.throwIfAborted();
   });
 }
