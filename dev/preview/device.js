@@ -1,5 +1,6 @@
 import { getSettings, updateSettings } from './deviceSettings';
 import { deviceState } from './deviceState';
+import { pressBackButton } from './platform/backButton';
 import { runBackgroundFetch } from './platform/backgroundFetch';
 import { setAirplaneMode } from './platform/network';
 import { pressNotification } from './platform/notifications';
@@ -19,6 +20,7 @@ export const device = {
   addLibraryAssets,
   getSettings,
   getState: () => deviceState,
+  pressBackButton,
   pressNotification,
   runBackgroundFetch,
   setAirplaneMode,

@@ -21,5 +21,8 @@ export const fileSystem = {
 
   downloadFile,
 
+  /** Deletes the `path` that downloadFile returned, with its own directory. */
+  deleteDownload: path => deletePath(path.slice(0, path.lastIndexOf('/'))),
+
   clearTemporaryFiles: () => deletePath(DOWNLOAD_DIRECTORY),
 };

@@ -1,5 +1,6 @@
 import FastImage from '@d11/react-native-fast-image';
 
+import { backButton } from './backButton';
 import { backgroundFetch } from './backgroundFetch';
 import { clipboard } from './clipboard';
 import { DatePicker } from './DatePicker';
@@ -21,6 +22,7 @@ import { sso } from './sso';
 import { VideoPlayer } from './VideoPlayer';
 
 export const platform = {
+  backButton,
   backgroundFetch,
   clipboard,
   fileSystem,

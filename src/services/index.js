@@ -19,6 +19,7 @@ export {
   useSsoSignInMutation,
 } from './auth';
 export { startConnectivityMonitor } from './connectivity';
+export { saveToDeviceLibrary } from './deviceLibrary';
 export { useKeepAwake } from './keepAwake';
 export { startSignedInTasks } from './lifecycle';
 export {

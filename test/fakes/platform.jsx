@@ -6,6 +6,7 @@ export function createFakePlatform() {
     secureStorage: createSecureStorage(),
     keyValueStorage: createKeyValueStorage(),
     network: createNetwork(),
+    backButton: createBackButton(),
     permissions: createPermissions(),
     notifications: createNotifications(),
     localization: { getLanguageTags: jest.fn(() => ['en-GB']) },
@@ -21,6 +22,7 @@ export function createFakePlatform() {
       readChunk: jest.fn(async (uri, offset, length) => new Uint8Array(length)),
       deleteFile: mockAsync(),
       downloadFile: jest.fn(async ({ fileName }) => `/downloads/${fileName}`),
+      deleteDownload: mockAsync(),
       clearTemporaryFiles: mockAsync(),
     },
     backgroundFetch: { start: mockAsync(), stop: mockAsync() },
@@ -80,6 +82,18 @@ function createEmitter() {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+  };
+}
+
+function createBackButton() {
+  const listeners = new Set();
+  return {
+    subscribe: jest.fn(listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    }),
+    /** Returns whether a listener handled the press. */
+    press: () => [...listeners].reverse().some(listener => listener()),
   };
 }
 

@@ -22,5 +22,7 @@ export const fileSystem = {
     return writeLocalFile(DOWNLOAD_DIRECTORY_NAME, fileName, blob);
   },
 
+  deleteDownload: deleteLocalFile,
+
   clearTemporaryFiles: () => deleteLocalDirectory(DOWNLOAD_DIRECTORY_NAME),
 };

@@ -3,6 +3,7 @@ import { DatePicker } from '../components/DatePicker/DatePicker';
 import { MapCanvas } from '../components/MapCanvas/MapCanvas';
 import { VideoPlayer } from '../components/VideoPlayer/VideoPlayer';
 import { deviceState } from '../deviceState';
+import { backButton } from './backButton';
 import { backgroundFetch } from './backgroundFetch';
 import { fileSystem } from './fileSystem';
 import { imageCache } from './imageCache';
@@ -20,6 +21,7 @@ async function recordSharedItem(item) {
 
 /** Browser stand-ins for every adapter in src/platform. */
 export const platform = {
+  backButton,
   backgroundFetch,
   clipboard: {
     async setString(text) {

@@ -5,7 +5,13 @@ export {
   useConfirm,
   useToast,
 } from './OverlayProvider/OverlayProvider';
+export { usePhotoActions } from './PhotoActions/usePhotoActions';
+export { PhotoGrid } from './PhotoGrid/PhotoGrid';
 export { Screen } from './Screen/Screen';
 export { useBottomInset } from './Screen/useBottomInset';
+export { SelectionBar } from './Selection/SelectionBar';
+export { SelectionHeader } from './Selection/SelectionHeader';
+export { StartSelectionButton } from './Selection/StartSelectionButton';
+export { useSelection } from './Selection/useSelection';
 export { TabBar } from './TabBar/TabBar';
 export { WelcomeLayout } from './WelcomeLayout/WelcomeLayout';

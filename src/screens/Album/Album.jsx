@@ -1,3 +1,97 @@
-export function AlbumScreen() {
-  return null;
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, ErrorState } from '@/components/molecules';
+import {
+  Header,
+  PhotoGrid,
+  Screen,
+  SelectionHeader,
+  useSelection,
+} from '@/components/template';
+import { useAlbumQuery, usePhotosQuery } from '@/services';
+import { AlbumHeader } from './AlbumHeader/AlbumHeader';
+import { AlbumOverview } from './AlbumOverview/AlbumOverview';
+
+export function AlbumScreen({ navigation, route }) {
+  const { albumId } = route.params;
+  // A notification can replace albumId; the selection and scroll must not stay.
+  return (
+    <AlbumContent key={albumId} albumId={albumId} navigation={navigation} />
+  );
+}
+
+function AlbumContent({ albumId, navigation }) {
+  const { t } = useTranslation('album');
+  const source = useMemo(() => ({ albumId }), [albumId]);
+  const albumQuery = useAlbumQuery(albumId);
+  const photosQuery = usePhotosQuery(source);
+  const selection = useSelection();
+  const album = albumQuery.data;
+
+  async function refreshAlbum() {
+    const results = await Promise.all([
+      albumQuery.refetch(),
+      photosQuery.refetch(),
+    ]);
+    return { error: results.find(result => result.error)?.error };
+  }
+
+  if ([albumQuery, photosQuery].some(({ error }) => error?.status === 404)) {
+    return (
+      <Screen header={<Header onBack={navigation.goBack} />}>
+        <EmptyState
+          icon={EyeOff}
+          title={t('gone.title')}
+          message={t('gone.message')}
+          action={{ label: t('gone.action'), onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+
+  if (!album && albumQuery.error) {
+    return (
+      <Screen header={<Header onBack={navigation.goBack} />}>
+        <ErrorState
+          title={t('loadFailed')}
+          error={albumQuery.error}
+          isRetrying={albumQuery.isFetching}
+          onRetry={refreshAlbum}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <SelectionHeader
+          selection={selection}
+          query={photosQuery}
+          totalCount={album?.photoCount ?? 0}
+        >
+          <AlbumHeader album={album} selection={selection} />
+        </SelectionHeader>
+      }
+    >
+      <PhotoGrid
+        hasDayHeaders
+        source={source}
+        query={photosQuery}
+        selection={selection}
+        album={album}
+        header={<AlbumOverview album={album} />}
+        emptyState={
+          <EmptyState
+            icon={ImagePlus}
+            title={t('empty.title')}
+            message={t('empty.message')}
+          />
+        }
+        onRefresh={refreshAlbum}
+      />
+    </Screen>
+  );
 }

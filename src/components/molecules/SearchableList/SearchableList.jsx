@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Skeleton } from '@/components/atoms/Skeleton/Skeleton';
+import { Text } from '@/components/atoms/Text/Text';
+import { ErrorState } from '../ErrorState/ErrorState';
+import { TextField } from '../TextField/TextField';
+import { useStyles } from './styles';
+
+const SKELETON_WIDTHS = ['55%', '40%', '65%', '35%', '50%'];
+// Filtering replaces the rows, so there is no position to maintain.
+const UNANCHORED_SCROLL = { disabled: true };
+
+/**
+ * The body of a Sheet: a TextField with `fieldProps` over `items`, which the
+ * caller filters. While `items` is undefined it shows the state of `query`.
+ */
+export function SearchableList({
+  fieldProps,
+  query,
+  items,
+  getKey,
+  renderRow,
+  emptyMessage,
+}) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+
+  function renderList() {
+    if (items) {
+      return (
+        <FlashList
+          data={items}
+          keyExtractor={getKey}
+          renderItem={({ item }) => renderRow(item)}
+          ListEmptyComponent={
+            <Text color="textMuted" isCentered style={styles.emptyMessage}>
+              {emptyMessage}
+            </Text>
+          }
+          maintainVisibleContentPosition={UNANCHORED_SCROLL}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      );
+    }
+    if (query.error) {
+      return (
+        <ErrorState
+          error={query.error}
+          isRetrying={query.isFetching}
+          onRetry={query.refetch}
+        />
+      );
+    }
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('loading')}
+        style={styles.list}
+      >
+        {SKELETON_WIDTHS.map(width => (
+          <Skeleton key={width} style={[styles.rowSkeleton, { width }]} />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <TextField
+        isLabelHidden
+        isClearable
+        icon={Search}
+        placeholder={fieldProps.label}
+        autoCorrect={false}
+        style={styles.field}
+        {...fieldProps}
+      />
+      {renderList()}
+    </View>
+  );
+}

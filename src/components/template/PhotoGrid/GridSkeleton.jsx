@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Skeleton } from '@/components/atoms/Skeleton/Skeleton';
+import { GridRow } from './GridRow';
+import { useStyles } from './styles';
+import { useGridLayout } from './useGridLayout';
+
+export function GridSkeleton({ rowCount = 6, hasDayHeader = false }) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const { columnCount } = useGridLayout();
+
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')}>
+      {hasDayHeader && <Skeleton style={styles.dayHeaderSkeleton} />}
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <GridRow
+          key={rowIndex}
+          columnCount={columnCount}
+          renderCell={() => <Skeleton style={styles.fill} />}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,143 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { observer } from 'mobx-react-lite';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { ErrorState } from '@/components/molecules/ErrorState/ErrorState';
+import { usePullToRefresh } from '@/components/molecules/PullToRefresh/usePullToRefresh';
+import { useBottomInset } from '../Screen/useBottomInset';
+import { SelectionActions } from '../Selection/SelectionActions';
+import { DayHeader } from './DayHeader';
+import { GridFooter } from './GridFooter';
+import { GridRow } from './GridRow';
+import { buildDayRows, buildPhotoRows } from './gridRows';
+import { GridSkeleton } from './GridSkeleton';
+import { isProcessing, PhotoCell } from './PhotoCell';
+import { RenditionPoller } from './RenditionPoller';
+import { useStyles } from './styles';
+import { useGridLayout } from './useGridLayout';
+
+const NO_PHOTOS = [];
+// By default FlashList holds the visible rows still, which would scroll the
+// header away when the map above them changes height.
+const UNANCHORED_SCROLL = { disabled: true };
+const PREFETCH_SCREEN_COUNT = 2;
+
+function getImpliedYear(album) {
+  const startYear = album?.startDate?.slice(0, 4);
+  return album?.endDate?.startsWith(startYear) ? startYear : undefined;
+}
+
+/**
+ * The paged grid of `query`, which is `usePhotosQuery(source)`, with its
+ * loading and error states and the actions of `selection`. `source` must keep
+ * its identity between renders, or every cell renders again.
+ */
+export const PhotoGrid = observer(function PhotoGrid({
+  source,
+  query,
+  selection,
+  album,
+  hasDayHeaders = false,
+  header,
+  emptyState,
+  onRefresh = query.refetch,
+}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const { columnCount } = useGridLayout();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const [actionsHeight, setActionsHeight] = useState(0);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  const photos = query.data?.photos ?? NO_PHOTOS;
+  const processingVideo = photos.find(isProcessing);
+  const impliedYear = getImpliedYear(album);
+  const rows = useMemo(
+    () => (hasDayHeaders ? buildDayRows : buildPhotoRows)(photos, columnCount),
+    [photos, columnCount, hasDayHeaders],
+  );
+
+  const openViewer = useCallback(
+    photoId => navigation.navigate('Viewer', { source, photoId }),
+    [navigation, source],
+  );
+
+  const renderRow = useCallback(
+    ({ item: row }) =>
+      row.type === 'day' ? (
+        <DayHeader
+          day={row.day}
+          placeNames={row.placeNames}
+          impliedYear={impliedYear}
+        />
+      ) : (
+        <GridRow
+          columnCount={columnCount}
+          renderCell={columnIndex =>
+            row.photos[columnIndex] && (
+              <PhotoCell
+                photo={row.photos[columnIndex]}
+                selection={selection}
+                onOpen={openViewer}
+              />
+            )
+          }
+        />
+      ),
+    [columnCount, impliedYear, openViewer, selection],
+  );
+
+  function renderPlaceholder() {
+    if (query.data) {
+      return query.hasNextPage ? null : emptyState;
+    }
+    return query.error ? (
+      <ErrorState
+        error={query.error}
+        isRetrying={query.isFetching}
+        onRetry={onRefresh}
+      />
+    ) : (
+      <GridSkeleton hasDayHeader={hasDayHeaders} />
+    );
+  }
+
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        ref={listRef}
+        testID="photo-grid"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={row => row.key}
+        getItemType={row => row.type}
+        ListHeaderComponent={header}
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={<GridFooter query={query} />}
+        onEndReached={query.loadNextPage}
+        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
+        maintainVisibleContentPosition={UNANCHORED_SCROLL}
+        refreshControl={refreshControl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          {
+            paddingBottom:
+              bottomInset + (selection.isActive ? actionsHeight : 0),
+          },
+        ]}
+      />
+      <SelectionActions
+        selection={selection}
+        photos={photos}
+        album={album}
+        onLayout={event => setActionsHeight(event.nativeEvent.layout.height)}
+      />
+      {processingVideo && <RenditionPoller photoId={processingVideo.id} />}
+    </View>
+  );
+});

@@ -1,0 +1,48 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/atoms/Button/Button';
+import { getErrorMessage } from '@/utils/errors';
+import { useToast } from '../OverlayProvider/OverlayProvider';
+
+/** Selects every photo of `query`, loading its remaining pages first. */
+export const SelectAllButton = observer(function SelectAllButton({
+  selection,
+  query,
+}) {
+  const { t } = useTranslation('selection');
+  const showToast = useToast();
+  const [isLoading, setIsLoading] = useState(false);
+  const photos = query.data?.photos ?? [];
+  const isEverythingSelected =
+    !query.hasNextPage &&
+    selection.filterSelected(photos).length === photos.length;
+
+  async function selectAll() {
+    setIsLoading(true);
+    try {
+      const allPhotos = await query.loadAllPhotos();
+      if (selection.isActive) {
+        selection.replaceSelection(allPhotos);
+      }
+    } catch (error) {
+      showToast(getErrorMessage(t, error), { isError: true });
+    }
+    setIsLoading(false);
+  }
+
+  return isEverythingSelected ? (
+    <Button
+      variant="link"
+      label={t('selectNone')}
+      onPress={() => selection.replaceSelection([])}
+    />
+  ) : (
+    <Button
+      variant="link"
+      label={t('selectAll')}
+      isBusy={isLoading}
+      onPress={selectAll}
+    />
+  );
+});

@@ -1,0 +1,101 @@
+import Download from 'lucide-react-native/icons/download';
+import ImageMinus from 'lucide-react-native/icons/image-minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/atoms/Button/Button';
+import { useIsOffline } from '@/store';
+import { useWindowLayout } from '@/theme';
+import { usePhotoActions } from '../PhotoActions/usePhotoActions';
+import { useBottomInset } from '../Screen/useBottomInset';
+import { useStyles } from './styles';
+
+// Below this width, in text units, three buttons fit a row only without icons.
+const MIN_WIDTH_FOR_ICONS = 375;
+
+const BUTTONS = [
+  { actionName: 'savePhotos', labelKey: 'save', icon: Download },
+  { actionName: 'editPeople', labelKey: 'people', icon: Users },
+  {
+    actionName: 'addToAlbum',
+    labelKey: 'addToAlbum',
+    icon: Plus,
+    variant: 'primary',
+    permission: 'canAddToAlbum',
+  },
+  {
+    actionName: 'removeFromAlbum',
+    labelKey: 'remove',
+    icon: ImageMinus,
+    permission: 'canRemove',
+  },
+  {
+    actionName: 'deletePhotos',
+    labelKey: 'delete',
+    icon: Trash,
+    variant: 'destructive',
+    permission: 'canDelete',
+  },
+];
+
+/** Floats over the grid the actions that every selected photo permits. */
+export const SelectionActions = observer(function SelectionActions({
+  selection,
+  photos,
+  album,
+  onLayout,
+}) {
+  const { t } = useTranslation('selection');
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const bottomInset = useBottomInset();
+  const { width, fontScale } = useWindowLayout();
+  const actions = usePhotoActions({ album, onComplete: keepFailedSelected });
+
+  function keepFailedSelected({ failed }) {
+    if (failed.length === 0) {
+      selection.endSelection();
+    } else {
+      selection.replaceSelection(failed.map(({ photo }) => photo));
+    }
+  }
+
+  const selectedPhotos = selection.filterSelected(photos);
+  const permissions = actions.getPermissions(selectedPhotos);
+  const permittedButtons = BUTTONS.filter(
+    ({ permission }) => !permission || permissions[permission],
+  );
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+
+  return (
+    <>
+      {selectedPhotos.length > 0 && (
+        <View
+          onLayout={onLayout}
+          style={[styles.actionLayer, { bottom: bottomInset }]}
+        >
+          <View role="toolbar" style={styles.actions}>
+            {permittedButtons.map(({ actionName, labelKey, icon, variant }) => (
+              <Button
+                key={actionName}
+                isCompact
+                isRaised
+                variant={variant}
+                icon={hasIcons ? icon : undefined}
+                label={t(`actions.${labelKey}`)}
+                isBusy={actions.pendingActionName === actionName}
+                isDisabled={isOffline}
+                onPress={() => actions[actionName](selectedPhotos)}
+                style={styles.action}
+              />
+            ))}
+          </View>
+        </View>
+      )}
+      {actions.overlay}
+    </>
+  );
+});

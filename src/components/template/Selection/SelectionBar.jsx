@@ -1,0 +1,43 @@
+import X from 'lucide-react-native/icons/x';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/atoms/IconButton/IconButton';
+import { Text } from '@/components/atoms/Text/Text';
+import { SelectAllButton } from './SelectAllButton';
+import { useStyles } from './styles';
+
+/** Counts the selected photos against `totalCount`, loaded or not. */
+export const SelectionBar = observer(function SelectionBar({
+  selection,
+  query,
+  totalCount,
+  style,
+}) {
+  const { t } = useTranslation('selection');
+  const styles = useStyles();
+  const selectedPhotos = selection.filterSelected(query.data?.photos ?? []);
+
+  return (
+    <View style={[styles.bar, style]}>
+      <IconButton
+        icon={X}
+        size={24}
+        accessibilityLabel={t('end')}
+        onPress={selection.endSelection}
+      />
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="subheading"
+        style={styles.count}
+      >
+        {t('selectedCount', {
+          selectedCount: selectedPhotos.length,
+          totalCount,
+        })}
+      </Text>
+      <SelectAllButton selection={selection} query={query} />
+    </View>
+  );
+});

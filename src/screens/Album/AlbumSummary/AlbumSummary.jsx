@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AlbumNumber, Button, Text } from '@/components/atoms';
+import { useAddPhotos } from '@/components/template/AddPhotos/useAddPhotos';
+import { useIsOffline, useStores } from '@/store';
+import { useFormatters } from '@/utils/useFormatters';
+import { useStyles } from './styles';
+
+// A longer title takes the smaller type, so that it does not fill the screen.
+const MAX_HEADLINE_LENGTH = 40;
+
+export function AlbumSummary({ album }) {
+  const { t } = useTranslation('album');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const { userId } = useStores().session;
+  const { formatDateRange } = useFormatters();
+  const { addPhotos, isPicking } = useAddPhotos(album.id);
+
+  const details = [
+    album.placeName,
+    formatDateRange(album.startDate, album.endDate),
+    t('common:photoCount', { count: album.photoCount }),
+    t(`audience.${album.audience}`),
+    album.ownerId !== userId && t('byOwner', { ownerName: album.ownerName }),
+  ];
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <AlbumNumber number={album.number} />
+          <Text
+            role="heading"
+            variant={
+              album.title.length > MAX_HEADLINE_LENGTH ? 'heading' : 'headline'
+            }
+            style={styles.title}
+          >
+            {album.title}
+          </Text>
+        </View>
+        <Text color="textMuted" style={styles.details}>
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          icon={Play}
+          label={t('slideshow')}
+          isDisabled={album.photoCount === 0}
+          onPress={() =>
+            navigation.navigate('Slideshow', { albumId: album.id })
+          }
+          style={styles.button}
+        />
+        <Button
+          variant="primary"
+          icon={Plus}
+          label={t('addPhotos')}
+          isDisabled={isOffline}
+          isBusy={isPicking}
+          onPress={addPhotos}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
