@@ -1,4 +1,5 @@
 import FastImage from '@d11/react-native-fast-image';
+import { Image, Platform } from 'react-native';
 
 import { backButton } from './backButton';
 import { backgroundFetch } from './backgroundFetch';
@@ -41,6 +42,9 @@ export const platform = {
   sso,
   CachedImage: FastImage,
   DatePicker,
+  // On iOS, only Image decodes a file at the size of its view: a full 12 MP
+  // bitmap takes 48 MB. On Android, FastImage also shows a video's first frame.
+  LocalImage: Platform.select({ android: FastImage, ios: Image }),
   MapCanvas,
   VideoPlayer,
 };

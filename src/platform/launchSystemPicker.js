@@ -20,10 +20,14 @@ const PICKER_OPTIONS = {
   selectionLimit: 50,
 };
 
+// React Native on iOS takes a local .jpg or .png for an app asset, which it
+// decodes at full size. With any other extension it decodes a thumbnail.
+const COPY_EXTENSION = '.original';
+
 // The picker writes to a directory that the system may purge.
 async function moveToPickedMediaDirectory(asset) {
   const sourcePath = convertUriToPath(asset.uri);
-  const path = `${PICKED_MEDIA_DIRECTORY}/${createUniqueName()}-${getBaseName(sourcePath)}`;
+  const path = `${PICKED_MEDIA_DIRECTORY}/${createUniqueName()}-${getBaseName(sourcePath)}${COPY_EXTENSION}`;
   await moveFile(sourcePath, path);
   return {
     uri: convertPathToUri(path),

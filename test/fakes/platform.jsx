@@ -37,6 +37,7 @@ export function createFakePlatform() {
       clear: mockAsync(),
     },
     CachedImage: createComponent('cached-image'),
+    LocalImage: createComponent('local-image'),
     VideoPlayer: createComponent('video-player'),
     MapCanvas: createComponent('map-canvas'),
     DatePicker: Object.assign(createComponent('date-picker'), {

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '@/components/molecules/FormScrollView/FormScrollView';
 import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
+import { UploadIndicator } from '@/components/molecules/UploadIndicator/UploadIndicator';
 import { useSideInsetStyle, useTheme } from '@/theme';
 import { useStyles } from './styles';
 import { useBottomInset } from './useBottomInset';
@@ -9,12 +10,14 @@ import { useBottomInset } from './useBottomInset';
 /**
  * `isScrollable` puts `children` in a padded, scrolling column of readable
  * width; otherwise they fill the screen. `footer` stays above the keyboard.
- * The Offline banner goes under `header`. `scrollRef` receives the ScrollView.
+ * The Offline banner and the upload indicator go under `header`.
+ * `scrollRef` receives the ScrollView.
  */
 export function Screen({
   header,
   footer,
   isScrollable = false,
+  hasUploadIndicator = true,
   scrollRef,
   children,
 }) {
@@ -35,6 +38,7 @@ export function Screen({
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {header}
       {header && <OfflineBanner />}
+      {header && hasUploadIndicator && <UploadIndicator />}
       <View style={[styles.body, sideInsetStyle]}>
         {isScrollable ? (
           <FormScrollView
