@@ -55,6 +55,7 @@ export const platform = {
   },
   sso,
   CachedImage,
+  LocalImage: CachedImage,
   DatePicker,
   MapCanvas,
   VideoPlayer,
