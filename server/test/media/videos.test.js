@@ -16,6 +16,8 @@ import { uploadFile, uploadPhoto } from '../support/uploadClient.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
 
 const H264_ARGUMENTS = ['-c:v', 'libx264', '-preset', 'ultrafast'];
+// Black and white fields that swap on every frame.
+const COMB_FILTER = `geq=lum='255*mod(Y+N,2)':cb=128:cr=128`;
 const MADRID_LOCATION = '+40.4168-003.7038/';
 
 const server = await createTestServer();
@@ -117,7 +119,14 @@ describe('an interlaced MTS video with non-square pixels', async () => {
     hasAudio: true,
     encoderArguments: [
       ...H264_ARGUMENTS,
-      ...['-vf', 'setsar=3/2,setfield=tff', '-flags', '+ildct', '-c:a', 'ac3'],
+      ...[
+        '-vf',
+        `${COMB_FILTER},setsar=3/2,setfield=tff`,
+        '-flags',
+        '+ildct',
+        '-c:a',
+        'ac3',
+      ],
     ],
   });
 
@@ -130,8 +139,10 @@ describe('an interlaced MTS video with non-square pixels', async () => {
     assert.equal(streams[0].sample_aspect_ratio, '1:1');
   });
 
-  it('is deinterlaced', () => {
-    assert.equal(streams[0].field_order, 'progressive');
+  it('is deinterlaced', async () => {
+    const pixels = await sharp(poster).greyscale().raw().toBuffer();
+    const rowDifference = Math.abs(pixels[20 * 96] - pixels[21 * 96]);
+    assert.ok(rowDifference < 20, `Adjacent rows differ by ${rowDifference}`);
   });
 
   it('gets AAC audio', () => {

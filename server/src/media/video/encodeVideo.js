@@ -4,7 +4,7 @@ import { getFrameFilters } from './filters.js';
 
 const SEI_UNIT_TYPE = 6;
 
-export function canRemux(video) {
+function canRemux(video) {
   return (
     video.videoCodec === 'h264' &&
     ['yuv420p', 'yuvj420p'].includes(video.pixelFormat) &&
