@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { parseConfig } from '../server/src/config.js';
 import { closeContext, openContext } from '../server/src/context.js';
-import { assertFfmpegInstalled } from '../server/src/requiredPrograms.js';
+import { assertProgramsInstalled } from '../server/src/requiredPrograms.js';
 import {
   createDatabase,
   dropDatabase,
@@ -31,7 +31,7 @@ export async function deleteLibrary({ databaseName, dataDirectory }) {
 
 /** Replaces `library` with a migrated one that `seed(context)` has filled. */
 export async function createLibrary(library, seed) {
-  await assertFfmpegInstalled();
+  await assertProgramsInstalled();
   await deleteLibrary(library);
   await withMaintenanceClient(client =>
     createDatabase(client, library.databaseName),

@@ -1,9 +1,9 @@
 import { startWorker } from '../jobs/worker.js';
 import { waitForShutdownSignal } from '../lifecycle.js';
-import { assertFfmpegInstalled } from '../requiredPrograms.js';
+import { assertProgramsInstalled } from '../requiredPrograms.js';
 
 export default async function runWorker(context) {
-  await assertFfmpegInstalled();
+  await assertProgramsInstalled();
   const shutdownSignal = waitForShutdownSignal();
   const worker = startWorker(context);
   context.logger.info('Running jobs');

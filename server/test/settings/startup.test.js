@@ -8,7 +8,7 @@ import { fileURLToPath } from 'node:url';
 import { parseConfig } from '../../src/config.js';
 import { closeContext, openContext } from '../../src/context.js';
 import { getPathPrefix } from '../../src/http/baseUrl.js';
-import { assertFfmpegInstalled } from '../../src/requiredPrograms.js';
+import { assertProgramsInstalled } from '../../src/requiredPrograms.js';
 import { getDatabaseUrl } from '../support/databases.js';
 import { createTestLibrary } from '../support/testServer.js';
 
@@ -99,7 +99,7 @@ describe('start-up', () => {
     const { PATH } = process.env;
     t.after(() => Object.assign(process.env, { PATH }));
     process.env.PATH = '';
-    await assert.rejects(assertFfmpegInstalled(), /Install ffmpeg/);
+    await assert.rejects(assertProgramsInstalled(), /Install ffmpeg/);
   });
 });
 
