@@ -30,7 +30,12 @@ export {
   useUpdatePhotosMutation,
 } from './photoMutations';
 export { usePhotoQuery, usePhotosQuery } from './photos';
-export { useFacetsQuery, usePlacesQuery } from './search';
+export {
+  normalizeFilters,
+  useFacetCoverQuery,
+  useFacetsQuery,
+  usePlacesQuery,
+} from './search';
 export { useConnectMutation, useServerInfoQuery } from './server';
 export {
   useCreateShareLinkMutation,

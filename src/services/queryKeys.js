@@ -14,6 +14,7 @@ export const queryKeys = {
 
   allFacets: ['facets'],
   facets: filters => ['facets', filters],
+  facetCover: filters => ['facets', 'cover', filters],
   places: text => ['places', text],
 
   cacheSize: ['cacheSize'],

@@ -23,6 +23,21 @@ export function useFacetsQuery(filters, { enabled = true } = {}) {
   });
 }
 
+/** The newest photo that matches `filters`, or null, to illustrate them. */
+export function useFacetCoverQuery(filters) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.facetCover(filters),
+    queryFn: async ({ signal }) => {
+      const { photos } = await api.request('GET', '/search', {
+        searchParams: { ...filters, limit: 1 },
+        signal,
+      });
+      return photos[0] ?? null;
+    },
+  });
+}
+
 export function usePlacesQuery(text) {
   const api = useApi();
   const searchParams = { q: text.trim() };
