@@ -1,0 +1,73 @@
+const SEARCH_PATH = '/api/v1/search';
+const SLOW_RESPONSE_MS = 12_000;
+
+async function openSearch({ openApp, t }) {
+  const app = await openApp({ username: 'mum' });
+  await app.openTab(t('common:tabs.search'));
+  const field = app.page.getByRole('textbox', { name: t('search:field') });
+  return { app, page: app.page, field };
+}
+
+export const scenarios = [
+  {
+    name: 'results',
+    async run({ openApp, capture, t }) {
+      const { page, field } = await openSearch({ openApp, t });
+      await capture(page, 'search-suggestions');
+
+      await page.getByRole('button', { name: /^Mum,/ }).tap();
+      await page
+        .getByRole('button', { name: t('search:filters.place'), exact: true })
+        .tap();
+      await page.getByLabel(t('search:find.place')).fill('o');
+      await capture(page, 'search-filter');
+
+      await page.getByRole('button', { name: t('common:close') }).tap();
+      await field.fill('portugal');
+      await page.waitForResponse(/q=portugal/);
+      await capture(page, 'search-results');
+
+      await page.getByText(t('selection:select'), { exact: true }).tap();
+      await page.getByTestId('photo-cell').nth(1).tap();
+      await page.getByTestId('photo-cell').nth(3).tap();
+      await capture(page, 'search-selection');
+
+      await field.fill('zebra');
+      await page.getByText(t('search:noResults')).waitFor();
+      await capture(page, 'search-nothing');
+    },
+  },
+  {
+    name: 'unavailable',
+    library: 'empty',
+    async run({ server, openApp, capture, t }) {
+      const { app, page, field } = await openSearch({ openApp, t });
+      await capture(page, 'search-empty-library');
+
+      server.faults.set({ kind: 'failed', path: SEARCH_PATH });
+      await field.fill('porto');
+      await page.getByText(t('common:loadFailed')).waitFor();
+      await capture(page, 'search-error');
+
+      await app.setAirplaneMode(true);
+      await capture(page, 'search-offline');
+    },
+  },
+  {
+    name: 'loading',
+    library: 'empty',
+    async run({ server, openApp, capture, t }) {
+      server.faults.set({
+        kind: 'slow',
+        path: SEARCH_PATH,
+        delayMs: SLOW_RESPONSE_MS,
+      });
+      const { page, field } = await openSearch({ openApp, t });
+      await capture(page, 'search-suggestions-loading', { isLoading: true });
+
+      await field.fill('porto');
+      await page.getByRole('progressbar').waitFor();
+      await capture(page, 'search-loading', { isLoading: true });
+    },
+  },
+];

@@ -1,0 +1,50 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Skeleton, Text } from '@/components/atoms';
+import { SelectionBar } from '@/components/template';
+import { useStyles } from './styles';
+
+/** Counts the results, or in selection mode the selected ones. */
+export const ResultsBar = observer(function ResultsBar({ query, selection }) {
+  const { t } = useTranslation('selection');
+  const styles = useStyles();
+
+  if (query.isPending) {
+    return (
+      <View style={styles.bar}>
+        <Skeleton style={styles.countSkeleton} />
+      </View>
+    );
+  }
+  if (!query.data?.totalCount) {
+    return null;
+  }
+  const { totalCount } = query.data;
+  if (selection.isActive) {
+    return (
+      <SelectionBar
+        selection={selection}
+        query={query}
+        totalCount={totalCount}
+      />
+    );
+  }
+  return (
+    <View style={styles.bar}>
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="subheading"
+        style={styles.count}
+      >
+        {t('common:photoCount', { count: totalCount })}
+      </Text>
+      <Button
+        variant="link"
+        label={t('select')}
+        onPress={selection.startSelection}
+      />
+    </View>
+  );
+});
