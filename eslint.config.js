@@ -144,6 +144,12 @@ export default [
     languageOptions: { globals: globals.browser },
   },
   {
+    // Guests may have an old browser. The server maps ../vendor to libraries.
+    files: ['server/src/guest/public/*.js'],
+    languageOptions: { ecmaVersion: 2018 },
+    rules: { 'import-x/no-unresolved': ['error', { ignore: ['/vendor/'] }] },
+  },
+  {
     // The geodata build has its own dependencies, which are rarely installed.
     files: ['tools/geodata/*.js'],
     rules: { 'import-x/no-unresolved': ['error', { ignore: ['^[^.]'] }] },

@@ -24,5 +24,12 @@ export const VARIANTS = {
     viewport: { width: 844, height: 390 },
     safeAreaInsets: { left: 47, right: 47, bottom: 21 },
   },
+  // For the guest and administration pages.
+  desktop: {
+    ...PHONE,
+    viewport: { width: 1366, height: 860 },
+    deviceScaleFactor: 1,
+    safeAreaInsets: {},
+  },
   'large-text': { ...PHONE, fontScale: 2 },
 };

@@ -13,7 +13,8 @@ function getLifetimeMs(expiresAt) {
 }
 
 export const shareLinkSchema = z.object({
-  password: newPasswordSchema,
+  // The password reaches guests in a message, which hides surrounding spaces.
+  password: z.string().trim().pipe(newPasswordSchema),
   expiresAt: z.iso
     .datetime({ offset: true, abort: true })
     .refine(

@@ -80,6 +80,10 @@ export function updateMember(db, userId, { username, displayName, isAdmin }) {
 async function revokeAccess(client, userId) {
   await client.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
   await client.query('DELETE FROM admin_sessions WHERE user_id = $1', [userId]);
+  await client.query(
+    'UPDATE share_links SET is_revoked = true WHERE creator_id = $1',
+    [userId],
+  );
 }
 
 export function setMemberActive(db, userId, isActive) {

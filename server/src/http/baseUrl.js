@@ -4,8 +4,3 @@ export const API_PREFIX = '/api/v1';
 export function getBaseUrl(config, request) {
   return config.publicUrl ?? `${request.protocol}://${request.host}`;
 }
-
-/** Returns the path that a proxy strips, such as '/photos', or ''. */
-export function getPathPrefix({ publicUrl }) {
-  return publicUrl ? new URL(publicUrl).pathname.replace(/\/$/, '') : '';
-}

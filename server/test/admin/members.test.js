@@ -7,6 +7,7 @@ import {
 } from '../../src/admin/members.js';
 import { createTestAlbum, insertTestPhoto } from '../support/fixtures.js';
 import { signInAsAdministrator } from '../support/pageClient.js';
+import { createTestShareLink } from '../support/shareLinks.js';
 import { createTestServer } from '../support/testServer.js';
 
 const PASSWORD = 'a long password';
@@ -150,6 +151,17 @@ test('does not restore app sessions on reactivation', async () => {
   await submitAction(member, 'reactivate');
 
   assert.equal((await member.get('/me')).statusCode, 401);
+});
+
+test('does not restore share links on reactivation', async () => {
+  const member = await server.addUser();
+  const album = await createTestAlbum(member);
+  const shareLink = await createTestShareLink(member, album.id);
+  await submitAction(member, 'deactivate');
+
+  await submitAction(member, 'reactivate');
+
+  assert.equal((await server.app.inject(shareLink.path)).statusCode, 410);
 });
 
 test('refuses to deactivate the last administrator', async () => {

@@ -7,7 +7,6 @@ import { describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { parseConfig } from '../../src/config.js';
 import { closeContext, openContext } from '../../src/context.js';
-import { getPathPrefix } from '../../src/http/baseUrl.js';
 import { assertProgramsInstalled } from '../../src/requiredPrograms.js';
 import { getDatabaseUrl } from '../support/databases.js';
 import { createTestLibrary } from '../support/testServer.js';
@@ -51,11 +50,11 @@ describe('settings', () => {
     );
   });
 
-  test('give the path prefix of PUBLIC_URL without its trailing slash', () => {
+  test('keep the path prefix of PUBLIC_URL without its trailing slash', () => {
     const PUBLIC_URL = 'HTTPS://Example.org/photos/';
     assert.equal(
-      getPathPrefix(parseConfig({ DATABASE_URL, PUBLIC_URL })),
-      '/photos',
+      parseConfig({ DATABASE_URL, PUBLIC_URL }).publicUrl,
+      'https://example.org/photos',
     );
   });
 });

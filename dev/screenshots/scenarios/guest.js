@@ -1,0 +1,94 @@
+const PASSWORD = 'sardines';
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+async function shareAlbum(server, title) {
+  const album = await server.findAlbum('mum', title);
+  return server.callApi('mum', 'POST', `/albums/${album.id}/share-links`, {
+    password: PASSWORD,
+    expiresAt: new Date(Date.now() + WEEK_MS).toISOString(),
+  });
+}
+
+async function submitPassword(page, password) {
+  await page.locator('#password').fill(password);
+  await Promise.all([page.waitForEvent('load'), page.keyboard.press('Enter')]);
+}
+
+async function openSharedAlbum({ server, openPage }, title) {
+  const page = await openPage((await shareAlbum(server, title)).url);
+  await submitPassword(page, PASSWORD);
+  return page;
+}
+
+export const scenarios = [
+  {
+    name: 'password',
+    async run({ server, openPage, capture }) {
+      const { id, url } = await shareAlbum(server, 'Coast 2023');
+      const page = await openPage(url);
+      await capture(page, 'guest-password');
+
+      await submitPassword(page, 'not the password');
+      await capture(page, 'guest-password-wrong');
+
+      await page.goto(`${url}/map`);
+      await capture(page, 'guest-locked');
+
+      await page.goto(url.slice(0, -1));
+      await capture(page, 'guest-unknown-link');
+
+      await server.callApi('mum', 'DELETE', `/share-links/${id}`);
+      await page.goto(url);
+      await capture(page, 'guest-gone');
+    },
+  },
+  {
+    name: 'album',
+    async run(tools) {
+      const { capture, server } = tools;
+      const page = await openSharedAlbum(tools, 'Coast 2023');
+      await capture(page, 'guest-album');
+
+      await page.locator('[data-map-expand]').click();
+      await capture(page, 'guest-map');
+      await page.locator('[data-map-close]').click();
+
+      await page.locator('[data-slideshow-start]').click();
+      await page.locator('[data-stage] img').click();
+      await page
+        .locator('[data-stage] img')
+        .evaluate(image => image.getAnimations()[0]?.finish());
+      await capture(page, 'guest-slideshow-paused');
+      await page.keyboard.press('Escape');
+
+      await page.locator('.cell').nth(1).click();
+      await capture(page, 'guest-viewer');
+      await page.keyboard.press('Escape');
+
+      await page.locator('[data-kind=video]').first().click();
+      await capture(page, 'guest-video');
+      await page.keyboard.press('Escape');
+
+      server.faults.set({ kind: 'failed', path: '/display' });
+      await page.locator('.cell').last().click();
+      await capture(page, 'guest-viewer-failed');
+      await page.keyboard.press('Escape');
+      await capture(page, 'guest-album-end');
+    },
+  },
+  {
+    name: 'other-albums',
+    async run(tools) {
+      const { albums } = await tools.server.callApi('mum', 'GET', '/albums');
+      const longTitle = albums.find(({ title }) => title.length > 100).title;
+      for (const [name, title] of [
+        ['long-title', longTitle],
+        ['no-map', 'Present ideas'],
+        ['empty', 'Someday'],
+      ]) {
+        const page = await openSharedAlbum(tools, title);
+        await tools.capture(page, `guest-album-${name}`);
+      }
+    },
+  },
+];

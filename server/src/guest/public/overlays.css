@@ -1,0 +1,160 @@
+.has-overlay {
+  overflow: hidden;
+}
+.has-overlay .map:not(.expanded) .map-controls {
+  visibility: hidden;
+}
+
+.pswp,
+.slideshow {
+  --overlay-control-background: rgba(0, 0, 0, 0.6);
+  color: var(--color-viewer-text);
+}
+.pswp :focus-visible,
+.slideshow :focus-visible {
+  outline-color: var(--color-primary);
+  outline-offset: -3px;
+}
+
+.pswp .pswp__top-bar {
+  align-items: center;
+  padding: 0 var(--spacing-small);
+}
+.pswp .pswp__button {
+  width: var(--touch-target-size);
+  height: var(--touch-target-size);
+  background: var(--overlay-control-background);
+  color: inherit;
+  font-size: 1.125rem;
+  opacity: 1;
+}
+.pswp .pswp__button:disabled {
+  visibility: hidden;
+}
+.pswp__button .icon {
+  display: block;
+  margin: auto;
+}
+.pswp .pswp__button--close {
+  order: -1;
+  margin: 0;
+}
+.pswp--zoomed-in [data-icon='zoom-in'],
+.pswp:not(.pswp--zoomed-in) [data-icon='zoom-out'] {
+  display: none;
+}
+.pswp .pswp__button--arrow {
+  margin: -22px var(--spacing-small) 0;
+  border: var(--border-width-regular) solid;
+}
+/* PhotoSwipe hides the arrows on touch screens, but not every guest swipes. */
+.pswp--touch .pswp__button--arrow:not(:disabled) {
+  visibility: visible;
+}
+
+.pswp .viewer-counter,
+.pswp .viewer-caption {
+  position: absolute;
+  left: 50%;
+  padding: var(--spacing-tiny) var(--spacing-small);
+  background: var(--overlay-control-background);
+  font-size: 0.8125rem;
+  white-space: nowrap;
+  transform: translateX(-50%);
+}
+.pswp .viewer-caption {
+  bottom: var(--spacing-large);
+}
+
+.viewer-video {
+  position: absolute;
+  top: 0;
+  left: 0;
+}
+.viewer-video video {
+  width: 100%;
+  height: 100%;
+}
+
+.pswp .pswp__error-msg,
+.viewer-video p,
+.slideshow-failure {
+  padding: var(--spacing-medium) var(--spacing-large);
+  background: var(--color-viewer-background);
+  color: var(--color-viewer-text);
+  font-weight: 700;
+  line-height: 1.4;
+  text-align: center;
+}
+.pswp .pswp__error-msg,
+.viewer-video p {
+  position: absolute;
+  top: 50%;
+  left: 50%;
+  width: 13rem;
+  border: var(--border-width-regular) solid;
+  transform: translate(-50%, -50%);
+}
+
+.slideshow,
+.slideshow-stage,
+.slideshow-stage img {
+  position: fixed;
+  top: 0;
+  left: 0;
+  width: 100%;
+  height: 100%;
+  background: var(--color-viewer-background);
+}
+.slideshow {
+  z-index: 10;
+}
+.slideshow-stage img {
+  object-fit: contain;
+  animation: fade-in 800ms ease-in-out;
+}
+@keyframes fade-in {
+  from {
+    opacity: 0;
+  }
+}
+
+.slideshow .icon-button {
+  position: absolute;
+  top: var(--spacing-small);
+  background: var(--overlay-control-background);
+}
+.slideshow-close {
+  left: var(--spacing-small);
+}
+.slideshow-toggle {
+  right: var(--spacing-small);
+}
+.slideshow-toggle[aria-pressed='true'] .icon:first-child,
+.slideshow-toggle[aria-pressed='false'] .icon:last-child {
+  display: none;
+}
+
+.slideshow-status,
+.slideshow-failure {
+  position: absolute;
+  left: 50%;
+  white-space: nowrap;
+  transform: translateX(-50%);
+  pointer-events: none;
+}
+.slideshow-status {
+  top: var(--spacing-large);
+  border-color: var(--color-primary);
+  background: var(--color-primary);
+  color: var(--color-on-primary);
+}
+.slideshow-failure {
+  bottom: var(--spacing-huge);
+}
+
+@media (prefers-reduced-motion: reduce) {
+  .slideshow-stage img {
+    animation: none;
+  }
+}

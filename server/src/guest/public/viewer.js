@@ -1,0 +1,131 @@
+import PhotoSwipe from '../vendor/photoswipe.js';
+import { cells, grid, loadNextPage } from './grid.js';
+import { reloadIfLinkEnded } from './link.js';
+import { openOverlay } from './overlay.js';
+import { addVideoSupport } from './viewerVideo.js';
+
+const ANIMATION_DURATION_MS = 180;
+const DOUBLE_TAP_ZOOM = 2.5;
+const MAX_ZOOM = 5;
+// The next page loads when this many photos of the current one remain.
+const PRELOAD_PHOTO_COUNT = 10;
+// The height of the top bar and of the caption, which cover a video's controls.
+const VIDEO_PADDING = 60;
+
+const template = document.querySelector('[data-viewer]');
+const texts = template.dataset;
+
+function getIcon(name) {
+  return template.content.querySelector(`[data-icon="${name}"]`).outerHTML;
+}
+
+function getSlideData(cell) {
+  const thumbnail = cell.querySelector('img');
+  return {
+    type: cell.dataset.kind,
+    src: cell.href,
+    msrc: thumbnail.src,
+    alt: thumbnail.alt,
+    width: Number(cell.dataset.width),
+    height: Number(cell.dataset.height),
+    element: cell,
+    thumbCropped: true,
+  };
+}
+
+function createViewer(index) {
+  const viewer = new PhotoSwipe({
+    index,
+    loop: false,
+    counter: false,
+    escKey: false,
+    returnFocus: false,
+    bgOpacity: 1,
+    clickToCloseNonZoomable: false,
+    imageClickAction: 'zoom',
+    showAnimationDuration: ANIMATION_DURATION_MS,
+    hideAnimationDuration: ANIMATION_DURATION_MS,
+    secondaryZoomLevel: levels => levels.fit * DOUBLE_TAP_ZOOM,
+    maxZoomLevel: levels => levels.fit * MAX_ZOOM,
+    paddingFn: (viewportSize, { type }) => {
+      const padding = type === 'video' ? VIDEO_PADDING : 0;
+      return { top: padding, bottom: padding, left: 0, right: 0 };
+    },
+    closeTitle: texts.close,
+    zoomTitle: texts.zoom,
+    arrowPrevTitle: texts.previous,
+    arrowNextTitle: texts.next,
+    errorMsg: texts.photoFailed,
+    closeSVG: getIcon('x'),
+    zoomSVG: getIcon('zoom-in') + getIcon('zoom-out'),
+    arrowPrevSVG: getIcon('chevron-left'),
+    arrowNextSVG: getIcon('chevron-right'),
+  });
+  viewer.addFilter('numItems', () => cells.length);
+  viewer.addFilter('itemData', (itemData, cellIndex) =>
+    cells[cellIndex] ? getSlideData(cells[cellIndex]) : itemData,
+  );
+  // By default, only the first slide shows its thumbnail while it loads.
+  viewer.addFilter('placeholderSrc', (source, content) => content.data.msrc);
+  return viewer;
+}
+
+/** Adds an element that shows `getText(index)` for the current slide. */
+function addText(viewer, { name, appendTo, getText }) {
+  viewer.on('uiRegister', () =>
+    viewer.ui.registerElement({
+      name,
+      appendTo,
+      className: `viewer-${name} label`,
+      onInit(element) {
+        element.setAttribute('aria-live', 'polite');
+        viewer.on('change', () => {
+          element.textContent = getText(viewer.currIndex);
+        });
+      },
+    }),
+  );
+}
+
+async function preloadSlides(viewer) {
+  const previousCount = cells.length;
+  const isNearEnd = previousCount - viewer.currIndex <= PRELOAD_PHOTO_COUNT;
+  if (isNearEnd && (await loadNextPage()) && !viewer.isDestroying) {
+    if (viewer.currIndex === previousCount - 1) {
+      // The empty slide on the right was laid out before its photo existed.
+      viewer.refreshSlideContent(previousCount);
+    }
+  }
+}
+
+export function openViewer(cell) {
+  const viewer = createViewer(Array.from(cells).indexOf(cell));
+  const closeOverlay = openOverlay(() => {
+    // PhotoSwipe ignores close() during its opening animation.
+    viewer.on('openingAnimationEnd', () => viewer.close());
+    viewer.close();
+  });
+
+  addVideoSupport(viewer, texts.videoFailed);
+  addText(viewer, {
+    name: 'counter',
+    appendTo: 'bar',
+    getText: index =>
+      `${index + 1} / ${Math.max(grid.dataset.photoCount, cells.length)}`,
+  });
+  addText(viewer, {
+    name: 'caption',
+    appendTo: 'root',
+    getText: index => cells[index].dataset.caption,
+  });
+  viewer.on('change', () => preloadSlides(viewer));
+  viewer.on('loadError', reloadIfLinkEnded);
+  viewer.on('close', closeOverlay);
+  // Focus also scrolls the grid to the photo that was shown last.
+  viewer.on('destroy', () => cells[viewer.currIndex].focus());
+
+  viewer.init();
+  viewer.element.setAttribute('aria-label', texts.title);
+  viewer.element.setAttribute('aria-modal', 'true');
+  viewer.element.focus();
+}

@@ -1,0 +1,64 @@
+import { reloadIfLinkEnded } from './link.js';
+
+// A drag that starts this close to a video's bottom edge is for its controls.
+const CONTROLS_HEIGHT = 64;
+
+function createVideoSlide({ src, msrc, alt }, failureText) {
+  const slide = document.createElement('div');
+  slide.className = 'viewer-video';
+
+  const video = document.createElement('video');
+  Object.assign(video, { controls: true, preload: 'none', poster: msrc, src });
+  video.setAttribute('playsinline', '');
+  video.setAttribute('aria-label', alt);
+  video.addEventListener('error', () => {
+    const message = document.createElement('p');
+    message.setAttribute('role', 'alert');
+    message.textContent = failureText;
+    video.controls = false;
+    slide.append(message);
+    reloadIfLinkEnded();
+  });
+
+  slide.append(video);
+  return slide;
+}
+
+function withVideo(callback) {
+  return ({ content }) => {
+    if (content.type === 'video' && content.element) {
+      callback(content.element.querySelector('video'));
+    }
+  };
+}
+
+/** Shows the slides of type 'video' in the browser's own player. */
+export function addVideoSupport(viewer, failureText) {
+  viewer.on('contentLoad', event => {
+    const { content } = event;
+    if (content.type === 'video') {
+      event.preventDefault();
+      content.element = createVideoSlide(content.data, failureText);
+    }
+  });
+
+  viewer.on(
+    'contentActivate',
+    // A browser that blocks autoplay leaves its Play button on the poster.
+    withVideo(video => video.play().catch(() => {})),
+  );
+  for (const eventName of ['contentDeactivate', 'contentDestroy']) {
+    viewer.on(
+      eventName,
+      withVideo(video => video.pause()),
+    );
+  }
+
+  viewer.on('pointerDown', event => {
+    const { target, clientY } = event.originalEvent;
+    const { bottom } = target.getBoundingClientRect();
+    if (target.tagName === 'VIDEO' && clientY > bottom - CONTROLS_HEIGHT) {
+      event.preventDefault();
+    }
+  });
+}
