@@ -1,4 +1,8 @@
-import { DISPLAY_BOUNDS, fitSize, THUMBNAIL_BOUNDS } from '../dimensions.js';
+import {
+  DISPLAY_BOUNDS,
+  fitSize,
+  THUMBNAIL_BOUNDS,
+} from '@homeroll/common/renditionSizes';
 
 const JPEG_OPTIONS = { quality: 80 };
 const WEBP_OPTIONS = { quality: 80, effort: 2 };

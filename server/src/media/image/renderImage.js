@@ -1,5 +1,5 @@
+import { DISPLAY_BOUNDS, fitSize } from '@homeroll/common/renditionSizes';
 import { limitDecodes } from '../decodeLimit.js';
-import { DISPLAY_BOUNDS, fitSize } from '../dimensions.js';
 import { assertPixelCount, throwUnreadableError } from '../mediaErrors.js';
 import { decodeHeic } from './decodeHeic.js';
 import { encodeDisplayImage, encodeThumbnail } from './encoders.js';

@@ -1,4 +1,4 @@
-import { fitSize, VIDEO_BOUNDS } from '../dimensions.js';
+import { fitSize, VIDEO_BOUNDS } from '@homeroll/common/renditionSizes';
 import { getInputArguments, runBackgroundFfmpeg } from './ffmpeg.js';
 import { getFrameFilters } from './filters.js';
 

@@ -1,4 +1,4 @@
-import { THUMBNAIL_BOUNDS } from '../dimensions.js';
+import { THUMBNAIL_BOUNDS } from '@homeroll/common/renditionSizes';
 import { getInputArguments, readFfmpegOutput } from './ffmpeg.js';
 import { getFrameFilters } from './filters.js';
 

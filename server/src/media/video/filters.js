@@ -1,4 +1,4 @@
-import { fitSize } from '../dimensions.js';
+import { fitSize } from '@homeroll/common/renditionSizes';
 
 const MIN_HD_SHORT_SIDE = 720;
 
