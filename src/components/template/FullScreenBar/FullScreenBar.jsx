@@ -1,0 +1,57 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/atoms/IconButton/IconButton';
+import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
+import { ThemeProvider, useSideInsetStyle } from '@/theme';
+import { useFadeStyle } from '@/theme/useFadeStyle';
+import { useStyles } from './styles';
+
+/**
+ * The bar over the top of a black, full-screen view. `children` are its actions,
+ * and `footer` goes under it.
+ */
+export function FullScreenBar({
+  title,
+  footer,
+  isVisible = true,
+  onClose,
+  onLayout,
+  children,
+}) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sideInsetStyle = useSideInsetStyle();
+  const fadeStyle = useFadeStyle(isVisible);
+
+  return (
+    <ThemeProvider scheme="dark">
+      <StatusBar animated barStyle="light-content" hidden={!isVisible} />
+      <Animated.View
+        aria-hidden={!isVisible}
+        pointerEvents={isVisible ? 'auto' : 'none'}
+        onLayout={onLayout}
+        style={[styles.bar, { paddingTop: insets.top }, fadeStyle]}
+      >
+        <View style={sideInsetStyle}>
+          <View style={styles.row}>
+            <View style={styles.side}>
+              <IconButton
+                icon={X}
+                accessibilityLabel={t('close')}
+                onPress={onClose}
+              />
+            </View>
+            {title}
+            <View style={[styles.side, styles.actions]}>{children}</View>
+          </View>
+          {footer}
+        </View>
+        <OfflineBanner />
+      </Animated.View>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,6 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.viewerBackground },
+  content: { flex: 1, justifyContent: 'center', marginTop: 56 },
+}));

@@ -1,0 +1,6 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.viewerBackground },
+  stage: { flex: 1, justifyContent: 'center' },
+}));

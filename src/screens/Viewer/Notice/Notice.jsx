@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Icon, Spinner, Text } from '@/components/atoms';
+import { useStyles } from './styles';
+
+/** A message over a photo or poster. Without `icon` it shows a spinner. */
+export function Notice({ icon, message, onRetry }) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+
+  return (
+    <View role="status" aria-live="polite" style={styles.notice}>
+      <View style={styles.summary}>
+        {icon ? <Icon icon={icon} /> : <Spinner />}
+        <Text variant="bodyBold" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {onRetry && (
+        <Button variant="link" label={t('retry')} onPress={onRetry} />
+      )}
+    </View>
+  );
+}

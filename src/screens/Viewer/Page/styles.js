@@ -1,0 +1,6 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(() => ({
+  page: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  content: { position: 'absolute' },
+}));

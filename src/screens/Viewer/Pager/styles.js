@@ -1,0 +1,5 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(() => ({
+  pager: { position: 'absolute', inset: 0, overflow: 'hidden' },
+}));

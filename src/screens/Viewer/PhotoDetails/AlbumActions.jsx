@@ -1,0 +1,75 @@
+import FolderMinus from 'lucide-react-native/icons/folder-minus';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Star from 'lucide-react-native/icons/star';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/atoms';
+import { ListRow } from '@/components/molecules';
+import { useToast } from '@/components/template';
+import { useUpdateAlbumMutation } from '@/services';
+import { useIsOffline, useStores } from '@/store';
+import { getErrorMessage } from '@/utils/errors';
+import { useStyles } from './styles';
+
+/** `album` is undefined when the Viewer shows search results. */
+export function AlbumActions({ photo, album, actions }) {
+  const { t } = useTranslation('viewer');
+  const styles = useStyles();
+  const showToast = useToast();
+  const isOffline = useIsOffline();
+  const { userId } = useStores().session;
+  const albumUpdate = useUpdateAlbumMutation(album?.id);
+  const { canRemove, canAddToAlbum } = actions.getPermissions([photo]);
+  const isCover = album?.coverPhotoIds[0] === photo.id;
+
+  async function makeCover() {
+    try {
+      await albumUpdate.mutateAsync({ coverPhotoIds: [photo.id] });
+      showToast(t('cover.saved'));
+    } catch (error) {
+      showToast(getErrorMessage(t, error), { isError: true });
+    }
+  }
+
+  const rows = [
+    album?.ownerId === userId && {
+      icon: Star,
+      title: isCover ? t('cover.current') : t('cover.make'),
+      isDisabled: isOffline || isCover || albumUpdate.isPending,
+      onPress: makeCover,
+    },
+    canAddToAlbum && {
+      icon: FolderPlus,
+      title: t('info.addToAlbum'),
+      isDisabled: isOffline,
+      onPress: () => actions.addToAlbum([photo]),
+    },
+    canRemove && {
+      icon: FolderMinus,
+      title: t('info.removeFromAlbum'),
+      isDisabled: isOffline,
+      onPress: () => actions.removeFromAlbum([photo]),
+    },
+  ].filter(Boolean);
+
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.actions}>
+      {rows.map(({ icon, ...rowProps }) => (
+        <ListRow
+          key={rowProps.title}
+          leading={
+            <Icon
+              icon={icon}
+              color={rowProps.isDisabled ? 'disabled' : 'text'}
+            />
+          }
+          trailing={null}
+          {...rowProps}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(
+  ({ colors, spacing, borderWidths, minTouchSize }) => ({
+    details: { paddingHorizontal: spacing.large, paddingBottom: spacing.small },
+    header: { flexDirection: 'row', alignItems: 'center' },
+    date: { flex: 1 },
+    editButton: { marginRight: -spacing.medium },
+    fact: {
+      minHeight: minTouchSize,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.medium,
+      paddingVertical: spacing.tiny,
+    },
+    factText: { flex: 1 },
+    pressed: { opacity: 0.5 },
+    unnamedMap: { marginTop: spacing.medium },
+    chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
+    person: {
+      minWidth: minTouchSize,
+      maxWidth: '100%',
+      minHeight: minTouchSize,
+      justifyContent: 'center',
+    },
+    personTag: { minHeight: 34, justifyContent: 'center' },
+    actions: {
+      marginTop: spacing.small,
+      borderTopWidth: borderWidths.divider,
+      borderColor: colors.divider,
+    },
+  }),
+);

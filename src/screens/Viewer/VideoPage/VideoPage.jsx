@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RemoteImage } from '@/components/atoms';
+import { formatPhotoCaption } from '@/utils/formatPhotoCaption';
+import { useFormatters } from '@/utils/useFormatters';
+import { fitPhoto } from '../layout';
+import { Playback } from './Playback';
+import { useStyles } from './styles';
+
+// A narrower player has no room for its native controls.
+const MIN_PLAYER_WIDTH = 320;
+
+/** Only the active page has a player, so a video stops when it is swiped away. */
+export function VideoPage({ photo, rect, isActive }) {
+  const { t } = useTranslation('viewer');
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const size = fitPhoto(photo, rect);
+  const playerWidth = Math.min(
+    Math.max(size.width, MIN_PLAYER_WIDTH),
+    rect.width,
+  );
+
+  return (
+    <View style={styles.centeredLayer}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('videoLabel', {
+          caption: formatPhotoCaption(photo, formatters) || t('info.undated'),
+        })}
+      >
+        <RemoteImage
+          path={photo.thumbUrl}
+          thumbHash={photo.thumbHash}
+          style={size}
+        />
+      </View>
+      {isActive && (
+        <Playback
+          photo={photo}
+          size={{ width: playerWidth, height: size.height }}
+        />
+      )}
+    </View>
+  );
+}

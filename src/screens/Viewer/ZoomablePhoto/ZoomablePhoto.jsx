@@ -1,0 +1,119 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
+import { RemoteImage } from '@/components/atoms';
+import { useMediaSource } from '@/services';
+import { useIsOffline } from '@/store';
+import { formatPhotoCaption } from '@/utils/formatPhotoCaption';
+import { useFormatters } from '@/utils/useFormatters';
+import { fitPhoto } from '../layout';
+import { Notice } from '../Notice/Notice';
+import { DRAG_THRESHOLD } from '../snapping';
+import { ImageLayer } from './ImageLayer';
+import { OriginalLayer } from './OriginalLayer';
+import { getDisplaySize, getOriginalThreshold } from './renditions';
+import { useStyles } from './styles';
+import { useZoom } from './useZoom';
+
+const MAX_SCALE = 5;
+const DOUBLE_TAP_DELAY_MS = 250;
+// The library's long press has no switch, and would cancel a drag that starts
+// after a pause.
+const LONG_PRESS_DURATION_MS = 60_000;
+
+/** Stacks the thumbnail, the display rendition and, once zoomed, the original. */
+export function ZoomablePhoto({
+  photo,
+  layout,
+  isActive,
+  isZoomed,
+  paging,
+  onZoomChange,
+  onTap,
+}) {
+  const { t } = useTranslation('viewer');
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const isOffline = useIsOffline();
+  const display = useMediaSource(photo.displayUrl);
+  const size = fitPhoto(photo, layout.windowRect);
+  const { zoomRef, onUpdate, toggleZoom, needsOriginal } = useZoom({
+    rect: layout.windowRect,
+    isActive,
+    originalThreshold: getOriginalThreshold(photo, size.width),
+    onZoomChange: isPhotoZoomed => onZoomChange(photo.id, isPhotoZoomed),
+  });
+
+  const taps = Gesture.Exclusive(
+    Gesture.Tap()
+      .runOnJS(true)
+      .numberOfTaps(2)
+      .maxDelay(DOUBLE_TAP_DELAY_MS)
+      .onStart(toggleZoom),
+    Gesture.Tap()
+      .withTestId(`tap-${photo.id}`)
+      .runOnJS(true)
+      .maxDistance(DRAG_THRESHOLD)
+      .onStart(onTap),
+  );
+
+  return (
+    <>
+      <GestureDetector gesture={taps}>
+        <View collapsable={false} style={styles.fill}>
+          <ResumableZoom
+            ref={zoomRef}
+            extendGestures
+            maxScale={MAX_SCALE}
+            tapsEnabled={false}
+            panEnabled={isZoomed}
+            longPressDuration={LONG_PRESS_DURATION_MS}
+            onUpdate={onUpdate}
+            // Panning past an edge drags the pager. The release passes no
+            // velocity, so a fast pan that only reaches the edge keeps the page.
+            onPanStart={paging.startDrag}
+            onOverPanning={paging.updateDrag}
+            onPanEnd={() => paging.endDrag(0)}
+          >
+            <View
+              accessible
+              role="img"
+              aria-label={t('photoLabel', {
+                caption:
+                  formatPhotoCaption(photo, formatters) || t('info.undated'),
+              })}
+              accessibilityActions={[{ name: 'activate' }]}
+              onAccessibilityAction={onTap}
+              style={[styles.frame, size]}
+            >
+              <RemoteImage
+                path={photo.thumbUrl}
+                thumbHash={photo.thumbHash}
+                style={size}
+              />
+              <ImageLayer
+                media={display}
+                pixelSize={getDisplaySize(photo)}
+                fittedWidth={size.width}
+              />
+              {needsOriginal && (
+                <OriginalLayer photo={photo} fittedWidth={size.width} />
+              )}
+            </View>
+          </ResumableZoom>
+        </View>
+      </GestureDetector>
+      {display.hasFailed && !isOffline && (
+        <View style={[styles.noticeArea, layout.clearRect]}>
+          <Notice
+            icon={ImageOff}
+            message={t('photoFailed')}
+            onRetry={display.retry}
+          />
+        </View>
+      )}
+    </>
+  );
+}

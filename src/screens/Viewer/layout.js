@@ -1,0 +1,77 @@
+import { fitContainer } from 'react-native-zoom-toolkit';
+
+export const HANDLE_SIZE = 52;
+
+const SHEET_HEIGHT_FRACTION = 0.56;
+const MAX_SHEET_HEIGHT = 500;
+const PANEL_WIDTH_FRACTION = 0.45;
+const MAX_PANEL_WIDTH = 360;
+const SHEET_GAP = 12;
+
+function createRect(left, top, right, bottom) {
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+/**
+ * Divides the window. `sheetTravel` is the distance between the closed and the
+ * open info sheet. A photo fills `windowRect`, a video fills `clearRect`, which
+ * no control covers, and both move to `besideSheetRect` while the sheet is open.
+ */
+export function computeLayout({ width, height, insets, toolbarHeight }) {
+  const windowRect = createRect(0, 0, width, height);
+  const right = width - insets.right;
+  const bottom = height - insets.bottom;
+
+  if (width > height) {
+    const panelWidth = Math.min(width * PANEL_WIDTH_FRACTION, MAX_PANEL_WIDTH);
+    return {
+      isSidePanel: true,
+      toolbarHeight,
+      sheetSize: panelWidth + insets.right,
+      sheetTravel: panelWidth,
+      windowRect,
+      clearRect: createRect(
+        insets.left + HANDLE_SIZE,
+        toolbarHeight,
+        right - HANDLE_SIZE,
+        bottom,
+      ),
+      besideSheetRect: createRect(
+        insets.left,
+        toolbarHeight,
+        right - panelWidth - HANDLE_SIZE,
+        bottom,
+      ),
+    };
+  }
+
+  const sheetSize = Math.min(height * SHEET_HEIGHT_FRACTION, MAX_SHEET_HEIGHT);
+  return {
+    isSidePanel: false,
+    toolbarHeight,
+    sheetSize,
+    sheetTravel: sheetSize - HANDLE_SIZE - insets.bottom,
+    windowRect,
+    clearRect: createRect(0, toolbarHeight, width, bottom - HANDLE_SIZE),
+    besideSheetRect: createRect(
+      0,
+      toolbarHeight,
+      width,
+      height - sheetSize - SHEET_GAP,
+    ),
+  };
+}
+
+/** Returns the largest size with the aspect ratio of `photo` inside `rect`. */
+export function fitPhoto(photo, rect) {
+  return fitContainer(photo.width / photo.height, rect);
+}
+
+/** Returns the transform that takes `photo` from `fromRect` to `toRect`. */
+export function computeTransform(photo, fromRect, toRect) {
+  return {
+    x: toRect.left - fromRect.left + (toRect.width - fromRect.width) / 2,
+    y: toRect.top - fromRect.top + (toRect.height - fromRect.height) / 2,
+    scale: fitPhoto(photo, toRect).width / fitPhoto(photo, fromRect).width,
+  };
+}
