@@ -5,6 +5,7 @@ const sharedColors = {
   printOutline: '#1A1A1A',
   printBlank: '#F5F5F5',
   viewerBackground: '#000000',
+  viewerScrim: 'rgba(0, 0, 0, 0.62)',
   viewerText: '#FFFFFF',
 };
 

@@ -45,4 +45,5 @@ export {
 export { useCancelUploads } from './uploads/cancelUploads';
 export { useApi } from './useApi';
 export { useMediaSource } from './useMediaSource';
+export { useNextPagePrefetch } from './useNextPagePrefetch';
 export { useCacheSizeQuery, useClearCacheMutation } from './userData';

@@ -1,4 +1,6 @@
 export { ErrorBoundary } from './ErrorBoundary/ErrorBoundary';
+export { FullScreenBar } from './FullScreenBar/FullScreenBar';
+export { FullScreenState } from './FullScreenState/FullScreenState';
 export { Header } from './Header/Header';
 export {
   OverlayProvider,

@@ -2,7 +2,7 @@ import Film from 'lucide-react-native/icons/film';
 import Images from 'lucide-react-native/icons/images';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState } from '@/components/molecules';
-import { FullScreenState } from '@/components/template/FullScreenState/FullScreenState';
+import { FullScreenState } from '@/components/template';
 import { useAlbumQuery, usePhotosQuery } from '@/services';
 import { ThemeProvider } from '@/theme';
 import { SlideshowPlayer } from './SlideshowPlayer';

@@ -5,8 +5,8 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import { usePhotoActions } from '@/components/template/PhotoActions/usePhotoActions';
-import { useNextPagePrefetch } from '@/services/useNextPagePrefetch';
+import { usePhotoActions } from '@/components/template';
+import { useNextPagePrefetch } from '@/services';
 import { formatPhotoCaption } from '@/utils/formatPhotoCaption';
 import { useFormatters } from '@/utils/useFormatters';
 import { DateEditor } from './DateEditor/DateEditor';
@@ -81,10 +81,7 @@ export function PhotoBrowser({
         onTap={handleTap}
         onClose={onClose}
       />
-      <Animated.View
-        pointerEvents="box-none"
-        style={[styles.controls, controlsStyle]}
-      >
+      <Animated.View style={[styles.controls, controlsStyle]}>
         <Toolbar
           photo={photo}
           actions={actions}

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { ErrorState } from '@/components/molecules';
-import { FullScreenState } from '@/components/template/FullScreenState/FullScreenState';
+import { FullScreenState } from '@/components/template';
 import { useAlbumQuery, usePhotosQuery } from '@/services';
 import { PhotoBrowser } from './PhotoBrowser';
 

@@ -5,8 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/atoms/IconButton/IconButton';
 import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
-import { ThemeProvider, useSideInsetStyle } from '@/theme';
-import { useFadeStyle } from '@/theme/useFadeStyle';
+import { ThemeProvider, useFadeStyle, useSideInsetStyle } from '@/theme';
 import { useStyles } from './styles';
 
 /**
@@ -32,9 +31,13 @@ export function FullScreenBar({
       <StatusBar animated barStyle="light-content" hidden={!isVisible} />
       <Animated.View
         aria-hidden={!isVisible}
-        pointerEvents={isVisible ? 'auto' : 'none'}
         onLayout={onLayout}
-        style={[styles.bar, { paddingTop: insets.top }, fadeStyle]}
+        style={[
+          styles.bar,
+          !isVisible && styles.hidden,
+          { paddingTop: insets.top },
+          fadeStyle,
+        ]}
       >
         <View style={sideInsetStyle}>
           <View style={styles.row}>

@@ -9,6 +9,7 @@ export const useStyles = createStyleHook(
       right: 0,
       backgroundColor: colors.viewerScrim,
     },
+    hidden: { pointerEvents: 'none' },
     row: {
       minHeight: 56,
       flexDirection: 'row',

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Tag, Text } from '@/components/atoms';
-import { FullScreenBar } from '@/components/template/FullScreenBar/FullScreenBar';
-import { useFadeStyle } from '@/theme/useFadeStyle';
+import { FullScreenBar } from '@/components/template';
+import { useFadeStyle } from '@/theme';
 import { useStyles } from './styles';
 
 const CAPTION_EDGES = ['left', 'right', 'bottom'];

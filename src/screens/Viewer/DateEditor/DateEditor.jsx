@@ -51,8 +51,8 @@ export function DateEditor({ photo, onClose }) {
     const canClose =
       !isDirty ||
       (await confirm({
-        title: t('albumForm:discard.title'),
-        confirmLabel: t('albumForm:discard.confirm'),
+        title: t('date.discardTitle'),
+        confirmLabel: t('date.discard'),
         isDestructive: true,
       }));
     if (canClose) {

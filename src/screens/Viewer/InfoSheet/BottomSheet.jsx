@@ -5,7 +5,7 @@ import { GestureDetector, ScrollView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/atoms';
-import { useFadeStyle } from '@/theme/useFadeStyle';
+import { useFadeStyle } from '@/theme';
 import { ACTIVE_OFFSETS } from '../snapping';
 import { useStyles } from './styles';
 

@@ -34,7 +34,6 @@ export function SidePanel({
   return (
     <GestureDetector gesture={drag.activeOffsetX(ACTIVE_OFFSETS)}>
       <Animated.View
-        pointerEvents="box-none"
         style={[styles.sideArea, { top: toolbarHeight }, areaStyle]}
       >
         <Pressable
@@ -60,8 +59,12 @@ export function SidePanel({
           )}
         </Pressable>
         <Animated.View
-          pointerEvents={isOpen ? 'auto' : 'none'}
-          style={[styles.panel, { width: sheetSize }, panelStyle]}
+          style={[
+            styles.panel,
+            !isOpen && styles.closedPanel,
+            { width: sheetSize },
+            panelStyle,
+          ]}
         >
           <ScrollView
             contentContainerStyle={[

@@ -51,6 +51,7 @@ export const useStyles = createStyleHook(
       right: 0,
       bottom: 0,
       flexDirection: 'row',
+      pointerEvents: 'box-none',
     },
     sideHandle: {
       width: HANDLE_SIZE,
@@ -78,6 +79,7 @@ export const useStyles = createStyleHook(
       borderColor: colors.border,
       backgroundColor: colors.background,
     },
+    closedPanel: { pointerEvents: 'none' },
     panelContent: { paddingTop: spacing.medium },
   }),
 );

@@ -5,7 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Button, IconButton, ProgressBar, Text } from '@/components/atoms';
-import { FullScreenBar } from '@/components/template/FullScreenBar/FullScreenBar';
+import { FullScreenBar } from '@/components/template';
 import { useIsOffline } from '@/store';
 import { useStyles } from './styles';
 import { useSharePhoto } from './useSharePhoto';
