@@ -170,6 +170,7 @@ span.field-accessory {
   flex: none;
   width: 56px;
   height: 32px;
+  min-height: 0;
   margin: 0;
   padding: 3px;
   border: var(--border-regular);
