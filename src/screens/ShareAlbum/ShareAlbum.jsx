@@ -1,3 +1,71 @@
-export function ShareAlbumScreen() {
-  return null;
+import { useState } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Skeleton, Text } from '@/components/atoms';
+import { ErrorState, SectionHeading } from '@/components/molecules';
+import { Header, Screen } from '@/components/template';
+import { useAlbumQuery } from '@/services';
+import { ActiveLinks } from './ActiveLinks';
+import { NewLinkSheet } from './NewLinkSheet';
+import { ShareLinkForm } from './ShareLinkForm';
+import { useStyles } from './styles';
+
+// Trans would parse markup in a title that it received as a value.
+function AlbumTitle({ album }) {
+  return <Text variant="bodyBold">{album.title}</Text>;
+}
+
+export function ShareAlbumScreen({ navigation, route }) {
+  const { t } = useTranslation('share');
+  const styles = useStyles();
+  const {
+    data: album,
+    error,
+    isFetching,
+    refetch,
+  } = useAlbumQuery(route.params.albumId);
+  const [newLink, setNewLink] = useState(null);
+  const header = (
+    <Header title={t('title')} onBack={() => navigation.goBack()} />
+  );
+
+  if (error && (!album || error.status === 404)) {
+    return (
+      <Screen header={header}>
+        <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
+      </Screen>
+    );
+  }
+  if (!album) {
+    return (
+      <Screen isScrollable header={header}>
+        <Skeleton style={styles.cardSkeleton} />
+        <Skeleton style={styles.cardSkeleton} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen isScrollable header={header}>
+      <Text color="textMuted">
+        <Trans
+          t={t}
+          i18nKey="introduction"
+          components={{ albumTitle: <AlbumTitle album={album} /> }}
+        />
+      </Text>
+      <ShareLinkForm albumId={album.id} onCreate={setNewLink} />
+      <View style={styles.links}>
+        <SectionHeading title={t('activeLinks')} />
+        <ActiveLinks album={album} />
+      </View>
+      {newLink && (
+        <NewLinkSheet
+          album={album}
+          shareLink={newLink}
+          onClose={() => setNewLink(null)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,69 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Skeleton, Text } from '@/components/atoms';
+import { ErrorMessage } from '@/components/molecules';
+import { useShareLinksQuery } from '@/services';
+import { useIsOffline } from '@/store';
+import { getErrorMessage } from '@/utils/errors';
+import { HomeNetworkNotice } from './HomeNetworkNotice';
+import { ShareLinkCard } from './ShareLinkCard';
+import { useStyles } from './styles';
+
+export function ActiveLinks({ album }) {
+  const { t } = useTranslation('share');
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const {
+    data: shareLinks,
+    error,
+    isFetching,
+    refetch,
+  } = useShareLinksQuery(album.id);
+
+  if (shareLinks?.length > 0) {
+    return (
+      <>
+        <HomeNetworkNotice url={shareLinks[0].url} />
+        {shareLinks.map(shareLink => (
+          <ShareLinkCard
+            key={shareLink.id}
+            album={album}
+            shareLink={shareLink}
+          />
+        ))}
+      </>
+    );
+  }
+  if (shareLinks || (error && isOffline)) {
+    return (
+      <View style={styles.placeholder}>
+        <Text color="textMuted" isCentered>
+          {t(shareLinks ? 'noLinks' : 'common:offline.notSavedMessage')}
+        </Text>
+      </View>
+    );
+  }
+  if (error) {
+    return (
+      <View style={styles.card}>
+        <ErrorMessage
+          message={t('linksFailed')}
+          advice={getErrorMessage(t, error)}
+        />
+        <Button
+          isCompact
+          icon={RotateCw}
+          label={t('common:retry')}
+          isBusy={isFetching}
+          onPress={() => refetch()}
+        />
+      </View>
+    );
+  }
+  return (
+    <View accessible role="progressbar" aria-label={t('common:loading')}>
+      <Skeleton style={styles.cardSkeleton} />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { createStyleHook } from '@/theme';
+
+const CARD_HEIGHT = 120;
+
+export const useStyles = createStyleHook(
+  ({ colors, spacing, borderWidths }) => ({
+    endDate: { gap: spacing.small },
+    presets: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: spacing.small,
+    },
+    links: { gap: spacing.medium, marginTop: spacing.small },
+    card: {
+      gap: spacing.small,
+      padding: spacing.medium,
+      borderWidth: borderWidths.regular,
+      borderColor: colors.border,
+    },
+    cardSkeleton: { height: CARD_HEIGHT },
+    actions: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: spacing.small,
+    },
+    revoke: { marginLeft: 'auto' },
+    placeholder: {
+      padding: spacing.huge,
+      borderWidth: borderWidths.regular,
+      borderStyle: 'dashed',
+      borderColor: colors.disabled,
+    },
+    notice: {
+      flexDirection: 'row',
+      gap: spacing.medium,
+      padding: spacing.medium,
+      backgroundColor: colors.surface,
+    },
+    noticeTexts: { flex: 1 },
+    sheetActions: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: spacing.medium,
+    },
+    sheetAction: { flexGrow: 1 },
+  }),
+);
