@@ -20,6 +20,7 @@ export {
 } from './auth';
 export { startConnectivityMonitor } from './connectivity';
 export { saveToDeviceLibrary } from './deviceLibrary';
+export { useDeviceAssetsQuery } from './deviceAssets';
 export { useKeepAwake } from './keepAwake';
 export { startSignedInTasks } from './lifecycle';
 export {

@@ -1,3 +1,72 @@
-export function AddPhotosScreen() {
-  return null;
-}
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/atoms';
+import { EmptyState } from '@/components/molecules';
+import { Header, Screen } from '@/components/template';
+import { useAddPhotos } from '@/components/template/AddPhotos/useAddPhotos';
+import { useIsOffline, useStores } from '@/store';
+import { useStyles } from './styles';
+import { UploadList } from './UploadList/UploadList';
+
+/** Shows the whole queue. Without `albumId`, more go to its latest album. */
+export const AddPhotosScreen = observer(function AddPhotosScreen({
+  navigation,
+  route,
+}) {
+  const { t } = useTranslation('uploads');
+  const styles = useStyles();
+  const { items, pendingCount } = useStores().uploadQueue;
+  const isOffline = useIsOffline();
+  const albumId = route.params?.albumId ?? items.at(-1)?.albumId;
+  const { addPhotos, isPicking } = useAddPhotos(albumId);
+  const isEmpty = items.length === 0;
+  const isFinished = pendingCount === 0;
+
+  const chooseAction = {
+    label: t(isEmpty ? 'choosePhotos' : 'chooseMore'),
+    icon: Plus,
+    isBusy: isPicking,
+    isDisabled: isOffline,
+    onPress: addPhotos,
+  };
+
+  const footer = (
+    <View style={styles.actions}>
+      <Button
+        {...chooseAction}
+        variant={isFinished ? 'secondary' : 'primary'}
+        style={styles.action}
+      />
+      {isFinished && (
+        <Button
+          variant="primary"
+          label={t('common:done')}
+          onPress={() => navigation.goBack()}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('title')} onBack={navigation.goBack} />}
+      footer={!isEmpty && footer}
+      hasUploadIndicator={false}
+    >
+      {isEmpty ? (
+        <EmptyState
+          icon={ImagePlus}
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={albumId && chooseAction}
+        />
+      ) : (
+        <UploadList />
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,32 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(
+  ({ colors, spacing, borderWidths, minTouchSize }) => ({
+    summary: {
+      paddingHorizontal: spacing.large,
+      paddingTop: spacing.medium,
+      paddingBottom: spacing.tiny,
+      borderBottomWidth: borderWidths.divider,
+      borderColor: colors.divider,
+    },
+    countRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: spacing.medium,
+      marginBottom: spacing.tiny,
+    },
+    count: { fontSize: 34, lineHeight: 44, letterSpacing: 0 },
+    destination: { flexShrink: 1 },
+    statuses: { minHeight: spacing.medium },
+    statusRow: {
+      minHeight: minTouchSize,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.large,
+    },
+    status: { flexGrow: 1, flexBasis: 110, paddingVertical: spacing.tiny },
+    notice: { marginBottom: spacing.medium },
+  }),
+);

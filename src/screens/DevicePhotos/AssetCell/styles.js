@@ -1,0 +1,6 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(() => ({
+  fill: { flex: 1 },
+  pressed: { opacity: 0.7 },
+}));

@@ -1,0 +1,34 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/molecules/Notice/Notice';
+import { usePlatform } from '@/store';
+import { useStyles } from './styles';
+
+/** Shows only while the system lets the app read a part of the library. */
+export function LimitedAccessNotice({ onAccessChange }) {
+  const { t } = useTranslation('uploads');
+  const styles = useStyles();
+  const { permissions } = usePlatform();
+  const [status, setStatus] = useState(null);
+
+  useEffect(() => {
+    permissions.check('readPhotos').then(setStatus);
+  }, [permissions]);
+
+  async function requestMoreAccess() {
+    setStatus(await permissions.request('readPhotos'));
+    onAccessChange();
+  }
+
+  return (
+    status === 'limited' && (
+      <Notice
+        icon={Lock}
+        message={t('library.limited')}
+        action={{ label: t('library.allowMore'), onPress: requestMoreAccess }}
+        style={styles.notice}
+      />
+    )
+  );
+}

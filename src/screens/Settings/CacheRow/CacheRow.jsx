@@ -1,0 +1,59 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/atoms';
+import { ListRow } from '@/components/molecules';
+import { useConfirm, useToast } from '@/components/template';
+import { useCacheSizeQuery, useClearCacheMutation } from '@/services';
+import { getErrorMessage } from '@/utils/errors';
+import { useFormatters } from '@/utils/useFormatters';
+
+export function CacheRow({ style }) {
+  const { t } = useTranslation('settings');
+  const { formatFileSize } = useFormatters();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { data: sizeBytes, refetch } = useCacheSizeQuery();
+  const clearCache = useClearCacheMutation();
+
+  useFocusEffect(
+    useCallback(() => {
+      refetch({ cancelRefetch: false });
+    }, [refetch]),
+  );
+
+  async function confirmAndClear() {
+    const isConfirmed = await confirm({
+      title: t('cache.confirmTitle'),
+      message: t('cache.confirmMessage'),
+      confirmLabel: t('common:clear'),
+    });
+    if (isConfirmed) {
+      clearCache.mutate(undefined, {
+        onError: error =>
+          showToast(getErrorMessage(t, error), { isError: true }),
+      });
+    }
+  }
+
+  function describeSize() {
+    return sizeBytes === 0 ? t('cache.empty') : formatFileSize(sizeBytes);
+  }
+
+  return (
+    <ListRow
+      title={t('cache.title')}
+      subtitle={sizeBytes !== undefined && describeSize()}
+      trailing={
+        <Button
+          isCompact
+          label={t('common:clear')}
+          accessibilityLabel={t('cache.clearLabel')}
+          isBusy={clearCache.isPending}
+          onPress={confirmAndClear}
+        />
+      }
+      style={style}
+    />
+  );
+}
