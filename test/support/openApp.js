@@ -4,8 +4,7 @@ import { waitForQuietDom, waitUntilIdle } from './pageActivity.js';
 import { waitUntil } from './waitUntil.js';
 
 /** Returns what the app stores once `username` has signed in to `server`. */
-async function createSessionEntries(server, username) {
-  const { baseUrl } = server;
+async function createSessionEntries(server, username, baseUrl) {
   const { siteName, ssoEnabled, version } = await server.callApi(
     username,
     'GET',
@@ -63,10 +62,20 @@ async function scrollTo(page, locator) {
     .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
-/** Loads the preview in `page`, signed in if `username` is given. */
+/**
+ * Loads the preview in `page`, signed in if `username` is given. `baseUrl` is
+ * the address of a proxy in front of `server`.
+ */
 export async function openApp(
   page,
-  { previewUrl, server, variant, username, deviceSettings },
+  {
+    previewUrl,
+    server,
+    variant,
+    username,
+    deviceSettings,
+    baseUrl = server.baseUrl,
+  },
 ) {
   const cdpSession = await page.context().newCDPSession(page);
   await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {
@@ -74,7 +83,7 @@ export async function openApp(
   });
   await storeOnFirstLaunch(page, previewUrl, {
     'device:settings': { fontScale: variant.fontScale, ...deviceSettings },
-    ...(username && (await createSessionEntries(server, username))),
+    ...(username && (await createSessionEntries(server, username, baseUrl))),
   });
   const requestedUrls = recordRequestedUrls(page, previewUrl);
   await loadApp(page, previewUrl);
