@@ -15,6 +15,7 @@ export const queryKeys = {
   allFacets: ['facets'],
   facets: filters => ['facets', filters],
   facetCover: filters => ['facets', 'cover', filters],
+  photosInNoAlbumCount: ['photosInNoAlbumCount'],
   places: text => ['places', text],
 
   cacheSize: ['cacheSize'],

@@ -46,6 +46,10 @@ export class UploadItem {
     });
   }
 
+  get progress() {
+    return this.sentBytes / this.file.sizeBytes;
+  }
+
   get canRetry() {
     return this.state === 'failed' && !isPermanentError(this.errorCode);
   }

@@ -5,8 +5,8 @@ import { getSizeErrorCode, UploadItem } from './UploadItem';
 // One key an item, so that saving an offset does not rewrite the whole queue.
 const KEY_PREFIX = 'upload:';
 
-function sumValues(items, getValue) {
-  return items.reduce((total, item) => total + getValue(item), 0);
+function sumProgress(items) {
+  return items.reduce((total, item) => total + item.progress, 0);
 }
 
 /** The persistent upload queue. `startUploadRunner` sends its items. */
@@ -37,25 +37,18 @@ export class UploadQueueStore {
     return this.pendingCount + this.itemsByState.failed.length;
   }
 
-  get totalBytes() {
-    return sumValues(this.items, item =>
-      isRefusedBySize(item) ? 0 : item.file.sizeBytes,
-    );
-  }
-
   // Computed apart from `progress`, so that a progress event reads only the
   // uploading items.
-  get inactiveSentBytes() {
+  get inactiveProgressSum() {
     const { queued, done } = this.itemsByState;
-    return sumValues([...queued, ...done], item => item.sentBytes);
+    return sumProgress(queued) + done.length;
   }
 
-  /** The fraction of `totalBytes` that the server has. */
+  /** The mean progress of all items; a failed item counts as 0. */
   get progress() {
-    const { uploading } = this.itemsByState;
-    const sentBytes =
-      this.inactiveSentBytes + sumValues(uploading, item => item.sentBytes);
-    return this.totalBytes === 0 ? 0 : sentBytes / this.totalBytes;
+    const progressSum =
+      this.inactiveProgressSum + sumProgress(this.itemsByState.uploading);
+    return progressSum / Math.max(this.items.length, 1);
   }
 
   addFiles({ albumId, files, isLocationWithheld = false }) {
@@ -140,8 +133,4 @@ export class UploadQueueStore {
       .sort((first, second) => first.id - second.id);
     this.removeFinishedBatch();
   }
-}
-
-function isRefusedBySize(item) {
-  return getSizeErrorCode(item.file.sizeBytes) !== null;
 }

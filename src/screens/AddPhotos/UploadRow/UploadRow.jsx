@@ -97,7 +97,7 @@ const UploadStatus = observer(function UploadStatus({ item }) {
   return (
     <>
       <ProgressBar
-        progress={item.sentBytes / file.sizeBytes}
+        progress={item.progress}
         accessibilityLabel={file.fileName}
         style={styles.progress}
       />

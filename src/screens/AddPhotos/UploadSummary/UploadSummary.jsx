@@ -110,6 +110,10 @@ const FailedStatus = observer(function FailedStatus() {
   const { failed } = uploadQueue.itemsByState;
   const retryableItems = failed.filter(item => item.canRetry);
 
+  // The failed rows follow directly, so only Retry all is worth a second line.
+  if (uploadQueue.pendingCount > 0 && retryableItems.length < 2) {
+    return null;
+  }
   return (
     <View style={styles.statusRow}>
       <Text
