@@ -15,9 +15,10 @@ export async function startEnvironment({
   language,
   library,
   hasSso,
+  hasPathPrefix,
 }) {
   const variant = VARIANTS[variantName];
-  const server = await startLibraryServer({ library, hasSso });
+  const server = await startLibraryServer({ library, hasSso, hasPathPrefix });
   const pages = [];
   const pageErrors = [];
 

@@ -11,9 +11,9 @@ after(() => Promise.all([browser.close(), preview.close()]));
 
 /**
  * Starts a server with members and no albums for the test `t`. The test fails
- * if a page reports an error.
+ * if a page reports an error. `hasPathPrefix` puts the server behind a proxy.
  */
-export async function startHarness(t, { hasSso } = {}) {
+export async function startHarness(t, { hasSso, hasPathPrefix } = {}) {
   const { server, openApp, openPage, pageErrors, close } =
     await startEnvironment({
       browser,
@@ -22,6 +22,7 @@ export async function startHarness(t, { hasSso } = {}) {
       language: 'en-GB',
       library: 'empty',
       hasSso,
+      hasPathPrefix,
     });
   t.after(async () => {
     const errorsBeforeClose = [...pageErrors];

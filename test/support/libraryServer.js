@@ -8,6 +8,7 @@ import { startDevServer } from '../../dev/server/startDevServer.js';
 import { createSession } from '../../server/src/accounts/sessions.js';
 import { getUserByUsername } from '../../server/src/accounts/users.js';
 import { ingestFile } from '../../server/src/media/ingest.js';
+import { startPrefixProxy } from '../../server/test/support/prefixProxy.js';
 import { createApiClient } from '../../server/test/support/testServer.js';
 import { cloneLibrary } from './cloneLibrary.js';
 
@@ -25,10 +26,17 @@ async function startSso(context) {
 }
 
 /** Starts the dev server on a private copy of the library named `library`. */
-export async function startLibraryServer({ library: libraryName, hasSso }) {
+export async function startLibraryServer({
+  library: libraryName,
+  hasSso,
+  hasPathPrefix,
+}) {
   const library = await cloneLibrary(libraryName);
   const port = await findFreePort();
-  const baseUrl = `http://127.0.0.1:${port}`;
+  const directUrl = `http://127.0.0.1:${port}`;
+  const proxy = hasPathPrefix ? await startPrefixProxy() : null;
+  proxy?.setTarget(directUrl);
+  const baseUrl = proxy?.baseUrl ?? directUrl;
   const requests = [];
   const { app, context, faults, close } = await startDevServer(
     createLibraryConfig(library, {
@@ -93,6 +101,7 @@ export async function startLibraryServer({ library: libraryName, hasSso }) {
 
     async close() {
       await provider?.close();
+      await proxy?.close();
       await close();
       await deleteLibrary(library);
     },
