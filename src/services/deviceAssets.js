@@ -1,10 +1,26 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { usePlatform } from '@/store';
 import { toCalendarDate } from '@/utils/calendarDate';
 import { queryKeys } from './queryKeys';
 
 const PAGE_SIZE = 240;
+
+// The library and its permission change outside the app, without notice.
+const DEVICE_QUERY_OPTIONS = {
+  gcTime: 0,
+  refetchOnReconnect: false,
+  refetchOnWindowFocus: 'always',
+};
+
+export function useLibraryPermissionQuery() {
+  const { permissions } = usePlatform();
+  return useQuery({
+    queryKey: queryKeys.libraryPermission,
+    queryFn: () => permissions.check('readPhotos'),
+    ...DEVICE_QUERY_OPTIONS,
+  });
+}
 
 /**
  * Pages the phone's own photo library, newest first. `assets` is undefined
@@ -19,10 +35,7 @@ export function useDeviceAssetsQuery() {
       photoLibrary.listAssets({ cursor: pageParam, limit: PAGE_SIZE }),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
-    // The library changes without notice, so each visit reads it again.
-    gcTime: 0,
-    refetchOnReconnect: false,
-    refetchOnWindowFocus: 'always',
+    ...DEVICE_QUERY_OPTIONS,
   });
   const assets = useMemo(
     () => query.data && flattenPages(query.data),

@@ -20,7 +20,10 @@ export {
 } from './auth';
 export { startConnectivityMonitor } from './connectivity';
 export { saveToDeviceLibrary } from './deviceLibrary';
-export { useDeviceAssetsQuery } from './deviceAssets';
+export {
+  useDeviceAssetsQuery,
+  useLibraryPermissionQuery,
+} from './deviceAssets';
 export { useKeepAwake } from './keepAwake';
 export { startSignedInTasks } from './lifecycle';
 export {
@@ -35,6 +38,7 @@ export {
   normalizeFilters,
   useFacetCoverQuery,
   useFacetsQuery,
+  usePhotosInNoAlbumCountQuery,
   usePlacesQuery,
 } from './search';
 export { useConnectMutation, useServerInfoQuery } from './server';

@@ -20,6 +20,7 @@ export const queryKeys = {
 
   cacheSize: ['cacheSize'],
   deviceAssets: ['deviceAssets'],
+  libraryPermission: ['libraryPermission'],
 
   me: ['me'],
   users: ['users'],

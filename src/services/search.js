@@ -50,3 +50,18 @@ export function usePlacesQuery(text) {
     enabled,
   });
 }
+
+export function usePhotosInNoAlbumCountQuery() {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.photosInNoAlbumCount,
+    queryFn: async ({ signal }) => {
+      const searchParams = { hasAlbum: false, limit: 1 };
+      const page = await api.request('GET', '/search', {
+        searchParams,
+        signal,
+      });
+      return page.totalCount;
+    },
+  });
+}

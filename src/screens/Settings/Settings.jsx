@@ -6,29 +6,27 @@ import { View } from 'react-native';
 import { Avatar, Skeleton, Text } from '@/components/atoms';
 import { ListRow, SectionHeading } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
-import { useMeQuery, usePhotosQuery } from '@/services';
+import { useMeQuery, usePhotosInNoAlbumCountQuery } from '@/services';
 import { useStores } from '@/store';
 import { CacheRow } from './CacheRow/CacheRow';
 import { NotificationsRow } from './NotificationsRow/NotificationsRow';
 import { SignOutButton } from './SignOutButton/SignOutButton';
 import { useStyles } from './styles';
 
-const PHOTOS_IN_NO_ALBUM = { filters: { hasAlbum: false } };
-
 export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const styles = useStyles();
   const { server } = useStores().session;
   const { data: me, isPending, refetch: refetchMe } = useMeQuery();
-  const { data: photosInNoAlbum, refetch: refetchPhotos } =
-    usePhotosQuery(PHOTOS_IN_NO_ALBUM);
+  const { data: photoCount, refetch: refetchPhotoCount } =
+    usePhotosInNoAlbumCountQuery();
 
   // A tab stays mounted, and other members' actions change both.
   useFocusEffect(
     useCallback(() => {
       refetchMe({ cancelRefetch: false });
-      refetchPhotos({ cancelRefetch: false });
-    }, [refetchMe, refetchPhotos]),
+      refetchPhotoCount({ cancelRefetch: false });
+    }, [refetchMe, refetchPhotoCount]),
   );
 
   return (
@@ -62,8 +60,8 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
         <ListRow
           title={t('photosInNoAlbum')}
           subtitle={
-            photosInNoAlbum &&
-            t('common:photoCount', { count: photosInNoAlbum.totalCount })
+            photoCount !== undefined &&
+            t('common:photoCount', { count: photoCount })
           }
           onPress={() => navigation.navigate('PhotosInNoAlbum')}
           style={!me?.hasPassword && styles.lastRow}

@@ -19,8 +19,8 @@ const ERROR_CODES_BY_STATUS = {
 export async function sendTusRequest({ resultHeader, ...options }) {
   const response = await sendXmlHttpRequest(options);
   const { status } = response;
-  const result = response.getResponseHeader(resultHeader);
-  if (status < 300 && result !== null) {
+  const result = status < 300 ? response.getResponseHeader(resultHeader) : null;
+  if (result !== null) {
     return result;
   }
   const code =

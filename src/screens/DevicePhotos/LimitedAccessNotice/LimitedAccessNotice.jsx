@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/molecules/Notice/Notice';
+import { useLibraryPermissionQuery } from '@/services';
 import { usePlatform } from '@/store';
 import { useStyles } from './styles';
 
@@ -10,14 +10,11 @@ export function LimitedAccessNotice({ onAccessChange }) {
   const { t } = useTranslation('uploads');
   const styles = useStyles();
   const { permissions } = usePlatform();
-  const [status, setStatus] = useState(null);
-
-  useEffect(() => {
-    permissions.check('readPhotos').then(setStatus);
-  }, [permissions]);
+  const { data: status, refetch } = useLibraryPermissionQuery();
 
   async function requestMoreAccess() {
-    setStatus(await permissions.request('readPhotos'));
+    await permissions.request('readPhotos');
+    refetch();
     onAccessChange();
   }
 

@@ -1,0 +1,57 @@
+async function openSettings({ openApp, t }, deviceSettings) {
+  const app = await openApp({ username: 'mum', deviceSettings });
+  await app.waitUntilIdle();
+  await app.openTab(t('common:tabs.settings'));
+  const getButton = key => app.page.getByRole('button', { name: t(key) });
+  return { app, page: app.page, getButton };
+}
+
+export const scenarios = [
+  {
+    name: 'settings',
+    async run(scenario) {
+      const { capture } = scenario;
+      const { app, page, getButton } = await openSettings(scenario);
+      await capture(page, 'settings');
+
+      await getButton('settings:cache.clearLabel').tap();
+      await capture(page, 'settings-clear');
+      await getButton('common:cancel').tap();
+
+      await getButton('settings:serverInfo.title').tap();
+      await capture(page, 'server-info');
+      await app.setAirplaneMode(true);
+      await capture(page, 'server-info-offline');
+    },
+  },
+  {
+    name: 'notifications-blocked',
+    library: 'empty',
+    async run(scenario) {
+      const { app, page } = await openSettings(scenario, {
+        permissions: { notifications: 'blocked' },
+      });
+      await app.waitUntilIdle();
+      await app.setAirplaneMode(true);
+      await scenario.capture(page, 'settings-notifications-blocked');
+    },
+  },
+  {
+    name: 'change-password',
+    library: 'empty',
+    async run(scenario) {
+      const { capture, t } = scenario;
+      const { page, getButton } = await openSettings(scenario);
+      const getField = key => page.getByLabel(t(key), { exact: true });
+      await getButton('settings:password.title').tap();
+      await capture(page, 'change-password');
+
+      await getField('settings:password.current').fill('not the password');
+      await getField('settings:password.new').fill('a new password');
+      await getButton('settings:password.title').last().tap();
+      await page.getByRole('alert').waitFor();
+      await getField('settings:password.new').fill('short');
+      await capture(page, 'change-password-errors');
+    },
+  },
+];
