@@ -16,11 +16,14 @@ import { isProcessing, PhotoCell } from './PhotoCell';
 import { RenditionPoller } from './RenditionPoller';
 import { useStyles } from './styles';
 import { useGridLayout } from './useGridLayout';
+import { useScrollAnchor } from './useScrollAnchor';
 
 const NO_PHOTOS = [];
 // By default FlashList holds the visible rows still, which would scroll the
 // header away when the map above them changes height.
 const UNANCHORED_SCROLL = { disabled: true };
+// About three rows beyond each edge, which bounds the number of mounted cells.
+const DRAW_DISTANCE = 300;
 const PREFETCH_SCREEN_COUNT = 2;
 
 function getImpliedYear(album) {
@@ -59,6 +62,7 @@ export const PhotoGrid = observer(function PhotoGrid({
     () => (hasDayHeaders ? buildDayRows : buildPhotoRows)(photos, columnCount),
     [photos, columnCount, hasDayHeaders],
   );
+  const recordAnchor = useScrollAnchor(listRef, rows, columnCount);
 
   const openViewer = useCallback(
     photoId => navigation.navigate('Viewer', { source, photoId }),
@@ -117,6 +121,8 @@ export const PhotoGrid = observer(function PhotoGrid({
         ListHeaderComponent={header}
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={<GridFooter query={query} />}
+        drawDistance={DRAW_DISTANCE}
+        onScroll={recordAnchor}
         onEndReached={query.loadNextPage}
         onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         maintainVisibleContentPosition={UNANCHORED_SCROLL}

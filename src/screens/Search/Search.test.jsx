@@ -1,0 +1,117 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/jest/albumScreen';
+import { stubApi } from '../../../test/jest/apiStub';
+import { buildPhoto } from '../../../test/jest/fixtures';
+import { renderScreen } from '../../../test/jest/render';
+import { PhotosInNoAlbumScreen } from '../PhotosInNoAlbum/PhotosInNoAlbum';
+import { SearchScreen } from './Search';
+
+const FACETS = {
+  places: [
+    { value: 'Lisbon', photoCount: 12 },
+    { value: 'Nazaré', photoCount: 3 },
+  ],
+  years: [{ value: 2023, photoCount: 15 }],
+  cameras: [],
+  people: [{ value: 'Mum', photoCount: 4 }],
+};
+
+/** Returns a function that lists the filters of each search, covers aside. */
+function stubSearch(photos = [buildPhoto()]) {
+  const server = stubApi({
+    'GET /search/facets': FACETS,
+    'GET /search': { photos, totalCount: photos.length, nextCursor: null },
+  });
+  return () =>
+    server
+      .getRequests('GET /search')
+      .filter(({ query }) => query.limit !== '1')
+      .map(({ query: { limit, ...filters } }) => filters);
+}
+
+function typeQuery(text) {
+  fireEvent.changeText(screen.getByLabelText('Search photos'), text);
+}
+
+test('searches once typing pauses', async () => {
+  const listSearches = stubSearch();
+  await renderScreen(SearchScreen);
+
+  typeQuery('mum');
+  typeQuery('mum lisbon ');
+  await screen.findByTestId('photo-cell');
+
+  expect(listSearches()).toEqual([{ q: 'mum lisbon' }]);
+});
+
+test('searches for a suggestion that is pressed', async () => {
+  const listSearches = stubSearch();
+  await renderScreen(SearchScreen);
+
+  await pressButton('Mum, 4 photos');
+  await screen.findByTestId('photo-cell');
+
+  expect(listSearches()).toEqual([{ person: 'Mum' }]);
+});
+
+test("combines a chip's value with the text", async () => {
+  const listSearches = stubSearch();
+  await renderScreen(SearchScreen, { params: { filters: { q: 'mum' } } });
+
+  await pressButton('Year');
+  await pressButton('2023, 15 photos');
+
+  await waitFor(() =>
+    expect(listSearches().at(-1)).toEqual({ q: 'mum', year: '2023' }),
+  );
+});
+
+test("narrows a chip's list, ignoring case and accents", async () => {
+  stubSearch();
+  await renderScreen(SearchScreen, { params: { filters: { year: 2023 } } });
+  await pressButton('Place');
+  await screen.findByText('Lisbon');
+
+  fireEvent.changeText(screen.getByLabelText('Find a place'), 'ZARE');
+
+  expect(screen.getByText('zaré')).toBeOnTheScreen();
+  expect(screen.queryByText('Lisbon')).toBeNull();
+});
+
+test('returns to the suggestions when the last filter is removed', async () => {
+  stubSearch();
+  await renderScreen(SearchScreen, { params: { filters: { person: 'Mum' } } });
+
+  await pressButton('Remove filter Person: Mum');
+
+  expect(await screen.findByText('Places')).toBeOnTheScreen();
+});
+
+test('replaces the search with new route params', async () => {
+  const listSearches = stubSearch();
+  const { navigationRef } = await renderScreen(SearchScreen, {
+    params: { filters: { q: 'lisbon', year: 2023 } },
+  });
+  await screen.findByTestId('photo-cell');
+
+  act(() => navigationRef.setParams({ filters: { camera: 'Pixel 7' } }));
+
+  await waitFor(() =>
+    expect(listSearches().slice(1)).toEqual([{ camera: 'Pixel 7' }]),
+  );
+});
+
+test('says "Nothing matches." without results', async () => {
+  stubSearch([]);
+  await renderScreen(SearchScreen, { params: { filters: { q: 'zebra' } } });
+
+  expect(await screen.findByText('Nothing matches.')).toBeOnTheScreen();
+});
+
+test('"Photos in no album" searches for photos without an album', async () => {
+  const listSearches = stubSearch();
+  await renderScreen(PhotosInNoAlbumScreen);
+  await screen.findByTestId('photo-cell');
+
+  expect(listSearches()).toEqual([{ hasAlbum: 'false' }]);
+});
