@@ -11,7 +11,8 @@ import { findPhotoFile } from './queries.js';
 import { hashFile } from './storage.js';
 import { repairOriginal, storePhotoFiles } from './storePhotoFiles.js';
 
-async function inspectSource(sourcePath) {
+/** Returns the file's media type, size and checksum, without decoding it. */
+export async function inspectSource(sourcePath) {
   const { size: sizeBytes, mtimeMs } = await stat(sourcePath);
   if (sizeBytes === 0) {
     throw new ApiError('EMPTY_FILE', 'The file has 0 bytes');
@@ -64,8 +65,9 @@ function commitPhoto(db, photo, request) {
  * `{ photoId, isDuplicate }` once the original and its row are durable.
  *
  * `request` is `{ sourcePath, fileName, uploaderId, albumId?,
- * shouldWriteEvent?, fallback?, canDeferDisplay? }`. parseMetadata describes
- * `fallback`. `canDeferDisplay` lets a job make the display image where that
+ * shouldWriteEvent?, fallback?, overrides?, canDeferDisplay? }`. parseMetadata
+ * describes `fallback`. `overrides` replaces a new photo's `id`, `takenAt` or
+ * `people`. `canDeferDisplay` lets a job make the display image where that
  * shortens the wait.
  */
 export async function ingestFile(context, request) {

@@ -49,6 +49,7 @@ async function describePhoto(db, copyPath, source, request) {
     sha256,
     // A request for an image's missing display rendition makes it at once.
     isDisplayReady: kind === 'image',
+    ...request.overrides,
   };
   const place = photo.lat === null ? null : await findPlaceAt(db, photo);
   const username = await getUsername(db, photo.uploaderId);

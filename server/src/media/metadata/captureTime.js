@@ -84,16 +84,16 @@ function parseDateTime(value) {
   return isValid ? { clockTime, timeMs, zone } : null;
 }
 
-function getOffsetAt({ lat, lon }, timeMs) {
+function getZoneOffset(timeZone, timeMs) {
   const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone: lookUpTimeZone(lat, lon),
+    timeZone,
     timeZoneName: 'longOffset',
   });
   // A zero offset is formatted as a bare "GMT".
   return parseOffset(formatter.format(timeMs)) ?? parseOffset('+00:00');
 }
 
-function resolveTime({ value, offsetValue, fraction, isUtc }, coordinates) {
+function resolveTime({ value, offsetValue, fraction, isUtc }, timeZone) {
   const dateTime = parseDateTime(value);
   if (!dateTime) {
     return null;
@@ -103,8 +103,7 @@ function resolveTime({ value, offsetValue, fraction, isUtc }, coordinates) {
   if (!isUtc && zone !== 'Z') {
     return clockTime + formatFraction(fraction) + (statedOffset?.text ?? '');
   }
-  const offset =
-    statedOffset ?? (coordinates && getOffsetAt(coordinates, timeMs));
+  const offset = statedOffset ?? (timeZone && getZoneOffset(timeZone, timeMs));
   return offset
     ? formatClockTime(timeMs + offset.minutes * MINUTE_MS) + offset.text
     : clockTime;
@@ -112,10 +111,13 @@ function resolveTime({ value, offsetValue, fraction, isUtc }, coordinates) {
 
 /**
  * Returns the wall-clock time at the place of capture in ISO 8601, with the UTC
- * offset when known, or null. `coordinates` (or null) selects the zone of a
- * time that is recorded only in UTC.
+ * offset when known, or null. `coordinates` (or null), else
+ * `fallback.timeZone`, selects the zone of a time that is recorded only in UTC.
  */
 export function getCaptureTime(tags, coordinates, fallback) {
+  const timeZone = coordinates
+    ? lookUpTimeZone(coordinates.lat, coordinates.lon)
+    : fallback.timeZone;
   const candidates = [
     ...TIME_SOURCES.map(({ timeTag, offsetTag, fractionTag, isUtc }) => ({
       value: tags[timeTag],
@@ -128,7 +130,7 @@ export function getCaptureTime(tags, coordinates, fallback) {
   ];
   return (
     candidates
-      .map(candidate => resolveTime(candidate, coordinates))
+      .map(candidate => resolveTime(candidate, timeZone))
       .find(Boolean) ?? null
   );
 }

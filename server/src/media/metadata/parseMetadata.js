@@ -24,8 +24,8 @@ function getCoordinates(tags, fallback) {
 
 /**
  * Converts the result of readTags to photo fields. `fallback` supplies
- * `takenAt` or `takenAtUtc`, and `lat` and `lon`, where the file has none; its
- * `people` are added.
+ * `takenAt` or `takenAtUtc`, `timeZone`, and `lat` and `lon`, where the file has
+ * none; its `people` are added.
  */
 export function parseMetadata(tags, fallback = {}) {
   const coordinates = getCoordinates(tags, fallback);
