@@ -81,7 +81,10 @@ export function PhotoBrowser({
         onTap={handleTap}
         onClose={onClose}
       />
-      <Animated.View style={[styles.controls, controlsStyle]}>
+      <Animated.View
+        pointerEvents="box-none"
+        style={[styles.controls, controlsStyle]}
+      >
         <Toolbar
           photo={photo}
           actions={actions}

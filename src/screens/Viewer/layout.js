@@ -2,11 +2,11 @@ import { fitContainer } from 'react-native-zoom-toolkit';
 
 export const HANDLE_SIZE = 52;
 
-const SHEET_HEIGHT_FRACTION = 0.56;
-const MAX_SHEET_HEIGHT = 500;
+const SHEET_HEIGHT_FRACTION = 0.52;
+const MAX_SHEET_HEIGHT = 570;
 const PANEL_WIDTH_FRACTION = 0.45;
 const MAX_PANEL_WIDTH = 360;
-const SHEET_GAP = 12;
+const SHEET_GAP = 8;
 
 function createRect(left, top, right, bottom) {
   return { left, top, width: right - left, height: bottom - top };

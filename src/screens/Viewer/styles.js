@@ -7,5 +7,5 @@ export const useStyles = createStyleHook(({ colors }) => ({
     inset: 0,
     backgroundColor: colors.viewerBackground,
   },
-  controls: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  controls: { position: 'absolute', inset: 0 },
 }));

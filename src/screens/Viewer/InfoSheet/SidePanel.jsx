@@ -34,6 +34,7 @@ export function SidePanel({
   return (
     <GestureDetector gesture={drag.activeOffsetX(ACTIVE_OFFSETS)}>
       <Animated.View
+        pointerEvents="box-none"
         style={[styles.sideArea, { top: toolbarHeight }, areaStyle]}
       >
         <Pressable

@@ -51,7 +51,6 @@ export const useStyles = createStyleHook(
       right: 0,
       bottom: 0,
       flexDirection: 'row',
-      pointerEvents: 'box-none',
     },
     sideHandle: {
       width: HANDLE_SIZE,

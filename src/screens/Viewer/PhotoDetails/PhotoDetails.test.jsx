@@ -1,0 +1,103 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorResponse } from '../../../../test/jest/apiStub';
+import {
+  buildAlbum,
+  buildPhoto,
+  OTHER_USER,
+} from '../../../../test/jest/fixtures';
+import { pressButton, renderViewer } from '../../../../test/jest/viewer';
+
+describe('info sheet', () => {
+  async function renderDetails(photo, options) {
+    const result = await renderViewer({ photos: [photo], ...options });
+    pressButton('Details');
+    return result;
+  }
+
+  test('omits the map of a photo without coordinates', async () => {
+    await renderDetails(buildPhoto());
+
+    expect(screen.getByText('Added by you')).toBeOnTheScreen();
+    expect(screen.queryByRole('img', { name: /^Map/ })).toBeNull();
+  });
+
+  test.each([
+    ['Mum', { person: 'Mum' }],
+    ['Lisbon, Portugal', { place: 'Lisbon' }],
+    ['Pixel 7', { camera: 'Pixel 7' }],
+  ])('searches for %s', async (fact, filters) => {
+    const { navigationRef } = await renderDetails(
+      buildPhoto({
+        people: ['Mum'],
+        placeName: 'Lisbon',
+        country: 'Portugal',
+        camera: 'Pixel 7',
+      }),
+    );
+
+    pressButton(`Search for ${fact}`);
+
+    expect(navigationRef.getCurrentRoute().params).toEqual({
+      screen: 'Search',
+      params: { filters },
+    });
+  });
+
+  test('lets the album owner make the photo the cover', async () => {
+    const photo = buildPhoto();
+    const album = buildAlbum();
+    const { server } = await renderDetails(photo, {
+      album,
+      routes: { 'PATCH /albums/:id': album },
+    });
+
+    pressButton('Make it the cover');
+
+    await screen.findByText('Cover changed');
+    expect(server.getRequests('PATCH /albums/:id')[0].body).toEqual({
+      coverPhotoIds: [photo.id],
+    });
+  });
+
+  test('offers no cover or date change to other members', async () => {
+    await renderDetails(buildPhoto({ uploaderId: OTHER_USER.id }), {
+      album: buildAlbum({ ownerId: OTHER_USER.id }),
+    });
+
+    expect(screen.queryByRole('button', { name: /cover|date/ })).toBeNull();
+  });
+
+  describe('date editor', () => {
+    async function saveTime(time, response) {
+      const result = await renderDetails(buildPhoto(), {
+        routes: { 'PATCH /photos/:id': response },
+      });
+      pressButton('Change date and time');
+      fireEvent.changeText(screen.getByLabelText('Time'), time);
+      pressButton('Save');
+      return result;
+    }
+
+    test('saves the typed time with the offset of the photo', async () => {
+      const { server } = await saveTime('7.05 pm', buildPhoto());
+
+      await screen.findByText('Date changed');
+      expect(server.getRequests('PATCH /photos/:id')[0].body).toEqual({
+        takenAt: '2023-08-08T19:05:00+01:00',
+      });
+    });
+
+    test('explains an invalid time', async () => {
+      await saveTime('25:00');
+
+      expect(await screen.findByText(/Enter a time/)).toBeOnTheScreen();
+    });
+
+    test('keeps the typed time when saving fails', async () => {
+      await saveTime('19:05', () => createErrorResponse(500, 'INTERNAL_ERROR'));
+
+      await screen.findByRole('alert');
+      expect(screen.getByLabelText('Time')).toHaveDisplayValue('19:05');
+    });
+  });
+});

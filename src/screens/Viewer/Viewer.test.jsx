@@ -1,0 +1,230 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { createErrorResponse, stubApi } from '../../../test/jest/apiStub';
+import {
+  buildPhoto,
+  buildTokens,
+  OTHER_USER,
+  SERVER,
+  USER,
+} from '../../../test/jest/fixtures';
+import {
+  adjustCounter,
+  pressButton,
+  renderViewer,
+} from '../../../test/jest/viewer';
+
+function buildPhotos(count) {
+  return Array.from({ length: count }, () => buildPhoto());
+}
+
+function findImages(path) {
+  return screen
+    .getAllByTestId('cached-image', { includeHiddenElements: true })
+    .filter(image => image.props.source.uri.endsWith(path));
+}
+
+async function confirmDeletion() {
+  pressButton('Delete');
+  const dialog = within(await screen.findByTestId('confirm-dialog'));
+  const button = dialog.getByRole('button', { name: 'Delete' });
+  await act(async () => fireEvent.press(button));
+}
+
+describe('paging', () => {
+  test('loads only the current photo and its neighbours out of 5,000', async () => {
+    const photos = buildPhotos(5000);
+    await renderViewer({ photos, index: 2500 });
+
+    expect(findImages('/display').map(({ props }) => props.source.uri)).toEqual(
+      photos.slice(2499, 2502).map(photo => SERVER.baseUrl + photo.displayUrl),
+    );
+  });
+
+  test('lets a screen reader move to the previous photo', async () => {
+    await renderViewer({ photos: buildPhotos(3), index: 2 });
+
+    adjustCounter('decrement');
+
+    expect(screen.getByText('2 / 3')).toBeOnTheScreen();
+  });
+
+  test('continues past the loaded page', async () => {
+    const photos = buildPhotos(2);
+    await renderViewer({
+      photos,
+      routes: {
+        'GET /albums/:id/photos': ({ query }) =>
+          query.cursor
+            ? { photos: [photos[1]], nextCursor: null }
+            : { photos: [photos[0]], nextCursor: 'second' },
+      },
+    });
+    await waitFor(() => expect(findImages('/display')).toHaveLength(2));
+
+    adjustCounter('increment');
+
+    expect(screen.getByText('2 / 2')).toBeOnTheScreen();
+  });
+
+  test('keeps the current photo when an earlier one arrives', async () => {
+    const [earlierPhoto, ...photos] = buildPhotos(3);
+    const { context } = await renderViewer({
+      photos,
+      routes: {
+        'GET /albums/:id/photos': () => ({ photos, nextCursor: null }),
+      },
+    });
+
+    photos.unshift(earlierPhoto);
+    await act(() => context.queryClient.invalidateQueries());
+
+    expect(await screen.findByText('2 / 3')).toBeOnTheScreen();
+  });
+});
+
+describe('deleting', () => {
+  const routes = { 'DELETE /photos/:id': null };
+
+  test('shows the following photo afterwards', async () => {
+    const photos = [buildPhoto(), buildPhoto({ placeName: 'Porto' })];
+    await renderViewer({ photos, routes });
+
+    await confirmDeletion();
+
+    expect(await screen.findByRole('img', { name: /Porto/ })).toBeOnTheScreen();
+  });
+
+  test('closes the Viewer after the last photo', async () => {
+    const { navigationRef } = await renderViewer({
+      photos: buildPhotos(1),
+      routes,
+    });
+
+    await confirmDeletion();
+
+    await waitFor(() =>
+      expect(navigationRef.getCurrentRoute().name).toBe('Tabs'),
+    );
+  });
+
+  test("is not offered for another member's photo", async () => {
+    await renderViewer({ photos: [buildPhoto({ uploaderId: OTHER_USER.id })] });
+
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+});
+
+describe('sharing', () => {
+  test('hands the downloaded original to the share sheet', async () => {
+    const { platform } = await renderViewer({ photos: buildPhotos(1) });
+
+    pressButton('Share');
+
+    await waitFor(() =>
+      expect(platform.shareSheet.shareFile).toHaveBeenCalledWith({
+        path: '/downloads/IMG_0001.jpg',
+        mimeType: 'image/jpeg',
+      }),
+    );
+  });
+
+  test('cancels the download on paging', async () => {
+    const { platform } = await renderViewer({ photos: buildPhotos(2) });
+    const { downloadFile } = platform.fileSystem;
+    downloadFile.mockReturnValue(new Promise(() => {}));
+    pressButton('Share');
+    await waitFor(() => expect(downloadFile).toHaveBeenCalled());
+
+    adjustCounter('increment');
+
+    expect(downloadFile.mock.calls[0][0].signal.aborted).toBe(true);
+  });
+});
+
+describe('failures', () => {
+  test('offers to reload a photo that failed to load', async () => {
+    await renderViewer({ photos: buildPhotos(1) });
+
+    fireEvent(findImages('/display')[0], 'error');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
+  });
+
+  test.each(['Share', 'Save original', 'Delete'])(
+    'disables %s while offline',
+    async name => {
+      const { platform } = await renderViewer({ photos: buildPhotos(1) });
+
+      act(() => platform.network.setConnected(false));
+
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    },
+  );
+});
+
+describe('video', () => {
+  const buildVideo = overrides => buildPhoto({ kind: 'video', ...overrides });
+  const getPlayer = () => screen.getByTestId('video-player');
+
+  test('stops when it is paged away', async () => {
+    await renderViewer({ photos: [buildVideo(), buildPhoto()] });
+    expect(getPlayer()).toBeOnTheScreen();
+
+    adjustCounter('increment');
+
+    expect(
+      screen.queryByTestId('video-player', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  test('continues at its position after a token refresh', async () => {
+    await renderViewer({ photos: [buildVideo()] });
+    stubApi({
+      'GET /me': ({ headers }) =>
+        headers.authorization === 'Bearer access-2'
+          ? USER
+          : createErrorResponse(401, 'UNAUTHORIZED'),
+      'POST /auth/refresh': buildTokens({ accessToken: 'access-2' }),
+    });
+
+    fireEvent(getPlayer(), 'progress', 42);
+    fireEvent(getPlayer(), 'error');
+
+    await waitFor(() =>
+      expect(getPlayer().props).toMatchObject({
+        startPositionSec: 42,
+        source: { headers: { Authorization: 'Bearer access-2' } },
+      }),
+    );
+  });
+
+  describe('without a rendition', () => {
+    async function renderPendingVideo() {
+      const video = buildVideo({ isDisplayReady: false });
+      await renderViewer({
+        photos: [video],
+        routes: { 'GET /photos/:id': video },
+      });
+    }
+
+    test('plays the original', async () => {
+      await renderPendingVideo();
+
+      expect(getPlayer().props.source.uri).toMatch(/\/original$/);
+    });
+
+    test('is shown as processing if the phone cannot play the original', async () => {
+      await renderPendingVideo();
+
+      fireEvent(getPlayer(), 'error');
+
+      expect(await screen.findByText(/still being processed/)).toBeVisible();
+    });
+  });
+});

@@ -1,0 +1,147 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  createJpeg,
+  createVideo,
+} from '../../server/test/support/mediaFixtures.js';
+import { startHarness } from '../support/harness.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+const CENTER = { x: 195, y: 422 };
+const SWIPE_LEFT = { from: { x: 380, y: 422 }, to: { x: 10, y: 422 } };
+
+function createPhoto(day, model) {
+  const takenAt = `2023:08:${day} 20:41:00`;
+  return createJpeg({ takenAt, make: 'Google', model });
+}
+
+/** Opens the first of `contents`, the files of a new album, in the Viewer. */
+async function openViewer(t, contents) {
+  const { server, openApp } = await startHarness(t);
+  const title = 'Coast 2023';
+  const album = await server.callApi('mum', 'POST', '/albums', { title });
+  for (const content of await Promise.all(contents)) {
+    await server.addFile({
+      username: 'mum',
+      albumId: album.id,
+      content,
+      fileName: 'file',
+    });
+  }
+  const app = await openApp({ username: 'mum' });
+  await app.openAlbum(title);
+  await app.page.getByTestId('photo-cell').first().tap();
+  await app.page.getByRole('slider').waitFor();
+  await app.waitUntilIdle();
+  return app;
+}
+
+function waitForBox(locator, isExpected) {
+  return waitUntil(async () => isExpected(await locator.boundingBox()));
+}
+
+function waitUntilFitted(page, name) {
+  const { width: expectedWidth } = page.viewportSize();
+  return waitForBox(
+    page.getByRole('img', { name }),
+    ({ x, width }) => Math.abs(x) < 1 && Math.abs(width - expectedWidth) < 1,
+  );
+}
+
+test('check 5: a pinch zooms, a swipe shows the next photo, and the info sheet shows its date and camera', async t => {
+  const { page, gestures, waitUntilIdle } = await openViewer(t, [
+    createPhoto('08', 'Pixel 6'),
+    createPhoto('09', 'Pixel 7'),
+  ]);
+  const firstPhoto = page.getByRole('img', { name: /8 Aug 2023/ });
+  const { width: fittedWidth } = await firstPhoto.boundingBox();
+
+  await gestures.pinch({
+    center: CENTER,
+    startDistance: 120,
+    endDistance: 220,
+  });
+  await waitForBox(firstPhoto, ({ width }) => width > fittedWidth * 1.3);
+  await waitUntilIdle();
+
+  await gestures.swipe(SWIPE_LEFT);
+  await waitUntilFitted(page, /9 Aug 2023/);
+
+  await gestures.swipe({ from: CENTER, to: { x: 195, y: 120 } });
+  await page.getByRole('heading', { name: /9 August 2023/ }).waitFor();
+  assert.ok(await page.getByText('Google Pixel 7').isVisible());
+});
+
+test('check 11: a portrait phone video plays in portrait, not stretched', async t => {
+  // A phone stores portrait video as landscape frames with a rotation.
+  const { page } = await openViewer(t, [
+    createVideo({ width: 128, height: 72, isRotated: true }),
+  ]);
+  const expectedRatio = 72 / 128;
+  const video = page.locator('video');
+
+  await waitUntil(() => video.evaluate(element => element.currentTime > 0));
+
+  const frameRatio = await video.evaluate(
+    element => element.videoWidth / element.videoHeight,
+  );
+  const { width, height } = await video.boundingBox();
+  assert.equal(frameRatio, expectedRatio);
+  assert.ok(Math.abs(width / height - expectedRatio) < 0.01);
+});
+
+test('Viewer gestures', async t => {
+  const { page, gestures, waitUntilIdle } = await openViewer(t, [
+    createPhoto('08', 'Pixel 6'),
+    createPhoto('09', 'Pixel 7'),
+  ]);
+  const secondPhoto = page.getByRole('img', { name: /9 Aug 2023/ });
+  const details = page.getByRole('heading', { name: /9 August 2023/ });
+  const viewport = page.viewportSize();
+
+  await t.test('a swipe moves to the next photo', async () => {
+    await gestures.swipe(SWIPE_LEFT);
+    await waitUntilFitted(page, /9 Aug 2023/);
+  });
+
+  await t.test('a rotation keeps the current photo', async () => {
+    await page.setViewportSize({ width: 844, height: 390 });
+    await waitForBox(secondPhoto, ({ x }) => Math.round(x) === 162);
+    await page.setViewportSize(viewport);
+    await waitUntilFitted(page, /9 Aug 2023/);
+  });
+
+  await t.test('a pinch stops at five times the size', async () => {
+    await gestures.pinch({
+      center: CENTER,
+      startDistance: 20,
+      endDistance: 360,
+    });
+    await waitUntilIdle();
+    const { width } = await secondPhoto.boundingBox();
+    assert.equal(Math.round(width), viewport.width * 5);
+  });
+
+  await t.test('a double tap undoes the zoom', async () => {
+    await gestures.doubleTap(CENTER);
+    await waitUntilFitted(page, /9 Aug 2023/);
+    await waitUntilIdle();
+  });
+
+  await t.test('a drag on the handle opens the info sheet', async () => {
+    await gestures.swipe({ from: { x: 195, y: 780 }, to: CENTER });
+    await details.waitFor();
+    await waitUntilIdle();
+  });
+
+  await t.test('a swipe down closes the info sheet first', async () => {
+    await gestures.swipe({ from: { x: 195, y: 150 }, to: CENTER });
+    await details.waitFor({ state: 'detached' });
+    assert.ok(await secondPhoto.isVisible());
+  });
+
+  await t.test('a swipe down closes the Viewer', async () => {
+    await gestures.swipe({ from: CENTER, to: { x: 195, y: 720 } });
+    await page.getByRole('slider').waitFor({ state: 'detached' });
+  });
+});
