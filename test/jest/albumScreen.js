@@ -36,11 +36,18 @@ export function selectCells(...indexes) {
 
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await pressAndFlush(button);
 }
 
 export async function answerDialog(buttonName) {
   const dialog = within(await screen.findByTestId('confirm-dialog'));
   const button = dialog.getByRole('button', { name: buttonName });
-  await act(async () => fireEvent.press(button));
+  await pressAndFlush(button);
+}
+
+// The handler's promise is not returned to act: it can wait for a dialog.
+function pressAndFlush(element) {
+  return act(async () => {
+    fireEvent.press(element);
+  });
 }

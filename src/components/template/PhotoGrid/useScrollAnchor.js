@@ -7,9 +7,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 export function useScrollAnchor(listRef, rows, columnCount) {
   const anchorPhotoIdRef = useRef(null);
 
-  const scrollToAnchor = useEffectEvent(() => {
+  const scrollToAnchor = useEffectEvent(photoId => {
     const index = rows.findIndex(row =>
-      row.photos?.some(photo => photo.id === anchorPhotoIdRef.current),
+      row.photos?.some(photo => photo.id === photoId),
     );
     if (index !== -1) {
       listRef.current.scrollToIndex({ index, animated: false });
@@ -17,7 +17,10 @@ export function useScrollAnchor(listRef, rows, columnCount) {
   });
 
   useEffect(() => {
-    scrollToAnchor();
+    const photoId = anchorPhotoIdRef.current;
+    // By the next frame the list has measured its header, which also changes.
+    const frameId = requestAnimationFrame(() => scrollToAnchor(photoId));
+    return () => cancelAnimationFrame(frameId);
   }, [columnCount]);
 
   return function recordAnchor({ nativeEvent: { contentOffset } }) {
