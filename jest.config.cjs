@@ -1,7 +1,6 @@
 const preset = require('@react-native/jest-preset');
 
 const UNTRANSPILED_PACKAGES = [
-  '@gorhom',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

@@ -10,7 +10,7 @@ const CACHE_DIRECTORY = path.join(STATE_DIRECTORY, 'worklets');
 // stale values: zoom-toolkit then shows the wrong photo.
 const SOURCE_PATTERNS = [
   path.join(PROJECT_DIRECTORY, 'src/**/*.{js,jsx}'),
-  '**/node_modules/{@gorhom/bottom-sheet,react-native-sortables,react-native-zoom-toolkit}/**/*.js',
+  '**/node_modules/{react-native-sortables,react-native-zoom-toolkit}/**/*.js',
 ];
 const WORKLET_CODE_PATTERN =
   /['"]worklet['"]|\bGesture\.|\buse(Animated|DerivedValue|FrameCallback)|\bwith(Decay|Spring|Timing)\(/;
