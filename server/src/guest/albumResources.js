@@ -23,6 +23,7 @@ const mapSizeSchema = z.coerce.number().min(1).max(MAX_MAP_SIZE);
 const mapQuerySchema = z.object({
   width: mapSizeSchema,
   height: mapSizeSchema,
+  isExpanded: z.stringbool().default(false),
   scheme: tileParamsSchema.shape.scheme,
 });
 

@@ -3,6 +3,15 @@
   --cell-gap: 2px;
 }
 
+body {
+  display: flex;
+  flex-direction: column;
+  min-height: 100vh;
+}
+main {
+  flex: 1 0 auto;
+}
+
 .site-bar {
   display: flex;
   align-items: center;

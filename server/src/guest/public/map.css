@@ -27,6 +27,13 @@
   outline-offset: -3px;
 }
 
+/* At a fractional zoom, tiles that only touch leave a visible seam. */
+.map .map-canvas img.leaflet-tile {
+  width: 256.6px !important;
+  height: 256.6px !important;
+  mix-blend-mode: normal;
+}
+
 .map-controls {
   position: absolute;
   top: var(--spacing-medium);

@@ -65,9 +65,10 @@ function drawMap({ camera, lines, markers, maxZoom }, scheme) {
 async function fitMap() {
   const { clientWidth: width, clientHeight: height } = canvas;
   const scheme = darkSchemeQuery.matches ? 'dark' : 'light';
+  const isExpanded = element.classList.contains('expanded');
   fittedWidth = width;
   const layout = await fetchLayout(
-    `/map?${new URLSearchParams({ width, height, scheme })}`,
+    `/map?${new URLSearchParams({ width, height, isExpanded, scheme })}`,
   );
   if (layout) {
     drawMap(layout, scheme);

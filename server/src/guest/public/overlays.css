@@ -52,7 +52,7 @@
   visibility: visible;
 }
 
-.pswp .viewer-counter,
+.pswp .viewer-position,
 .pswp .viewer-caption {
   position: absolute;
   left: 50%;
@@ -151,6 +151,19 @@
 }
 .slideshow-failure {
   bottom: var(--spacing-huge);
+}
+
+/* Beside the caption, where they cover no part of a landscape photo. */
+@media (max-width: 30rem) {
+  .pswp .pswp__button--arrow {
+    top: auto;
+    bottom: 7px;
+  }
+  .pswp .viewer-caption {
+    padding-inline: var(--spacing-tiny);
+    font-size: 0.75rem;
+    letter-spacing: 0.5px;
+  }
 }
 
 @media (prefers-reduced-motion: reduce) {

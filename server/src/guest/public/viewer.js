@@ -90,11 +90,10 @@ function addText(viewer, { name, appendTo, getText }) {
 async function preloadSlides(viewer) {
   const previousCount = cells.length;
   const isNearEnd = previousCount - viewer.currIndex <= PRELOAD_PHOTO_COUNT;
-  if (isNearEnd && (await loadNextPage()) && !viewer.isDestroying) {
-    if (viewer.currIndex === previousCount - 1) {
-      // The empty slide on the right was laid out before its photo existed.
-      viewer.refreshSlideContent(previousCount);
-    }
+  const hasNewSlides = isNearEnd && (await loadNextPage());
+  if (hasNewSlides && !viewer.isDestroying) {
+    // Fills the slide on the right if it was empty, and enables Next.
+    viewer.refreshSlideContent(previousCount);
   }
 }
 
@@ -108,7 +107,7 @@ export function openViewer(cell) {
 
   addVideoSupport(viewer, texts.videoFailed);
   addText(viewer, {
-    name: 'counter',
+    name: 'position',
     appendTo: 'bar',
     getText: index =>
       `${index + 1} / ${Math.max(grid.dataset.photoCount, cells.length)}`,
