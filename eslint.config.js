@@ -108,7 +108,14 @@ export default [
   },
   {
     files: [...APP_FILES, 'common/src/**'],
-    languageOptions: { globals: globals['react-native'] },
+    languageOptions: {
+      // Hermes also has btoa and TextEncoder.
+      globals: {
+        ...globals['react-native'],
+        btoa: 'readonly',
+        TextEncoder: 'readonly',
+      },
+    },
     rules: {
       'no-restricted-globals': ['error', 'document', 'window'],
       'no-restricted-properties': [

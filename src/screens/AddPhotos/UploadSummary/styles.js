@@ -26,7 +26,7 @@ export const useStyles = createStyleHook(
       alignItems: 'center',
       columnGap: spacing.large,
     },
-    status: { flexGrow: 1, flexBasis: 110, paddingVertical: spacing.tiny },
+    status: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.tiny },
     notice: { marginBottom: spacing.medium },
   }),
 );

@@ -8,6 +8,6 @@ export const useStyles = createStyleHook(({ spacing }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.medium,
     paddingHorizontal: spacing.large,
-    paddingTop: spacing.tiny,
+    paddingTop: spacing.small,
   },
 }));
