@@ -9,16 +9,24 @@ async function connectTo(page, address) {
   await page.getByRole('button', { name: 'Connect' }).tap();
 }
 
-test('check 1: a fresh install shows the site name and the SSO button', async t => {
-  const { server, openApp } = await startHarness(t, { hasSso: true });
-  const { page } = await openApp();
+for (const [suffix, hasPathPrefix] of [
+  ['', false],
+  [', behind a path prefix', true],
+]) {
+  test(`check 1: a fresh install shows the site name and the SSO button${suffix}`, async t => {
+    const { server, openApp } = await startHarness(t, {
+      hasSso: true,
+      hasPathPrefix,
+    });
+    const { page } = await openApp();
 
-  await connectTo(page, server.baseUrl);
-  await page.getByRole('button', { name: 'Sign in' }).waitFor();
+    await connectTo(page, server.baseUrl);
+    await page.getByRole('button', { name: 'Sign in' }).waitFor();
 
-  assert.ok(await page.getByRole('heading', { name: SITE_NAME }).isVisible());
-  assert.ok(await page.getByRole('button', { name: 'SSO' }).isVisible());
-});
+    assert.ok(await page.getByRole('heading', { name: SITE_NAME }).isVisible());
+    assert.ok(await page.getByRole('button', { name: 'SSO' }).isVisible());
+  });
+}
 
 test('check 2: an unreachable address shows "Unreachable" and the app stays usable', async t => {
   const { openApp } = await startHarness(t);
