@@ -7,7 +7,11 @@ import { fileURLToPath } from 'node:url';
 
 const APP_FILES = ['index.js', 'src/**/*.{js,jsx}'];
 const SHIPPED_FILES = [...APP_FILES, 'common/src/**', 'server/src/**'];
-const JEST_FILES = ['src/**/*.test.{js,jsx}', 'test/{fakes,jest}/**'];
+const JEST_FILES = [
+  'src/**/*.test.{js,jsx}',
+  'test/{fakes,jest}/**',
+  'bench/app/**',
+];
 const BROWSER_FILES = ['dev/preview/**', 'server/src/**/public/**'];
 
 const NATIVE_ONLY_LIBRARIES = [

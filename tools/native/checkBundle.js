@@ -5,7 +5,7 @@ import { join, resolve, sep } from 'node:path';
 import { MAP_LIBRARIES_BY_PLATFORM } from './mapLibraries.js';
 import { REACT_NATIVE_CLI, runCommand, runNodeScript } from './runCommand.js';
 
-const MAX_BYTECODE_BYTES = 7_500_000;
+export const MAX_BYTECODE_BYTES = 7_500_000;
 
 // The scripts that Gradle and Xcode call.
 const BUNDLE_SCRIPTS_BY_PLATFORM = {
@@ -30,7 +30,7 @@ function findForbiddenSources(sources, platform) {
 }
 
 /** Builds the release bundle, and resolves to its bytecode size in bytes. */
-export async function checkBundle(platform, outputDirectory) {
+export async function buildBytecode(platform, outputDirectory) {
   const bundlePath = join(outputDirectory, 'index.bundle');
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = join(outputDirectory, 'index.hbc');
@@ -58,7 +58,12 @@ export async function checkBundle(platform, outputDirectory) {
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
-  const { size: sizeBytes } = await stat(bytecodePath);
+  return (await stat(bytecodePath)).size;
+}
+
+/** Like buildBytecode, but rejects above MAX_BYTECODE_BYTES. */
+export async function checkBundle(platform, outputDirectory) {
+  const sizeBytes = await buildBytecode(platform, outputDirectory);
   assert.ok(
     sizeBytes <= MAX_BYTECODE_BYTES,
     `${platform} sizeBytes ${sizeBytes} exceeds MAX_BYTECODE_BYTES ${MAX_BYTECODE_BYTES}`,
