@@ -7,6 +7,8 @@ const MAX_SHEET_HEIGHT = 570;
 const PANEL_WIDTH_FRACTION = 0.45;
 const MAX_PANEL_WIDTH = 360;
 const SHEET_GAP = 8;
+// The seek bar of both native players lies within this distance of their bottom.
+const SEEK_AREA_HEIGHT = 88;
 
 function createRect(left, top, right, bottom) {
   return { left, top, width: right - left, height: bottom - top };
@@ -74,4 +76,10 @@ export function computeTransform(photo, fromRect, toRect) {
     y: toRect.top - fromRect.top + (toRect.height - fromRect.height) / 2,
     scale: fitPhoto(photo, toRect).width / fitPhoto(photo, fromRect).width,
   };
+}
+
+/** Returns the vertical range of the seek bar of `video`, centred in `rect`. */
+export function computeSeekArea(video, rect) {
+  const bottom = rect.top + (rect.height + fitPhoto(video, rect).height) / 2;
+  return { top: bottom - SEEK_AREA_HEIGHT, bottom };
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { computeSeekArea } from '../layout';
 import { Page } from '../Page/Page';
 import { ACTIVE_OFFSETS } from '../snapping';
 import { VideoPage } from '../VideoPage/VideoPage';
@@ -38,16 +39,25 @@ export function Pager({
   });
   const { position, startDrag, updateDrag, endDrag } = paging;
 
+  const seekArea =
+    photos[index].kind === 'video' && !infoSheet.isOpen
+      ? computeSeekArea(photos[index], layout.clearRect)
+      : null;
+
   const verticalDrag = useVerticalDrag({
     infoSheet,
     pullDistance,
     onClose,
   }).enabled(!isZoomed);
   const horizontalDrag = Gesture.Pan()
-    .withTestId('horizontal-drag')
     .enabled(!isZoomed)
     .maxPointers(1)
     .activeOffsetX(ACTIVE_OFFSETS)
+    .onTouchesDown(({ changedTouches: [{ y }] }, stateManager) => {
+      if (seekArea && y > seekArea.top && y < seekArea.bottom) {
+        stateManager.fail();
+      }
+    })
     .onStart(() => startDrag())
     .onUpdate(({ translationX }) => updateDrag(translationX))
     .onEnd(({ velocityX }) => endDrag(velocityX));

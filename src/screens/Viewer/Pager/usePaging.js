@@ -8,7 +8,8 @@ const OVERSCROLL_RESISTANCE = 0.3;
 
 /**
  * Scrolls pages that are `pageStride` apart. `position` is a fractional index,
- * so a rotation needs no correction. The drag functions are worklets.
+ * so a rotation needs no correction. The drag functions are worklets, and only
+ * a drag that can interrupt a page change needs `startDrag`.
  */
 export function usePaging({ index, pageCount, pageStride, onIndexChange }) {
   const position = useSharedValue(index);
@@ -23,9 +24,10 @@ export function usePaging({ index, pageCount, pageStride, onIndexChange }) {
     if (index !== reportedIndexRef.current) {
       reportedIndexRef.current = index;
       targetIndex.set(index);
+      startPosition.set(index);
       position.set(index);
     }
-  }, [index, position, targetIndex]);
+  }, [index, position, startPosition, targetIndex]);
 
   function reportIndex(newIndex) {
     reportedIndexRef.current = newIndex;
@@ -54,6 +56,7 @@ export function usePaging({ index, pageCount, pageStride, onIndexChange }) {
       Math.abs(distance) > PAGE_CHANGE_FRACTION ? Math.sign(distance) : 0;
     const newIndex = clamp(targetIndex.get() + step, 0, lastIndex);
     targetIndex.set(newIndex);
+    startPosition.set(newIndex);
     position.set(withTiming(newIndex, SNAP_TIMING));
     scheduleOnRN(reportIndex, newIndex);
   }

@@ -14,7 +14,6 @@ export function useVerticalDrag({ infoSheet, pullDistance, onClose }) {
   const canPull = useSharedValue(false);
 
   return Gesture.Pan()
-    .withTestId('vertical-drag')
     .maxPointers(1)
     .activeOffsetY(ACTIVE_OFFSETS)
     .onStart(() => {

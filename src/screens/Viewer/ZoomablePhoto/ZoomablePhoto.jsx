@@ -52,11 +52,7 @@ export function ZoomablePhoto({
       .numberOfTaps(2)
       .maxDelay(DOUBLE_TAP_DELAY_MS)
       .onStart(toggleZoom),
-    Gesture.Tap()
-      .withTestId(`tap-${photo.id}`)
-      .runOnJS(true)
-      .maxDistance(DRAG_THRESHOLD)
-      .onStart(onTap),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(onTap),
   );
 
   return (
@@ -73,7 +69,6 @@ export function ZoomablePhoto({
             onUpdate={onUpdate}
             // Panning past an edge drags the pager. The release passes no
             // velocity, so a fast pan that only reaches the edge keeps the page.
-            onPanStart={paging.startDrag}
             onOverPanning={paging.updateDrag}
             onPanEnd={() => paging.endDrag(0)}
           >
