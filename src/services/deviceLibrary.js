@@ -1,6 +1,15 @@
+import { ApiError } from '@/utils/errors';
 import { runBatch } from './batch';
 
 const RENDITION_EXTENSIONS = { image: 'jpg', video: 'mp4' };
+
+// A download reports its HTTP status, but not the code in the response body.
+const ERROR_CODES_BY_STATUS = {
+  404: 'NOT_FOUND',
+  409: 'RENDITION_PENDING',
+  500: 'INTERNAL_ERROR',
+  503: 'DATABASE_UNAVAILABLE',
+};
 
 /**
  * Downloads `photos` into the device's photo library: their originals, or with
@@ -21,11 +30,16 @@ export async function saveToDeviceLibrary(
   }
 
   async function savePhoto(photo) {
-    const path = await api.downloadFile({
-      ...describeFile(photo, isRendition),
-      onProgress: fraction => reportProgress(photo, fraction),
-      signal,
-    });
+    signal.throwIfAborted();
+    const path = await api
+      .downloadFile({
+        ...describeFile(photo, isRendition),
+        onProgress: fraction => reportProgress(photo, fraction),
+        signal,
+      })
+      .catch(error => {
+        throw addErrorCode(error);
+      });
     try {
       await platform.photoLibrary.saveFile({ path, kind: photo.kind });
     } finally {
@@ -41,6 +55,13 @@ export async function saveToDeviceLibrary(
       .filter(({ error }) => error && error.name !== 'AbortError')
       .map(({ item, error }) => ({ photo: item, error })),
   };
+}
+
+function addErrorCode(error) {
+  const code = ERROR_CODES_BY_STATUS[error.status];
+  return code
+    ? new ApiError(code, error.message, { status: error.status, cause: error })
+    : error;
 }
 
 // The device library detects the format from the extension of fileName.

@@ -33,6 +33,7 @@ export class SelectionStore {
   }
 
   replaceSelection(photos) {
+    this.isActive = true;
     this.selectedIds.replace(photos.map(photo => [photo.id, true]));
   }
 

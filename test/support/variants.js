@@ -14,6 +14,12 @@ export const VARIANTS = {
     deviceScaleFactor: 1.5,
     safeAreaInsets: { top: 24, bottom: 20 },
   },
+  'tablet-landscape': {
+    ...PHONE,
+    viewport: { width: 1194, height: 834 },
+    deviceScaleFactor: 1.5,
+    safeAreaInsets: { top: 24, bottom: 20 },
+  },
   small: {
     ...PHONE,
     viewport: { width: 320, height: 568 },

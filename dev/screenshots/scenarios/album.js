@@ -29,6 +29,12 @@ export const scenarios = [
 
       await app.scrollTo(page.getByLabel(t('selection:grid.video')).first());
       await capture(page, 'album-days');
+
+      await page.getByRole('button', { name: t('album:delete.action') }).tap();
+      await page
+        .getByRole('button', { name: t('common:delete'), exact: true })
+        .tap();
+      await capture(page, 'album-deleted');
     },
   },
   {

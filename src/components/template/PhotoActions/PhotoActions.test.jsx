@@ -91,6 +91,18 @@ describe('savePhotos', () => {
     expect(platform.fileSystem.downloadFile).not.toHaveBeenCalled();
   });
 
+  test('says that an original is no longer on the server', async () => {
+    const platform = createFakePlatform();
+    platform.fileSystem.downloadFile.mockRejectedValue(
+      Object.assign(new Error('Not found'), { status: 404 }),
+    );
+    await startAction('savePhotos', [buildPhoto()], { platform });
+
+    expect(
+      await screen.findByText(/^Couldn’t save 1 photo\. This was deleted/),
+    ).toBeOnTheScreen();
+  });
+
   describe('during a download', () => {
     let platform;
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { saveToDeviceLibrary } from '@/services';
+import { saveToDeviceLibrary, useKeepAwake } from '@/services';
 import { useAppContext } from '@/store';
 import { useConfirm } from '../OverlayProvider/OverlayProvider';
 import { SaveProgressSheet } from './SaveProgressSheet';
@@ -23,6 +23,7 @@ export function useSavePhotos() {
   const abortControllerRef = useRef(null);
   const { permissions } = context.platform;
 
+  useKeepAwake(progress !== null);
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   async function requestPermission() {

@@ -14,7 +14,8 @@ import { useBottomInset } from '../Screen/useBottomInset';
 import { useStyles } from './styles';
 
 // Below this width, in text units, three buttons fit a row only without icons.
-const MIN_WIDTH_FOR_ICONS = 375;
+const MIN_WIDTH_FOR_ICONS = 390;
+const MAX_BUTTON_WIDTH = 180;
 
 const BUTTONS = [
   { actionName: 'savePhotos', labelKey: 'save', icon: Download },
@@ -63,12 +64,17 @@ export const SelectionActions = observer(function SelectionActions({
     }
   }
 
+  function isOtherActionPending(actionName) {
+    return ![null, actionName].includes(actions.pendingActionName);
+  }
+
   const selectedPhotos = selection.filterSelected(photos);
   const permissions = actions.getPermissions(selectedPhotos);
   const permittedButtons = BUTTONS.filter(
     ({ permission }) => !permission || permissions[permission],
   );
   const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const maxWidth = permittedButtons.length * MAX_BUTTON_WIDTH * fontScale;
 
   return (
     <>
@@ -77,7 +83,7 @@ export const SelectionActions = observer(function SelectionActions({
           onLayout={onLayout}
           style={[styles.actionLayer, { bottom: bottomInset }]}
         >
-          <View role="toolbar" style={styles.actions}>
+          <View role="toolbar" style={[styles.actions, { maxWidth }]}>
             {permittedButtons.map(({ actionName, labelKey, icon, variant }) => (
               <Button
                 key={actionName}
@@ -87,7 +93,7 @@ export const SelectionActions = observer(function SelectionActions({
                 icon={hasIcons ? icon : undefined}
                 label={t(`actions.${labelKey}`)}
                 isBusy={actions.pendingActionName === actionName}
-                isDisabled={isOffline}
+                isDisabled={isOffline || isOtherActionPending(actionName)}
                 onPress={() => actions[actionName](selectedPhotos)}
                 style={styles.action}
               />

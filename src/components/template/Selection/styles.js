@@ -27,7 +27,6 @@ export const useStyles = createStyleHook(
     // The destructive actions come last, so they wrap furthest from the thumb.
     actions: {
       width: '100%',
-      maxWidth: 720,
       flexDirection: 'row',
       flexWrap: 'wrap-reverse',
       columnGap: spacing.medium,

@@ -6,11 +6,14 @@ import { View } from 'react-native';
 import { AlbumNumber, Button, Text } from '@/components/atoms';
 import { useAddPhotos } from '@/components/template/AddPhotos/useAddPhotos';
 import { useIsOffline, useStores } from '@/store';
+import { useWindowLayout } from '@/theme';
 import { useFormatters } from '@/utils/useFormatters';
 import { useStyles } from './styles';
 
 // A longer title takes the smaller type, so that it does not fill the screen.
 const MAX_HEADLINE_LENGTH = 40;
+// Below this width, two regular buttons do not fit one row.
+const MIN_REGULAR_BUTTONS_WIDTH = 390;
 
 export function AlbumSummary({ album }) {
   const { t } = useTranslation('album');
@@ -20,6 +23,9 @@ export function AlbumSummary({ album }) {
   const { userId } = useStores().session;
   const { formatDateRange } = useFormatters();
   const { addPhotos, isPicking } = useAddPhotos(album.id);
+  const { width, isLandscape, isTablet } = useWindowLayout();
+  // In landscape the summary shares a phone's width with the map.
+  const isCompact = isLandscape ? !isTablet : width < MIN_REGULAR_BUTTONS_WIDTH;
 
   const details = [
     album.placeName,
@@ -50,6 +56,7 @@ export function AlbumSummary({ album }) {
       </View>
       <View style={styles.buttons}>
         <Button
+          isCompact={isCompact}
           icon={Play}
           label={t('slideshow')}
           isDisabled={album.photoCount === 0}
@@ -60,6 +67,7 @@ export function AlbumSummary({ album }) {
         />
         <Button
           variant="primary"
+          isCompact={isCompact}
           icon={Plus}
           label={t('addPhotos')}
           isDisabled={isOffline}

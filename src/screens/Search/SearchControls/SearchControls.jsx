@@ -21,6 +21,11 @@ export function SearchControls({
   const sideInsetStyle = useSideInsetStyle();
   const { isLandscape, isTablet } = useWindowLayout();
   const isWide = isLandscape || isTablet;
+  const isActive = name => filters[name] !== undefined;
+  // Active chips come first, so that a narrow screen never hides one.
+  const filterNames = Object.keys(FACET_KEYS).sort(
+    (first, second) => isActive(second) - isActive(first),
+  );
 
   function renderChip(name) {
     const filterName = t(`filters.${name}`);
@@ -61,13 +66,15 @@ export function SearchControls({
         style={isWide ? styles.fieldInRow : styles.field}
       />
       <ScrollView
+        // Scrolls back to the start when a chip moves there.
+        key={filterNames.join()}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.chipScroller}
         contentContainerStyle={styles.chips}
       >
-        {Object.keys(FACET_KEYS).map(renderChip)}
+        {filterNames.map(renderChip)}
       </ScrollView>
     </View>
   );
