@@ -6,11 +6,13 @@ export async function fetchBlob({ uri, headers, signal }) {
     return readLocalFile(uri);
   }
   const response = await fetch(uri, { headers, signal, cache: 'no-store' });
+  // Chromium keeps a request open until its body is read, an error's too.
+  const blob = await response.blob();
   if (!response.ok) {
     throw Object.assign(
       new Error(`GET ${uri} returned status ${response.status}`),
       { status: response.status },
     );
   }
-  return response.blob();
+  return blob;
 }

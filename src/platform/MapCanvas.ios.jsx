@@ -1,4 +1,5 @@
 import { colorsByScheme } from '@homeroll/common/designTokens';
+import { TILE_OPACITY } from '@homeroll/common/journey/mapStyle';
 import { useEffect, useRef } from 'react';
 import MapView, { Marker, Polyline, UrlTile } from 'react-native-maps';
 
@@ -72,6 +73,7 @@ export function MapCanvas({
         <UrlTile
           urlTemplate={tiles.urlTemplate}
           maximumZ={tiles.maxZoom}
+          opacity={TILE_OPACITY}
           tileCachePath={`${MAP_TILE_DIRECTORY}/${scheme}`}
           tileCacheMaxAge={TILE_CACHE_MAX_AGE_SEC}
           shouldReplaceMapContent

@@ -9,14 +9,17 @@ const MAX_FITTED_ZOOM = 10;
 // Shows enough coast and towns around a lone place to recognise the region.
 export const SINGLE_PLACE_ZOOM = 8;
 
-// Tried in order: each leaves more room for labels and controls.
+// The candidates trade zoom for room for labels and controls.
 const PADDINGS = [
-  { side: 36, top: 30, bottom: 40 },
-  { side: 68, top: 30, bottom: 40 },
-  { side: 36, top: 30, bottom: 72 },
-  { side: 68, top: 44, bottom: 72 },
-  { side: 100, top: 68, bottom: 72 },
+  { left: 40, right: 40, top: 30, bottom: 40 },
+  { left: 40, right: 40, top: 30, bottom: 72 },
+  { left: 68, right: 68, top: 44, bottom: 72 },
+  { left: 40, right: 108, top: 30, bottom: 72 },
+  { left: 100, right: 108, top: 68, bottom: 72 },
 ];
+
+// What one level of zoom is worth, in labels of the best quality.
+const ZOOM_WEIGHT = 0.9;
 
 // A large map gets wider margins: this fraction of its size beyond a phone's.
 const PADDING_GROWTH = 0.14;
@@ -39,12 +42,12 @@ function getInnerSize(size, padding) {
 }
 
 /** Returns the zoom, and the viewport's centre in points at that zoom. */
-function fitBounds(bounds, { width, height }, { side, top, bottom }) {
+function fitBounds(bounds, { width, height }, { left, right, top, bottom }) {
   // The map libraries keep the world at least as tall as the view.
   const minZoom = Math.max(Math.log2(height / TILE_SIZE), 0);
   const fittedZoom = getFittedZoom(
     bounds,
-    getInnerSize(width, 2 * side),
+    getInnerSize(width, left + right),
     getInnerSize(height, top + bottom),
   );
   const zoom = Math.max(fittedZoom, minZoom);
@@ -52,7 +55,7 @@ function fitBounds(bounds, { width, height }, { side, top, bottom }) {
   const y = bounds.y * worldSize + (bottom - top) / 2;
   return {
     zoom,
-    x: bounds.x * worldSize,
+    x: bounds.x * worldSize + (right - left) / 2,
     y: Math.max(height / 2, Math.min(worldSize - height / 2, y)),
   };
 }
@@ -64,8 +67,14 @@ function isAnyPointHidden(points, worldSize, obstacles) {
   });
 }
 
-function countMarkers(markers, kind) {
-  return markers.filter(marker => marker.kind === kind).length;
+function sumLabelQuality(markers) {
+  return markers.reduce((sum, marker) => sum + (marker.quality ?? 0), 0);
+}
+
+/** A journey around the world has no middle, so it is centred on its start. */
+function getRouteBounds(points) {
+  const bounds = getBoundingBox(points);
+  return bounds.width < 1 ? bounds : { ...bounds, x: points[0][0] };
 }
 
 /**
@@ -78,7 +87,7 @@ export function fitRoute(route, { width, height, obstacles = [] }) {
     ...route.stops.map(stop => stop.point),
     ...route.legs.flatMap(leg => leg.points),
   ];
-  const bounds = getBoundingBox(points);
+  const bounds = getRouteBounds(points);
   let best;
 
   for (const padding of PADDINGS) {
@@ -101,7 +110,8 @@ export function fitRoute(route, { width, height, obstacles = [] }) {
     });
     // A control over the route costs more than any number of missing labels.
     const score =
-      countMarkers(markers, 'label') -
+      sumLabelQuality(markers) +
+      ZOOM_WEIGHT * zoom -
       (isAnyPointHidden(points, worldSize, worldObstacles) ? points.length : 0);
 
     if (!best || score > best.score) {

@@ -4,6 +4,11 @@ const LABEL_HEIGHT = 22;
 const LABEL_PADDING = 8;
 const MAX_LABEL_WIDTH = 156;
 
+// On the right, a label also covers the basemap's own name of the town.
+const RIGHT_SIDE_QUALITY = 1;
+const OTHER_SIDE_QUALITY = 0.7;
+const CROSSED_QUALITY = 0.4;
+
 // Upper bounds of the advance in Onest Bold 12 with a letter spacing of 1.2.
 const CHARACTER_WIDTHS = [
   [/[I\s.,'’-]/u, 6],
@@ -36,12 +41,13 @@ function listCandidates(pin, width) {
     [-flushX, stackedY, 'end'],
     [flushX, -stackedY, 'start'],
     [-flushX, -stackedY, 'end'],
-  ].map(([deltaX, deltaY, alignment]) => ({
+  ].map(([deltaX, deltaY, alignment], index) => ({
     x: pin.x + deltaX,
     y: pin.y + deltaY,
     width,
     height: LABEL_HEIGHT,
     alignment,
+    quality: index === 0 ? RIGHT_SIDE_QUALITY : OTHER_SIDE_QUALITY,
   }));
 }
 
@@ -56,5 +62,7 @@ export function findLabelBox(pin, { lines, isFree }) {
   const clearBox = freeBoxes.find(
     box => !lines.some(line => isCrossedByLine(box, line)),
   );
-  return clearBox ?? freeBoxes[0];
+  return (
+    clearBox ?? (freeBoxes[0] && { ...freeBoxes[0], quality: CROSSED_QUALITY })
+  );
 }

@@ -1,6 +1,9 @@
 import { colorsByScheme } from '../designTokens.js';
 import { TILE_SIZE } from './mercator.js';
 
+// Fades the basemap into the water colour, so that the route stands out.
+export const TILE_OPACITY = 0.75;
+
 // MapLibre counts zoom in tiles of 512 points, twice TILE_SIZE.
 export const toMapLibreZoom = zoom => zoom - 1;
 export const fromMapLibreZoom = mapLibreZoom => mapLibreZoom + 1;
@@ -54,7 +57,12 @@ export function buildMapStyle({ tiles, lines, scheme }) {
       tileSize: TILE_SIZE,
       maxzoom: tiles.maxZoom,
     };
-    layers.push({ id: 'tiles', type: 'raster', source: 'tiles' });
+    layers.push({
+      id: 'tiles',
+      type: 'raster',
+      source: 'tiles',
+      paint: { 'raster-opacity': TILE_OPACITY },
+    });
   }
   for (const line of lines) {
     sources[line.id] = buildLineSource(line);

@@ -6,7 +6,7 @@ import { getWorldSize, toCoordinates } from './worldPoints.js';
 const MODE_ICON_SIZE = 26;
 
 // Enough of a leg stays visible on both sides of its icon to show its style.
-const MODE_ICON_CLEARANCE = 10;
+const MODE_ICON_CLEARANCE = 7;
 
 // Positions along a leg, in order of preference.
 const MODE_ICON_FRACTIONS = [0.5, 0.4, 0.6];
@@ -38,9 +38,15 @@ function getPointAlong(points, fraction) {
   return points.at(-1);
 }
 
-function findModeIconBox(line, isFree) {
+/** A map draws a marker once, on the copy of the world nearest its centre. */
+function wrapNear([x, y], centerX, worldSize) {
+  return [x - worldSize * Math.round((x - centerX) / worldSize), y];
+}
+
+function findModeIconBox(line, { centerX, worldSize, isFree }) {
   return MODE_ICON_FRACTIONS.map(fraction => {
-    const [x, y] = getPointAlong(line.points, fraction);
+    const point = getPointAlong(line.points, fraction);
+    const [x, y] = wrapNear(point, centerX, worldSize);
     return { x, y, width: MODE_ICON_SIZE, height: MODE_ICON_SIZE };
   }).find(box => isFree(box, MODE_ICON_CLEARANCE));
 }
@@ -54,7 +60,12 @@ function findModeIconBox(line, isFree) {
 export function layoutMarkers(route, { zoom, viewport, obstacles = [] }) {
   const worldSize = getWorldSize(zoom);
   const lines = route.legs.map(leg => scaleLeg(leg, worldSize));
-  const pins = layoutPins(route.stops, worldSize);
+  const centerX = viewport?.x ?? route.stops[0].point[0] * worldSize;
+  const stops = route.stops.map(stop => ({
+    ...stop,
+    point: wrapNear(stop.point, centerX / worldSize, 1),
+  }));
+  const pins = layoutPins(stops, worldSize);
   const occupiedBoxes = [...obstacles, ...pins];
   const markers = [];
 
@@ -94,12 +105,13 @@ export function layoutMarkers(route, { zoom, viewport, obstacles = [] }) {
         kind: 'label',
         text: pin.name,
         alignment: box.alignment,
+        quality: box.quality,
       });
     }
   });
 
   lines.forEach((line, index) => {
-    const box = findModeIconBox(line, isFree);
+    const box = findModeIconBox(line, { centerX, worldSize, isFree });
     if (box) {
       addMarker(box, [box.x / worldSize, box.y / worldSize], {
         id: `mode-${index}`,

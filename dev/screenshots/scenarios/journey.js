@@ -7,7 +7,6 @@ const ALBUM_TITLES_BY_CAPTURE = {
   walk: 'Picos on foot',
   'single-stop': 'The weekend when Grandpa',
   'no-journey': 'Present ideas',
-  invitation: 'Next summer',
 };
 
 function getMapButton(page) {
@@ -25,6 +24,16 @@ export const scenarios = [
       await capture(app.page, `journey-${name}`);
     },
   })),
+  {
+    name: 'invitation',
+    library: 'empty',
+    async run({ server, openApp, capture }) {
+      await server.callApi('mum', 'POST', '/albums', { title: 'Next summer' });
+      const app = await openApp({ username: 'mum' });
+      await app.openAlbum('Next summer');
+      await capture(app.page, 'journey-invitation');
+    },
+  },
   {
     name: 'failed-tiles',
     async run({ server, openApp, capture }) {

@@ -40,6 +40,11 @@ function createMap(container, isInteractive) {
   return map;
 }
 
+function listDrawnLines(map) {
+  const layerIds = map.queryRenderedFeatures().map(({ layer }) => layer.id);
+  return [...new Set(layerIds)].sort();
+}
+
 export function MapCanvas({
   size,
   scheme,
@@ -53,12 +58,13 @@ export function MapCanvas({
 }) {
   const containerRef = useRef(null);
   const [map, setMap] = useState(null);
-  const [isIdle, setIsIdle] = useState(false);
+  // The ids of the lines on screen, for tests; null while the map loads.
+  const [drawnLines, setDrawnLines] = useState(null);
 
   useEffect(() => {
     const newMap = createMap(containerRef.current, isInteractive);
-    newMap.on('dataloading', () => setIsIdle(false));
-    newMap.on('idle', () => setIsIdle(true));
+    newMap.on('dataloading', () => setDrawnLines(null));
+    newMap.on('idle', () => setDrawnLines(listDrawnLines(newMap)));
     // A failed tile schedules no frame, and 'idle' only follows a frame.
     newMap.on('error', () => newMap.triggerRepaint());
     setMap(newMap);
@@ -85,10 +91,9 @@ export function MapCanvas({
   return (
     <View
       testID="map-canvas"
-      dataSet={{
-        loading: isIdle ? undefined : true,
-        lines: lines.map(line => line.id).join(' '),
-      }}
+      dataSet={
+        drawnLines ? { drawnLines: drawnLines.join(' ') } : { loading: true }
+      }
     >
       <div ref={containerRef} style={size} />
       {map &&

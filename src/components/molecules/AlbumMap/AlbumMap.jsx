@@ -27,7 +27,7 @@ function getObstacles({ width, height }) {
 }
 
 /** The top of an album: its map, or the owner's invitation to add a journey. */
-export function AlbumMap({ album }) {
+export function AlbumMap({ album, style }) {
   const { t } = useTranslation('journey');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ export function AlbumMap({ album }) {
   const { route, isPending } = useAlbumRoute(album);
 
   if (isPending) {
-    return <AlbumMapSkeleton />;
+    return <AlbumMapSkeleton style={style} />;
   }
 
   const canAddJourney =
@@ -47,18 +47,23 @@ export function AlbumMap({ album }) {
 
   if (!route) {
     return canAddJourney ? (
-      <JourneyInvitation onPress={openForm} isDisabled={isOffline} />
+      <JourneyInvitation
+        onPress={openForm}
+        isDisabled={isOffline}
+        style={style}
+      />
     ) : null;
   }
 
   const summary = formatJourneySummary(t, album);
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, style]}>
       <Pressable
         role="button"
         aria-label={describeMap(t, album, route)}
         accessibilityHint={t('openHint')}
+        style={styles.grow}
         onPress={() => navigation.navigate('Journey', { albumId: album.id })}
       >
         {({ pressed }) => (
@@ -66,7 +71,7 @@ export function AlbumMap({ album }) {
             <RouteMap
               route={route}
               getObstacles={getObstacles}
-              style={{ height }}
+              style={[styles.grow, { height }]}
             />
             <View style={[styles.expand, pressed && styles.pressed]}>
               <Icon icon={Maximize} size={18} />

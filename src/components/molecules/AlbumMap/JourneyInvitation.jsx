@@ -9,13 +9,13 @@ import { Text } from '@/components/atoms/Text/Text';
 import { useTheme } from '@/theme';
 import { ARTWORK_SIZE, useStyles } from './styles';
 
-export function JourneyInvitation({ onPress, isDisabled }) {
+export function JourneyInvitation({ onPress, isDisabled, style }) {
   const { t } = useTranslation('journey');
   const { colors } = useTheme();
   const styles = useStyles();
 
   return (
-    <View style={[styles.frame, styles.invitation]}>
+    <View style={[styles.frame, styles.invitation, style]}>
       <View aria-hidden style={ARTWORK_SIZE}>
         <Svg {...ARTWORK_SIZE}>
           <Path

@@ -8,6 +8,7 @@ export const useStyles = createStyleHook(
       borderBottomWidth: borderWidths.heavy,
       borderColor: colors.border,
     },
+    grow: { flexGrow: 1 },
     expand: {
       position: 'absolute',
       top: spacing.medium,

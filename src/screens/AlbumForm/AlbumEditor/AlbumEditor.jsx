@@ -22,10 +22,12 @@ import { DatesField } from '../DatesField/DatesField';
 import { JourneyEditor } from '../JourneyEditor/JourneyEditor';
 import { PlaceField } from '../PlaceField/PlaceField';
 import { useDiscardConfirmation } from '../useDiscardConfirmation';
+import { useStyles } from './styles';
 
 /** Edits `album`, or creates one without it. */
 export function AlbumEditor({ album }) {
   const { t } = useTranslation('albumForm');
+  const styles = useStyles();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const scrollRef = useAnimatedRef();
@@ -83,6 +85,7 @@ export function AlbumEditor({ album }) {
           <ErrorMessage
             message={t('saveFailed')}
             advice={getErrorMessage(t, mutation.error)}
+            style={styles.saveError}
           />
         )
       }

@@ -30,7 +30,7 @@ export function SuggestionChip({ albumId, hasStops, onChange }) {
     if (error) {
       showToast(getErrorMessage(t, error), { isError: true });
     } else if (suggestion.stops.length === 0) {
-      showToast(t('suggestion.empty'));
+      showToast(t('suggestion.empty'), { isError: true });
     } else if (!hasStops || (await confirmReplacement())) {
       onChange(createJourney(suggestion));
       showToast(t('suggestion.ready', { count: suggestion.stops.length }));

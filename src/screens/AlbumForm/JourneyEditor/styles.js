@@ -1,6 +1,6 @@
 import { createStyleHook } from '@/theme';
 
 export const useStyles = createStyleHook(({ spacing }) => ({
-  editor: { gap: spacing.tiny },
-  hint: { marginBottom: spacing.small },
+  editor: { gap: spacing.small, marginTop: spacing.tiny },
+  hint: { marginBottom: spacing.tiny },
 }));
