@@ -1,12 +1,14 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { printSetupLink } from './admin/setupLink.js';
 import { buildApp } from './app.js';
 import { closeContext, openContext } from './context.js';
 import { ensurePlaceData } from './geo/placeImport.js';
 import { startWorker } from './jobs/worker.js';
-import { assertProgramsInstalled } from './requiredPrograms.js';
+import { assertFfmpegInstalled } from './requiredPrograms.js';
 import { SetupError } from './SetupError.js';
 
 const SHUTDOWN_TIMEOUT_MS = 8000;
+const PLACE_IMPORT_RETRY_MS = 30_000;
 
 async function listen(app, { host, port }) {
   await app.ready();
@@ -28,17 +30,23 @@ async function closeApp(app) {
   await app.close().finally(() => clearTimeout(timer));
 }
 
+async function importPlacesWithRetry(context, signal) {
+  while (!signal.aborted) {
+    try {
+      return await ensurePlaceData(context, { signal });
+    } catch (error) {
+      if (!signal.aborted) {
+        context.logger.error({ err: error }, 'The place import failed');
+      }
+    }
+    // The delay rejects only when the signal cuts it short.
+    await delay(PLACE_IMPORT_RETRY_MS, undefined, { signal }).catch(() => {});
+  }
+}
+
 function startPlaceImport(context) {
   const controller = new AbortController();
-  const { signal } = controller;
-  const placeImport = ensurePlaceData(context, { signal }).catch(error => {
-    if (!signal.aborted) {
-      context.logger.error(
-        { err: error },
-        'The place import failed; the next start retries it',
-      );
-    }
-  });
+  const placeImport = importPlacesWithRetry(context, controller.signal);
   return {
     stop() {
       controller.abort();
@@ -52,7 +60,7 @@ function startPlaceImport(context) {
  * `configureApp(app, context)` can add hooks and routes before plugins load.
  */
 export async function startServer(config, { configureApp, logger } = {}) {
-  await assertProgramsInstalled();
+  await assertFfmpegInstalled();
   const context = await openContext(config, logger);
   const app = buildApp(context);
   const backgroundTasks = [];
