@@ -13,12 +13,18 @@ import { splitTakenAt } from './takenAt.js';
 
 // A file's metadata can hold anything, and must not make its upload fail. The
 // result also passes the input schemas, so it works as a search filter.
-function sanitizeText(text, maxLength) {
+export function sanitizeText(text, maxLength) {
   const line = normalizeLine((text ?? '').replace(/\p{Cc}/gu, ' '));
   return line.slice(0, maxLength).trim().toWellFormed() || null;
 }
 
-function sanitizeMetadata({ takenAt, placeName, country, camera, people }) {
+export function sanitizeMetadata({
+  takenAt,
+  placeName,
+  country,
+  camera,
+  people,
+}) {
   const names = (people ?? [])
     .map(name => sanitizeText(name, MAX_PERSON_NAME_LENGTH))
     .filter(Boolean);

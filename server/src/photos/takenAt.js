@@ -14,17 +14,19 @@ export function splitTakenAt(takenAt) {
   };
 }
 
-/** Fractions of a second order a burst of photos, but are not returned. */
-export function formatTakenAt(wallClockTime, utcOffsetMinutes) {
-  if (wallClockTime === null) {
-    return null;
-  }
-  const wholeSeconds = wallClockTime.slice(0, 'YYYY-MM-DDTHH:MM:SS'.length);
-  if (utcOffsetMinutes === null) {
-    return wholeSeconds;
+/** The inverse of splitTakenAt. */
+export function formatPreciseTakenAt(wallClockTime, utcOffsetMinutes) {
+  if (wallClockTime === null || utcOffsetMinutes === null) {
+    return wallClockTime;
   }
   const magnitude = Math.abs(utcOffsetMinutes);
   const hours = String(Math.floor(magnitude / 60)).padStart(2, '0');
   const minutes = String(magnitude % 60).padStart(2, '0');
-  return `${wholeSeconds}${utcOffsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
+  return `${wallClockTime}${utcOffsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
+/** Fractions of a second order a burst of photos, but are not returned. */
+export function formatTakenAt(wallClockTime, utcOffsetMinutes) {
+  const wholeSeconds = wallClockTime?.slice(0, 'YYYY-MM-DDTHH:MM:SS'.length);
+  return formatPreciseTakenAt(wholeSeconds ?? null, utcOffsetMinutes);
 }

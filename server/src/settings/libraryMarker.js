@@ -4,9 +4,11 @@ import { v7 as createUuid } from 'uuid';
 import { SetupError } from '../SetupError.js';
 import { withTransaction } from '../database/transaction.js';
 
-export const LIBRARY_MARKER_FILE = 'library-id';
+const LIBRARY_MARKER_FILE = 'library-id';
 
-async function readMarker(markerPath) {
+/** Returns the id of the library that `directory` belongs to, or null. */
+export async function readLibraryMarker(directory) {
+  const markerPath = path.join(directory, LIBRARY_MARKER_FILE);
   try {
     return (await readFile(markerPath, 'utf8')).trim();
   } catch (error) {
@@ -14,18 +16,19 @@ async function readMarker(markerPath) {
       return null;
     }
     throw new SetupError(
-      `Cannot read ${markerPath} (${error.code}). Check DATA_DIR and its permissions.`,
+      `Cannot read ${markerPath} (${error.code}). Check the directory and its permissions.`,
     );
   }
 }
 
-async function writeMarker(markerPath, libraryId) {
+export async function writeLibraryMarker(directory, libraryId) {
+  const markerPath = path.join(directory, LIBRARY_MARKER_FILE);
   try {
-    await mkdir(path.dirname(markerPath), { recursive: true, mode: 0o700 });
+    await mkdir(directory, { recursive: true, mode: 0o700 });
     await writeFile(markerPath, `${libraryId}\n`, { flush: true });
   } catch (error) {
     throw new SetupError(
-      `Cannot write ${markerPath} (${error.code}). Set DATA_DIR to a directory that this user can write to.`,
+      `Cannot write ${markerPath} (${error.code}). Use a directory that this user can write to.`,
     );
   }
 }
@@ -37,19 +40,18 @@ async function writeMarker(markerPath, libraryId) {
  */
 export function verifyDataDirectory({ config, db }) {
   const { dataDirectory } = config;
-  const markerPath = path.join(dataDirectory, LIBRARY_MARKER_FILE);
 
   return withTransaction(db, async client => {
     const { rows } = await client.query(
       'SELECT library_id FROM settings FOR UPDATE',
     );
     const libraryId = rows[0].library_id;
-    const markerId = await readMarker(markerPath);
+    const markerId = await readLibraryMarker(dataDirectory);
 
     if (!libraryId && !markerId) {
       const newId = createUuid();
       await client.query('UPDATE settings SET library_id = $1', [newId]);
-      await writeMarker(markerPath, newId);
+      await writeLibraryMarker(dataDirectory, newId);
     } else if (!markerId) {
       throw new SetupError(
         `DATA_DIR ${dataDirectory} does not hold this database's library: ${LIBRARY_MARKER_FILE} (${libraryId}) is missing. Mount its disk, or correct DATA_DIR.`,

@@ -1,0 +1,220 @@
+import { open, readdir, realpath, rm, stat } from 'node:fs/promises';
+import path from 'node:path';
+import pMap from 'p-map';
+import { v7 as createUuid } from 'uuid';
+import { withTransaction } from '../../database/transaction.js';
+import { findPhotoFile } from '../../media/queries.js';
+import {
+  getOriginalPath,
+  hashFile,
+  ignoreMissingFile,
+} from '../../media/storage.js';
+import {
+  readLibraryMarker,
+  writeLibraryMarker,
+} from '../../settings/libraryMarker.js';
+import { getLibraryId } from '../../settings/queries.js';
+import { SetupError } from '../../SetupError.js';
+import {
+  copyAtomically,
+  createPrivateDirectory,
+  isInside,
+  isUnusedDirectory,
+  listFiles,
+  writeAtomically,
+} from '../files.js';
+import {
+  countPhotos,
+  findDamage,
+  iteratePhotoFiles,
+  MAX_PARALLEL_FILES,
+  ORIGINALS_DIRECTORY,
+  reportMissingFile,
+} from '../originals.js';
+import { foldName } from '../systemNames.js';
+import {
+  formatChecksumLine,
+  getSnapshotPaths,
+  readChecksums,
+  SNAPSHOTS_DIRECTORY,
+  writeBackupManifest,
+} from './backupManifest.js';
+import { dumpDatabase } from './postgresTools.js';
+
+const MAX_ATTEMPTS = 10;
+
+async function prepareDirectory(config, directory, libraryId) {
+  await createPrivateDirectory(directory);
+  const dataDirectory = await realpath(config.dataDirectory);
+  if (isInside(await realpath(directory), dataDirectory)) {
+    throw new SetupError(
+      `${directory} is inside DATA_DIR. Pass a directory on another disk.`,
+    );
+  }
+  const markerId = await readLibraryMarker(directory);
+  if (markerId && markerId !== libraryId) {
+    throw new SetupError(
+      `${directory} belongs to library ${markerId}, and this is library ${libraryId}. Pass a new directory.`,
+    );
+  }
+  if (!markerId) {
+    if (!(await isUnusedDirectory(directory))) {
+      throw new SetupError(
+        `${directory} is neither empty nor a backup. Pass a new directory.`,
+      );
+    }
+    await writeLibraryMarker(directory, libraryId);
+  }
+}
+
+/** Makes the transaction of `client` a snapshot, and returns its id for pg_dump. */
+async function exportSnapshot(client) {
+  await client.query(
+    `SET TRANSACTION ISOLATION LEVEL REPEATABLE READ READ ONLY;
+     SET LOCAL idle_in_transaction_session_timeout = 0`,
+  );
+  const { rows } = await client.query(
+    `SELECT pg_export_snapshot() AS snapshot_id,
+       pg_try_advisory_xact_lock(hashtext('homeroll.backup')) AS has_lock`,
+  );
+  if (!rows[0].has_lock) {
+    throw new SetupError('Another backup is running. Wait for it to end.');
+  }
+  return rows[0].snapshot_id;
+}
+
+/** Returns why the original could not be copied, or null once the backup has it. */
+async function backUpOriginal({ config, directory, report }, photo) {
+  const targetPath = path.join(directory, photo.originalPath);
+  const targetStats = await stat(targetPath).catch(ignoreMissingFile);
+  if (targetStats?.size === photo.sizeBytes) {
+    return null;
+  }
+  // A changed file is not copied: later runs would accept the copy unread.
+  const sourcePath = getOriginalPath(config, photo);
+  const damage =
+    (await findDamage(sourcePath, photo.sha256)) ??
+    (await copyAtomically(sourcePath, targetPath).catch(reportMissingFile));
+  if (!damage) {
+    report.copiedCount += 1;
+  }
+  return damage;
+}
+
+/** Returns false if a photo of the snapshot was deleted before it was copied. */
+async function backUpOriginals(run, client, checksumsPath) {
+  const { db, progress, report } = run;
+  const checksumsFile = await open(checksumsPath, 'ax');
+  let isComplete = true;
+
+  async function backUpPhoto(photo) {
+    const reason = await backUpOriginal(run, photo);
+    if (reason && (await findPhotoFile(db, photo.id))) {
+      report.problems.push({ path: photo.originalPath, reason });
+    } else if (reason) {
+      isComplete = false;
+    }
+    await checksumsFile.appendFile(formatChecksumLine(photo));
+    progress?.increment();
+  }
+
+  try {
+    report.problems = [];
+    report.photoCount = await countPhotos(client);
+    progress?.start(report.photoCount);
+    await pMap(iteratePhotoFiles(client), backUpPhoto, {
+      concurrency: MAX_PARALLEL_FILES,
+    });
+  } finally {
+    await checksumsFile.close();
+  }
+  return isComplete;
+}
+
+async function deleteOtherSnapshots(directory, snapshotName) {
+  const snapshotsPath = path.join(directory, SNAPSHOTS_DIRECTORY);
+  for (const name of await readdir(snapshotsPath)) {
+    if (name !== snapshotName) {
+      await rm(path.join(snapshotsPath, name), { recursive: true });
+    }
+  }
+}
+
+/** Deletes the files that the checksum list lacks, and returns their count. */
+async function pruneOriginals(directory, checksumsPath) {
+  const originals = await readChecksums(checksumsPath);
+  const keptKeys = new Set(originals.map(file => foldName(file.originalPath)));
+  const stalePaths = (await listFiles(directory, ORIGINALS_DIRECTORY)).filter(
+    filePath => !keptKeys.has(foldName(filePath)),
+  );
+  for (const filePath of stalePaths) {
+    await rm(path.join(directory, filePath), { force: true });
+  }
+  return stalePaths.length;
+}
+
+/** Returns false, with the previous backup still current, if the snapshot is stale. */
+async function backUpSnapshot(run, client) {
+  const { config, directory, libraryId, report } = run;
+  const createdAt = new Date().toISOString();
+  const snapshotId = await exportSnapshot(client);
+  const snapshotName = createUuid();
+  const { dumpPath, checksumsPath } = getSnapshotPaths(directory, snapshotName);
+
+  // First, so that a missing or outdated pg_dump fails before hours of copying.
+  await writeAtomically(dumpPath, partialPath =>
+    dumpDatabase(config, snapshotId, partialPath),
+  );
+  let isComplete;
+  await writeAtomically(checksumsPath, async partialPath => {
+    isComplete = await backUpOriginals(run, client, partialPath);
+  });
+  if (!isComplete) {
+    return false;
+  }
+  await writeBackupManifest(directory, {
+    libraryId,
+    snapshotName,
+    createdAt,
+    dumpSha256: (await hashFile(dumpPath)).toString('hex'),
+    checksumsSha256: (await hashFile(checksumsPath)).toString('hex'),
+  });
+  await deleteOtherSnapshots(directory, snapshotName);
+  if (run.shouldPrune) {
+    report.prunedCount = await pruneOriginals(directory, checksumsPath);
+  }
+  return true;
+}
+
+/**
+ * Copies one snapshot of the database, and the originals that it refers to and
+ * `directory` lacks. Blocks no request. Returns `{ photoCount, copiedCount,
+ * prunedCount, problems }`, where a problem is `{ path, reason }`.
+ */
+export async function createBackup(
+  { config, db },
+  { directory, shouldPrune, progress },
+) {
+  const libraryId = await getLibraryId(db);
+  await prepareDirectory(config, directory, libraryId);
+  const report = { copiedCount: 0, prunedCount: 0 };
+  const run = {
+    config,
+    db,
+    directory,
+    libraryId,
+    shouldPrune,
+    progress,
+    report,
+  };
+
+  // A repeated attempt copies only the photos added during the one before.
+  for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt += 1) {
+    if (await withTransaction(db, client => backUpSnapshot(run, client))) {
+      return report;
+    }
+  }
+  throw new SetupError(
+    `New photos were deleted during each of ${MAX_ATTEMPTS} attempts. The previous backup is unchanged. Run the backup again.`,
+  );
+}

@@ -1,0 +1,150 @@
+import { realpath } from 'node:fs/promises';
+import path from 'node:path';
+import pMap from 'p-map';
+import { migrateDatabase } from '../../database/migrations.js';
+import { assertDatabaseReachable } from '../../database/pool.js';
+import { withLibraryLock } from '../../database/transaction.js';
+import { installJobSchema } from '../../jobs/queue.js';
+import { scheduleDisplayJob } from '../../media/displayJobs.js';
+import { setDisplayReady } from '../../media/queries.js';
+import {
+  getOriginalPath,
+  getRenditionPath,
+  hasFile,
+} from '../../media/storage.js';
+import { assertPostgresToolInstalled } from '../../requiredPrograms.js';
+import {
+  readLibraryMarker,
+  writeLibraryMarker,
+} from '../../settings/libraryMarker.js';
+import { SetupError } from '../../SetupError.js';
+import { copyAtomically, createPrivateDirectory, isInside } from '../files.js';
+import {
+  copyIfReadable,
+  findDamage,
+  MAX_PARALLEL_FILES,
+  MISSING,
+} from '../originals.js';
+import {
+  getSnapshotPaths,
+  readBackupManifest,
+  readChecksums,
+} from './backupManifest.js';
+import { loadDatabase } from './postgresTools.js';
+
+async function assertSnapshotFile(filePath, sha256Hex) {
+  const damage = await findDamage(filePath, Buffer.from(sha256Hex, 'hex'));
+  if (damage) {
+    throw new SetupError(
+      `${filePath} is ${damage}. Restore another copy of the backup.`,
+    );
+  }
+}
+
+async function assertDatabaseEmpty(db) {
+  await assertDatabaseReachable(db);
+  const { rowCount } = await db.query(
+    `SELECT FROM pg_tables
+     WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`,
+  );
+  if (rowCount > 0) {
+    throw new SetupError(
+      'The database in DATABASE_URL is not empty, and restore overwrites nothing. Create a new one with createdb, and do not start the server before the restore.',
+    );
+  }
+}
+
+// The same library's DATA_DIR is accepted: after an interrupted restore, or
+// when only the database was lost.
+async function prepareDataDirectory({ dataDirectory }, directory, libraryId) {
+  await createPrivateDirectory(dataDirectory);
+  if (isInside(await realpath(dataDirectory), await realpath(directory))) {
+    throw new SetupError(
+      `DATA_DIR ${dataDirectory} is inside the backup. Set DATA_DIR to a new directory.`,
+    );
+  }
+  const markerId = await readLibraryMarker(dataDirectory);
+  if (!markerId) {
+    await writeLibraryMarker(dataDirectory, libraryId);
+  } else if (markerId !== libraryId) {
+    throw new SetupError(
+      `DATA_DIR ${dataDirectory} belongs to library ${markerId}, and the backup to library ${libraryId}. Set DATA_DIR to a new directory.`,
+    );
+  }
+}
+
+/** Returns `{ path, reason }` for a damaged original, or null. */
+async function restoreOriginal(config, directory, original) {
+  const targetPath = getOriginalPath(config, original);
+  const targetDamage = await findDamage(targetPath, original.sha256);
+  if (targetDamage !== MISSING) {
+    return targetDamage && { path: targetPath, reason: targetDamage };
+  }
+  const sourcePath = path.join(directory, original.originalPath);
+  const reason = await copyIfReadable(sourcePath, original.sha256, () =>
+    copyAtomically(sourcePath, targetPath),
+  );
+  return reason && { path: sourcePath, reason };
+}
+
+// An image's renditions are made on its first request; a video's take too long.
+async function queueMissingVideos({ config, db }) {
+  const { rows: videos } = await db.query(
+    "SELECT id, kind FROM photos WHERE kind = 'video' ORDER BY id DESC",
+  );
+  let queuedCount = 0;
+  for (const video of videos) {
+    const isReady = await hasFile(getRenditionPath(config, video, 'display'));
+    await withLibraryLock(db, async client => {
+      await setDisplayReady(client, video.id, isReady);
+      if (!isReady) {
+        await scheduleDisplayJob(client, video);
+        queuedCount += 1;
+      }
+    });
+  }
+  return queuedCount;
+}
+
+/**
+ * Restores a backup into an empty database and migrates it. `context` comes
+ * from createContext. Returns `{ createdAt, photoCount, queuedVideoCount,
+ * problems }`, where a problem is `{ path, reason }`.
+ */
+export async function restoreBackup(context, { directory, progress }) {
+  const { config, db } = context;
+  const manifest = await readBackupManifest(directory);
+  const { dumpPath, checksumsPath } = getSnapshotPaths(
+    directory,
+    manifest.snapshotName,
+  );
+  await assertPostgresToolInstalled('pg_restore');
+  await assertSnapshotFile(dumpPath, manifest.dumpSha256);
+  await assertSnapshotFile(checksumsPath, manifest.checksumsSha256);
+  await assertDatabaseEmpty(db);
+  const originals = await readChecksums(checksumsPath);
+  await prepareDataDirectory(config, directory, manifest.libraryId);
+
+  // The database comes last, so that an interrupted restore can be repeated.
+  progress?.start(originals.length);
+  const problems = await pMap(
+    originals,
+    original =>
+      restoreOriginal(config, directory, original).finally(() =>
+        progress?.increment(),
+      ),
+    { concurrency: MAX_PARALLEL_FILES },
+  );
+  await loadDatabase(config, dumpPath);
+  await migrateDatabase(db);
+  await installJobSchema(context);
+  // A dump has no planner statistics, and no visibility map for index-only scans.
+  await db.query('VACUUM ANALYZE photos, albums, album_photos');
+
+  return {
+    createdAt: manifest.createdAt,
+    photoCount: originals.length,
+    queuedVideoCount: await queueMissingVideos(context),
+    problems: problems.filter(Boolean),
+  };
+}

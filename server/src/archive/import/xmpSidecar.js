@@ -1,0 +1,24 @@
+import { ApiError } from '../../http/ApiError.js';
+import { parseMetadata } from '../../media/metadata/parseMetadata.js';
+import { readTags } from '../../media/metadata/readTags.js';
+import { copyFile, withTemporaryPath } from '../../media/storage.js';
+import { assertFileSize } from '../files.js';
+
+// Editors store their whole history of changes in the sidecar.
+const MAX_XMP_BYTES = 20_000_000;
+
+/** Returns the `{ takenAt, lat, lon, people }` of an XMP file. */
+export async function readXmpSidecar(config, filePath) {
+  await assertFileSize(filePath, MAX_XMP_BYTES);
+  // exiftool reads a copy, whose path has no user-chosen character.
+  const tags = await withTemporaryPath(config, async copyPath => {
+    await copyFile(filePath, copyPath);
+    return readTags(copyPath, 'application/rdf+xml');
+  });
+  const [problem] = [...tags.errors, ...tags.warnings];
+  const { takenAt, lat, lon, people } = parseMetadata(tags);
+  if (problem && !takenAt && lat === null && people.length === 0) {
+    throw new ApiError('INVALID_INPUT', `Not valid XMP: ${problem}`);
+  }
+  return { takenAt, lat, lon, people };
+}
