@@ -4,7 +4,7 @@ import { buildApp } from './app.js';
 import { closeContext, openContext } from './context.js';
 import { ensurePlaceData } from './geo/placeImport.js';
 import { startWorker } from './jobs/worker.js';
-import { assertFfmpegInstalled } from './requiredPrograms.js';
+import { assertProgramsInstalled } from './requiredPrograms.js';
 import { SetupError } from './SetupError.js';
 
 const SHUTDOWN_TIMEOUT_MS = 8000;
@@ -60,7 +60,7 @@ function startPlaceImport(context) {
  * `configureApp(app, context)` can add hooks and routes before plugins load.
  */
 export async function startServer(config, { configureApp, logger } = {}) {
-  await assertFfmpegInstalled();
+  await assertProgramsInstalled();
   const context = await openContext(config, logger);
   const app = buildApp(context);
   const backgroundTasks = [];
