@@ -17,6 +17,7 @@ import settingsRoutes from './settings/routes.js';
 import sharingRoutes from './sharing/routes.js';
 import ssoRoutes from './sso/routes.js';
 import uploadRoutes from './uploads/routes.js';
+import { renderNotFoundPage } from './web/renderPage.js';
 import webRoutes from './web/routes.js';
 
 const API_PLUGINS = [
@@ -67,7 +68,11 @@ export function buildApp(context) {
   // cost more than most queries.
   app.setSerializerCompiler(() => body => JSON.stringify(body));
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler(handleUnknownRoute);
+  app.setNotFoundHandler((request, reply) =>
+    request.url.startsWith(API_PREFIX)
+      ? handleUnknownRoute()
+      : renderNotFoundPage(reply),
+  );
 
   app.register(registerApi, { prefix: API_PREFIX, context });
   for (const plugin of PAGE_PLUGINS) {

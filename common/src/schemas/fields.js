@@ -33,7 +33,10 @@ export function createLineSchema({ minLength = 1, maxLength }) {
     .overwrite(normalizeLine)
     .min(minLength)
     .max(maxLength)
-    .regex(/^\P{Cc}*$/u, 'Invalid input: contains a control character');
+    .regex(
+      /^[^\p{Cc}\p{Cs}]*$/u,
+      'Invalid input: contains a control character or a lone surrogate',
+    );
 }
 
 /** Adds the supported range of years to a schema of ISO 8601 strings. */

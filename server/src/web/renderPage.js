@@ -1,3 +1,4 @@
+import { getSecurityHeaders } from './securityHeaders.js';
 import { resolveUrl } from './urls.js';
 
 /**
@@ -20,4 +21,14 @@ export async function renderPage(reply, templatePath, data) {
 /** `data` is `{ title, description, artworkIcon, action?: { path, label }, language? }`. */
 export function renderErrorPage(reply, data) {
   return renderPage(reply, 'web/templates/error', data);
+}
+
+/** The page for a path that is outside the API and every group of pages. */
+export function renderNotFoundPage(reply) {
+  return renderErrorPage(reply.code(404).headers(getSecurityHeaders()), {
+    title: 'Nothing here',
+    description:
+      'The address may be mistyped. If someone sent you a link, check that you copied all of it.',
+    artworkIcon: 'image-off',
+  });
 }

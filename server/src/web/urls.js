@@ -5,7 +5,7 @@
  */
 export function resolveUrl(request, path) {
   const [requestPath] = request.url.split('?');
-  const directoryDepth = requestPath.split('/').length - 2;
+  const directoryDepth = requestPath.slice(1).split('/').length - 1;
   return `./${'../'.repeat(directoryDepth)}${path.slice(1)}`;
 }
 

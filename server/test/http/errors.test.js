@@ -5,6 +5,7 @@ import { closeContext, createContext } from '../../src/context.js';
 import { createLogger } from '../../src/logger.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { assertApiError } from '../support/fixtures.js';
+import { signInAsAdministrator } from '../support/pageClient.js';
 import { createApiClient, createTestServer } from '../support/testServer.js';
 
 const logLines = [];
@@ -66,6 +67,31 @@ describe('the error format covers', () => {
       'STORAGE_FULL',
     );
   });
+});
+
+test('an unknown path outside the API gets a page', async () => {
+  const response = await server.app.inject('/albums/coast');
+  assert.equal(response.statusCode, 404);
+  assert.match(response.body, /<h1[^>]*>Nothing here/);
+});
+
+test('text with a lone surrogate is invalid input', async () => {
+  const stops = [{ name: '\ud800', lat: 0, lon: 0 }];
+  const response = await owner.post('/albums', {
+    title: 'Coast',
+    journey: { stops, legModes: [] },
+  });
+  assertApiError(response, 400, 'INVALID_INPUT');
+});
+
+test('a malformed Host header is invalid input', async () => {
+  const { cookies } = await signInAsAdministrator(server);
+  const response = await server.app.inject({
+    url: '/admin',
+    headers: { host: '[' },
+    cookies,
+  });
+  assert.equal(response.statusCode, 400);
 });
 
 test('a validation error names the field', async () => {
