@@ -3,6 +3,7 @@ import { createInterface } from 'node:readline';
 import { createBrotliDecompress } from 'node:zlib';
 import { withTransaction } from '../database/transaction.js';
 import { GEODATA_FILES, getGeodataVersions } from './geodataFiles.js';
+import { ISLAND_LINES, ISLANDS_VERSION } from './islands.js';
 import { fillMissingPhotoPlaces } from './photoPlaces.js';
 import { formatTownBounds } from './townArea.js';
 
@@ -11,7 +12,7 @@ export const PLACE_TABLES = ['places', 'place_names', 'place_imports'];
 
 const BATCH_SIZE = 500;
 
-/** Streams the lines of the bundled place data, most populous place first. */
+/** Streams the lines of the bundled place data, most populous first, then the islands. */
 export async function* readPlaceLines() {
   const file = createReadStream(GEODATA_FILES.places);
   const input = file.pipe(createBrotliDecompress());
@@ -21,6 +22,7 @@ export async function* readPlaceLines() {
   } finally {
     file.destroy();
   }
+  yield* ISLAND_LINES;
 }
 
 async function insertPlaces(client, places) {
@@ -78,7 +80,7 @@ async function findImport(db, dataVersion) {
  * names the photos that have no place. An interrupted call is safe to repeat.
  */
 export async function importPlaces(db, lines, signal) {
-  const { places: dataVersion } = await getGeodataVersions();
+  const dataVersion = `${(await getGeodataVersions()).places}-${ISLANDS_VERSION}`;
   if ((await findImport(db, dataVersion))?.is_complete) {
     return;
   }

@@ -3,6 +3,7 @@ import { buildSearchKey } from './searchKey.js';
 import { estimateTownRadiusKm } from './townArea.js';
 
 const MAX_TOWN_EDGE_DISTANCE_KM = 30;
+const MAX_OUTSKIRTS_WIDTH_KM = 4;
 const NEARBY_TOWN_COUNT = 16;
 
 const RESULT_COUNT = 10;
@@ -30,28 +31,35 @@ async function listNearbyTowns(db, { lat, lon }) {
   return rows;
 }
 
+function measureTown(point, { population, ...place }) {
+  const radiusKm = estimateTownRadiusKm(population);
+  return {
+    place,
+    population,
+    edgeDistanceKm: getDistanceKm(point, place) - radiusKm,
+    outskirtsWidthKm: Math.min(radiusKm, MAX_OUTSKIRTS_WIDTH_KM),
+  };
+}
+
 /**
  * Returns the most populous town whose built-up radius contains `point`, else
- * the town with the nearest edge within 30 km, else null. The nearest centre
- * would be wrong: it puts the Eiffel Tower in the suburb of Vanves.
+ * the most populous whose outskirts do, else the town with the nearest edge
+ * within 30 km, else null. The nearest centre would be wrong: it puts the
+ * Eiffel Tower in the suburb of Vanves.
  */
 export async function findPlaceAt(db, point) {
-  const towns = await listNearbyTowns(db, point);
-  const [best] = towns
-    .map(({ population, ...place }) => ({
-      place,
-      population,
-      edgeDistanceKm: Math.max(
-        getDistanceKm(point, place) - estimateTownRadiusKm(population),
-        0,
-      ),
-    }))
+  const towns = (await listNearbyTowns(db, point))
+    .map(town => measureTown(point, town))
     .filter(town => town.edgeDistanceKm <= MAX_TOWN_EDGE_DISTANCE_KM)
-    .sort(
-      (a, b) =>
-        a.edgeDistanceKm - b.edgeDistanceKm || b.population - a.population,
-    );
-  return best?.place ?? null;
+    .sort((a, b) => b.population - a.population);
+  const bestTown =
+    towns.find(({ edgeDistanceKm }) => edgeDistanceKm <= 0) ??
+    towns.find(
+      ({ edgeDistanceKm, outskirtsWidthKm }) =>
+        edgeDistanceKm <= outskirtsWidthKm,
+    ) ??
+    towns.toSorted((a, b) => a.edgeDistanceKm - b.edgeDistanceKm)[0];
+  return bestTown?.place ?? null;
 }
 
 async function listPlacesByPrefix(db, prefix, qualifierWords) {

@@ -30,6 +30,8 @@ describe('place search', () => {
     Москва: 'Moscow',
     Allemagne: 'Germany',
     Azores: 'Azores',
+    'Sao Miguel, Portugal': 'São Miguel',
+    terceira: 'Terceira',
     porto: 'Porto',
     USA: 'United States',
     'Paris, France': 'Paris',
@@ -89,6 +91,14 @@ describe('findPlaceAt', () => {
 
   test('prefers the city around a point to a nearer suburb', async () => {
     assert.equal(await findName(38.7527, -9.1648), 'Lisbon');
+  });
+
+  test("prefers a city's outskirts to those of a nearer suburb", async () => {
+    assert.equal(await findName(38.6916, -9.216), 'Lisbon');
+  });
+
+  test("keeps a suburb's own centre out of the city", async () => {
+    assert.equal(await findName(38.6786, -9.1713), 'Almada');
   });
 
   test('names a rural point after the nearest town', async () => {

@@ -9,6 +9,7 @@ import {
   writeFile,
 } from 'node:fs/promises';
 import { join } from 'node:path';
+import { ignoreMissingFile } from '../../media/storage.js';
 
 // About 300 MB. Without a limit, a client could store all 45 million tiles.
 const MAX_CACHED_TILES = 10_000;
@@ -18,14 +19,6 @@ let writeCount = 0;
 
 function getCacheDirectory(config) {
   return join(config.dataDirectory, 'cache', 'tiles');
-}
-
-// Another process may evict a file at any time.
-function ignoreMissingFile(error) {
-  if (error.code !== 'ENOENT') {
-    throw error;
-  }
-  return null;
 }
 
 /** Returns `{ content, ageMs }`, or null when `key` is not cached. */
@@ -47,6 +40,7 @@ export async function evictOldestTiles(config, maxTileCount) {
   const files = [];
   for (const fileName of fileNames) {
     const path = join(directory, fileName);
+    // Another process may evict a file at any time.
     const stats = await stat(path).catch(ignoreMissingFile);
     files.push({ path, mtimeMs: stats?.mtimeMs ?? 0 });
   }
