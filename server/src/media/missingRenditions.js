@@ -1,8 +1,7 @@
 import { withLibraryLock } from '../database/transaction.js';
 import { ApiError } from '../http/ApiError.js';
-import { deletePhotoFiles } from './deletePhotoFiles.js';
 import { getDisplayJobState, scheduleDisplayJob } from './displayJobs.js';
-import { findPhotoFile, setDisplayReady } from './queries.js';
+import { findPhotoFile, setDisplayReady, withPhotoLock } from './queries.js';
 import {
   getRenditionPath,
   hasFile,
@@ -24,12 +23,12 @@ async function renderVariant(originalPath, photo, variant) {
   return (await renderMedia(originalPath, photo, options)).renditions;
 }
 
-async function renderAndStore(context, photo, variant) {
-  const originalPath = await locateOriginal(context.config, photo);
+async function renderAndStore({ config, db }, photo, variant) {
+  const originalPath = await locateOriginal(config, photo);
   const renditions = await renderVariant(originalPath, photo, variant);
-  await writeRenditions(context.config, photo, renditions);
-  // Has an effect only if the photo was deleted in the meantime.
-  await deletePhotoFiles(context, photo);
+  await withPhotoLock(db, photo.id, () =>
+    writeRenditions(config, photo, renditions),
+  );
 }
 
 /**

@@ -1,3 +1,4 @@
+import { withTransaction } from '../database/transaction.js';
 import { PHOTO_FILE_COLUMNS } from '../photos/photoFiles.js';
 
 /** Returns the columns that describe a photo's files, or null if it is gone. */
@@ -9,13 +10,27 @@ export async function findPhotoFile(db, photoId) {
   return rows[0] ?? null;
 }
 
-/** Returns false if the photo has been deleted. */
+/**
+ * Calls `writeFiles` unless the photo has been deleted. A deletion waits for
+ * the row lock, so it removes these files too, even if this process then dies.
+ */
+export function withPhotoLock(db, photoId, writeFiles) {
+  return withTransaction(db, async client => {
+    const { rowCount } = await client.query(
+      'SELECT FROM photos WHERE id = $1 FOR KEY SHARE',
+      [photoId],
+    );
+    if (rowCount > 0) {
+      await writeFiles();
+    }
+  });
+}
+
 export async function setDisplayReady(db, photoId, isDisplayReady) {
-  const { rowCount } = await db.query(
-    'UPDATE photos SET is_display_ready = $2 WHERE id = $1',
-    [photoId, isDisplayReady],
-  );
-  return rowCount > 0;
+  await db.query('UPDATE photos SET is_display_ready = $2 WHERE id = $1', [
+    photoId,
+    isDisplayReady,
+  ]);
 }
 
 export async function getUsername(db, userId) {

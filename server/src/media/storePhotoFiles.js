@@ -7,7 +7,7 @@ import { buildOriginalPath, normalizeFileName } from './fileName.js';
 import { createThumbHash } from './image/thumbHash.js';
 import { parseMetadata } from './metadata/parseMetadata.js';
 import { readTags } from './metadata/readTags.js';
-import { findPhotoFile, getUsername } from './queries.js';
+import { findPhotoFile, getUsername, withPhotoLock } from './queries.js';
 import { renderMedia } from './renderMedia.js';
 import {
   copyFile,
@@ -109,8 +109,6 @@ export async function repairOriginal(context, photoId, source) {
   }
   await withCopy(config, source, async copyPath => {
     await flushToDisk(copyPath);
-    await moveDurably(copyPath, originalPath);
+    await withPhotoLock(db, photoId, () => moveDurably(copyPath, originalPath));
   });
-  // Has an effect only if the photo was deleted in the meantime.
-  await deletePhotoFiles(context, photo);
 }

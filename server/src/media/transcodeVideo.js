@@ -1,6 +1,5 @@
-import { deletePhotoFiles } from './deletePhotoFiles.js';
 import { scheduleDisplayJob } from './displayJobs.js';
-import { findPhotoFile, setDisplayReady } from './queries.js';
+import { findPhotoFile, setDisplayReady, withPhotoLock } from './queries.js';
 import {
   flushToDisk,
   getRenditionPath,
@@ -11,28 +10,27 @@ import {
 import { encodeVideo } from './video/encodeVideo.js';
 import { probeVideo } from './video/probeVideo.js';
 
-async function writeDisplayVideo(config, photo, signal) {
+async function writeDisplayVideo({ config, db }, photo, signal) {
   const originalPath = await locateOriginal(config, photo);
   const video = await probeVideo(originalPath, photo.mimeType);
   await withTemporaryPath(config, async temporaryPath => {
     await encodeVideo(video, temporaryPath, signal);
     await flushToDisk(temporaryPath);
-    await moveDurably(
-      temporaryPath,
-      getRenditionPath(config, photo, 'display'),
+    await withPhotoLock(db, photo.id, () =>
+      moveDurably(temporaryPath, getRenditionPath(config, photo, 'display')),
     );
   });
 }
 
 /** The job that makes a video's display rendition. `signal` reports shutdown. */
 export async function transcodeVideo(context, photoId, signal) {
-  const { config, db } = context;
+  const { db } = context;
   const photo = await findPhotoFile(db, photoId);
   if (!photo) {
     return;
   }
   try {
-    await writeDisplayVideo(config, photo, signal);
+    await writeDisplayVideo(context, photo, signal);
   } catch (error) {
     if (!signal.aborted) {
       throw error;
@@ -41,7 +39,5 @@ export async function transcodeVideo(context, photoId, signal) {
     await scheduleDisplayJob(db, photo);
     return;
   }
-  if (!(await setDisplayReady(db, photoId, true))) {
-    await deletePhotoFiles(context, photo);
-  }
+  await setDisplayReady(db, photoId, true);
 }

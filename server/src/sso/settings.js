@@ -1,3 +1,5 @@
+import { API_PREFIX } from '../http/baseUrl.js';
+
 /** Returns null until an administrator has saved the settings. */
 export async function getSsoSettings(db) {
   const { rows } = await db.query(
@@ -23,7 +25,7 @@ export async function saveSsoSettings(
 
 /** Returns the redirect URI to register at the provider, or null without PUBLIC_URL. */
 export function getCallbackUrl({ publicUrl }) {
-  return publicUrl ? `${publicUrl}/api/v1/auth/sso/callback` : null;
+  return publicUrl ? `${publicUrl}${API_PREFIX}/auth/sso/callback` : null;
 }
 
 /** Returns the settings with `callbackUrl`, or null while SSO is unavailable. */

@@ -4,6 +4,9 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, describe, it } from 'node:test';
 import { ingestFile } from '../../src/media/ingest.js';
+import { createRendition } from '../../src/media/missingRenditions.js';
+import { findPhotoFile } from '../../src/media/queries.js';
+import { getRenditionPath } from '../../src/media/storage.js';
 import { assertApiError, createTestAlbum } from '../support/fixtures.js';
 import { listStoredFiles } from '../support/mediaAssertions.js';
 import { createJpeg } from '../support/mediaFixtures.js';
@@ -258,3 +261,15 @@ for (const urlField of ['thumbUrl', 'displayUrl']) {
     assert.deepEqual(await download(photo[urlField]), expectedContent);
   });
 }
+
+it('stores no rendition of a photo that was deleted while it rendered', async () => {
+  const { photo } = await uploadJpeg();
+  const photoFile = await findPhotoFile(context.db, photo.id);
+  await rm(getRenditionPath(context.config, photoFile, 'display'));
+  await context.db.query('DELETE FROM photos WHERE id = $1', [photo.id]);
+
+  await createRendition(context, photoFile, 'display');
+
+  const filePaths = await listPhotoFiles(photo, 'renditions');
+  assert.doesNotMatch(filePaths.join(), /display/);
+});
