@@ -7,7 +7,7 @@ const MAX_STEM_BYTES = 200;
 const FORBIDDEN_CHARACTER_PATTERN = /[<>:"/\\|?*\p{Cc}]/gu;
 // Windows reserves these whatever extension follows.
 const DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|(com|lpt)[0-9¹²³]) *(\.|$)/i;
-const EXTENSION_PATTERN = /^\.[a-z0-9]{1,5}$/i;
+const EXTENSION_PATTERN = /(?<=.)\.[a-z0-9]{1,5}$/i;
 
 function truncateToBytes(text, maxBytes) {
   const { read } = new TextEncoder().encodeInto(text, new Uint8Array(maxBytes));
@@ -51,9 +51,9 @@ export function createNameAllocator() {
  * format is added to a name that lacks one, or that an import would skip.
  */
 export function splitFileName({ fileName, originalPath }) {
-  const extension = path.extname(fileName);
+  const extension = EXTENSION_PATTERN.exec(fileName)?.[0];
   const isUsable =
-    EXTENSION_PATTERN.test(extension) &&
+    extension &&
     !isSidecarName(fileName) &&
     !isSystemName(fileName.replace(/^\./, '_'));
   return isUsable

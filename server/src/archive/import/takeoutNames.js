@@ -47,7 +47,7 @@ function splitCounter(text) {
 
 function removeEditedSuffix(stem) {
   const index = stem.lastIndexOf('-');
-  const ending = stem.slice(index);
+  const ending = foldName(stem.slice(index));
   const mayBeTruncated = stem.length >= TRUNCATED_STEM_LENGTH;
   const isEdited =
     index > 0 &&
@@ -76,28 +76,33 @@ function indexSidecars(sidecars) {
   return sidecarsByStem;
 }
 
+// Long names that begin alike share a stem, and only the title tells them apart.
+function findTruncated(sidecarsByCounter, stem, counter) {
+  const titleMatches = [...(sidecarsByCounter?.values() ?? [])].filter(
+    ({ title }) =>
+      !title || removePunctuation(title).startsWith(removePunctuation(stem)),
+  );
+  return titleMatches.length === 1 && !counter
+    ? titleMatches[0]
+    : titleMatches.find(sidecar => sidecar === sidecarsByCounter.get(counter));
+}
+
 function findByName(sidecarsByStem, stem, extension, counter) {
   const name = stem + extension;
-  const fullStem = foldName(name + SIDECAR_SUFFIX);
-  for (let length = fullStem.length; length >= name.length; length -= 1) {
-    const sidecar = sidecarsByStem.get(fullStem.slice(0, length))?.get(counter);
+  const getSidecars = length =>
+    sidecarsByStem.get(foldName((name + SIDECAR_SUFFIX).slice(0, length)));
+
+  const maxLength = name.length + SIDECAR_SUFFIX.length;
+  for (let length = maxLength; length >= name.length; length -= 1) {
+    const sidecar = getSidecars(length)?.get(counter);
     if (sidecar) {
       return sidecar;
     }
   }
-  // Long names that begin alike share a stem, and only the title tells them apart.
-  const truncated = sidecarsByStem.get(name.slice(0, TRUNCATED_STEM_LENGTH));
-  const titleMatches = [...(truncated?.values() ?? [])].filter(
-    ({ title }) =>
-      !title || removePunctuation(title).startsWith(removePunctuation(stem)),
-  );
-  if (titleMatches.length === 1 && !counter) {
-    return titleMatches[0];
-  }
-  return (
-    titleMatches.find(sidecar => sidecar === truncated.get(counter)) ??
-    sidecarsByStem.get(stem)?.get(counter)
-  );
+  const truncatedSidecar =
+    name.length > TRUNCATED_STEM_LENGTH &&
+    findTruncated(getSidecars(TRUNCATED_STEM_LENGTH), stem, counter);
+  return truncatedSidecar || getSidecars(stem.length)?.get(counter);
 }
 
 /**
@@ -107,7 +112,7 @@ function findByName(sidecarsByStem, stem, extension, counter) {
 export function matchTakeoutSidecars(mediaNames, sidecars) {
   const sidecarsByStem = indexSidecars(sidecars);
   const files = mediaNames.map(name => {
-    const { name: fullStem, ext: extension } = path.parse(foldName(name));
+    const { name: fullStem, ext: extension } = path.parse(name.normalize());
     const { stem, counter } = splitCounter(fullStem);
     // "IMG(1).jpg" is a name of its own, or the second file named "IMG.jpg".
     const sidecar =
@@ -120,19 +125,20 @@ export function matchTakeoutSidecars(mediaNames, sidecars) {
   const sidecarsByMediaStem = new Map(
     files
       .filter(file => file.sidecar)
-      .map(file => [file.fullStem, file.sidecar]),
+      .map(file => [foldName(file.fullStem), file.sidecar]),
   );
+  const findByMediaStem = stem => sidecarsByMediaStem.get(foldName(stem));
+
   function findSharedSidecar({ fullStem, stem, counter, extension }) {
     const originalStem = removeEditedSuffix(stem);
     if (originalStem !== stem) {
       return (
         findByName(sidecarsByStem, originalStem, extension, counter) ??
-        sidecarsByMediaStem.get(originalStem + counter)
+        findByMediaStem(originalStem + counter)
       );
     }
     return MOTION_EXTENSION_PATTERN.test(extension)
-      ? (sidecarsByMediaStem.get(fullStem) ??
-          sidecarsByMediaStem.get(fullStem + extension))
+      ? (findByMediaStem(fullStem) ?? findByMediaStem(fullStem + extension))
       : undefined;
   }
 

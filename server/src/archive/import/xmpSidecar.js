@@ -15,10 +15,9 @@ export async function readXmpSidecar(config, filePath) {
     await copyFile(filePath, copyPath);
     return readTags(copyPath, 'application/rdf+xml');
   });
-  const [problem] = [...tags.errors, ...tags.warnings];
-  const { takenAt, lat, lon, people } = parseMetadata(tags);
-  if (problem && !takenAt && lat === null && people.length === 0) {
-    throw new ApiError('INVALID_INPUT', `Not valid XMP: ${problem}`);
+  if (tags['File:FileType'] !== 'XMP') {
+    throw new ApiError('INVALID_INPUT', 'Not valid XMP');
   }
+  const { takenAt, lat, lon, people } = parseMetadata(tags);
   return { takenAt, lat, lon, people };
 }

@@ -7,6 +7,7 @@ const IDLE_TIMEOUT_MS = 5000;
 const READ_ARGUMENTS = [
   '-G0',
   '-struct',
+  '-FileType',
   '-DateTimeOriginal',
   '-OffsetTimeOriginal',
   '-SubSecTimeOriginal',
