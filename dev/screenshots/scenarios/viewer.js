@@ -30,18 +30,16 @@ function swipeToNext({ page, gestures }) {
   });
 }
 
-async function createVideoAlbum(server, sizes) {
+async function createVideoAlbum(server) {
   const album = await server.callApi('mum', 'POST', '/albums', {
     title: 'Clips',
   });
-  for (const size of sizes) {
-    await server.addFile({
-      username: 'mum',
-      albumId: album.id,
-      content: await createVideo({ ...size, durationSec: 1 }),
-      fileName: 'VID_0001.mp4',
-    });
-  }
+  await server.addFile({
+    username: 'mum',
+    albumId: album.id,
+    content: await createVideo({ width: 360, height: 640 }),
+    fileName: 'VID_0001.mp4',
+  });
 }
 
 export const scenarios = [
@@ -95,7 +93,7 @@ export const scenarios = [
   {
     name: 'scan',
     async run({ server, openApp, capture, t }) {
-      server.faults.set({ kind: 'failed', path: '/display' });
+      server.faults.set({ kind: 'dropped', path: '/display' });
       const app = await openApp({ username: 'mum' });
       const { page } = app;
       await app.openAlbum('From the attic');
@@ -111,15 +109,16 @@ export const scenarios = [
   },
   {
     name: 'video',
-    library: 'empty',
     async run({ server, openApp, capture, t }) {
-      await createVideoAlbum(server, [
-        { width: 360, height: 640 },
-        { width: 640, height: 360 },
-      ]);
+      const album = await server.findAlbum('mum', 'Coast 2023');
+      const path = `/albums/${album.id}/photos`;
+      const { photos } = await server.callApi('mum', 'GET', path);
+      for (const photo of photos.filter(({ kind }) => kind === 'image')) {
+        await server.callApi('mum', 'DELETE', `${path}/${photo.id}`);
+      }
       const app = await openApp({ username: 'mum' });
       const { page } = app;
-      await app.openAlbum('Clips');
+      await app.openAlbum('Coast 2023');
       await getButton(page, t('album:slideshow')).tap();
       await capture(page, 'slideshow-only-videos');
       await getButton(page, t('viewer:slideshow.back')).tap();
@@ -135,8 +134,8 @@ export const scenarios = [
     name: 'video-unavailable',
     library: 'empty',
     async run({ server, openApp, capture, t }) {
-      await createVideoAlbum(server, [{ width: 360, height: 640 }]);
-      server.faults.set({ kind: 'failed', path: /\/(display|original)/ });
+      await createVideoAlbum(server);
+      server.faults.set({ kind: 'dropped', path: /\/(display|original)/ });
       const app = await openApp({ username: 'mum' });
       const { page } = app;
       // The worker finishes a short video before any screen could show it.

@@ -45,7 +45,9 @@ export function SlideshowControls({
               </Text>
               {caption ? <Text>{caption}</Text> : null}
             </View>
-            <Text variant="label">{hint}</Text>
+            <Text variant="label" color="textMuted">
+              {hint}
+            </Text>
           </View>
         </SafeAreaView>
       </Animated.View>
