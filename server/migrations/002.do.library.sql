@@ -23,20 +23,28 @@ CREATE TABLE albums (
   CHECK (audience = 'members' OR member_ids = '{}')
 );
 
+-- The columns that a search filters and groups by come first: a scan decodes
+-- each row only up to the last column that it reads.
 CREATE TABLE photos (
   id uuid PRIMARY KEY,
   uploader_id uuid NOT NULL REFERENCES users,
-  kind text NOT NULL CHECK (kind IN ('image', 'video')),
+
+  -- Maintained by refresh_photo_audiences.
+  is_visible_to_everyone boolean NOT NULL DEFAULT false,
+  viewer_ids uuid[] NOT NULL DEFAULT '{}',
+  album_ids uuid[] NOT NULL DEFAULT '{}',
+
+  search_words tsvector NOT NULL DEFAULT '',
+  people text[] COLLATE "C" NOT NULL DEFAULT '{}',
   -- Wall-clock time at the place of capture.
   taken_at timestamp(3),
+  place_name text COLLATE "C",
+  camera text COLLATE "C",
+  kind text NOT NULL CHECK (kind IN ('image', 'video')),
   utc_offset_minutes smallint,
   lat double precision,
   lon double precision,
-  place_name text COLLATE "C",
   country text,
-  camera text COLLATE "C",
-  people text[] COLLATE "C" NOT NULL DEFAULT '{}',
-  search_words tsvector NOT NULL DEFAULT '',
   width integer NOT NULL,
   height integer NOT NULL,
   duration_sec double precision,
@@ -49,11 +57,6 @@ CREATE TABLE photos (
   -- Relative to DATA_DIR.
   original_path text NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),
-
-  -- Maintained by refresh_photo_audiences.
-  album_ids uuid[] NOT NULL DEFAULT '{}',
-  is_visible_to_everyone boolean NOT NULL DEFAULT false,
-  viewer_ids uuid[] NOT NULL DEFAULT '{}',
 
   UNIQUE (uploader_id, sha256)
 );

@@ -15,11 +15,15 @@ function encodeCursor(row) {
   return Buffer.from(position).toString('base64url');
 }
 
+export function createInvalidCursorError() {
+  return new ApiError('INVALID_INPUT', 'cursor is not a nextCursor value');
+}
+
 function decodeCursor(cursor) {
   const position = Buffer.from(cursor, 'base64url').toString();
   const { data } = positionSchema.safeParse(position.split(CURSOR_SEPARATOR));
   if (!data) {
-    throw new ApiError('INVALID_INPUT', 'cursor is not a nextCursor value');
+    throw createInvalidCursorError();
   }
   return { id: data[0], takenAt: data[1] };
 }
@@ -29,10 +33,12 @@ function decodeCursor(cursor) {
  * time, followed by undated photos in upload order.
  *
  * `selectSql` must end in a WHERE clause and select `id` and `taken_at`.
- * `takenAtColumn` and `idColumn` name the indexed columns to sort by.
+ * `takenAtColumn` and `idColumn` name the indexed columns to sort by. The first
+ * page skips the index entries after `maxTakenAt`.
  */
 export async function queryPhotoPage(db, query, { cursor, limit }) {
   const { selectSql, values, takenAtColumn, idColumn, isNewestFirst } = query;
+  const maxTakenAt = query.maxTakenAt ?? 'infinity';
   const after = cursor ? decodeCursor(cursor) : null;
   const [firstParameter, secondParameter] = [1, 2].map(
     offset => `$${values.length + offset}`,
@@ -53,7 +59,11 @@ export async function queryPhotoPage(db, query, { cursor, limit }) {
 
   const direction = isNewestFirst ? 'DESC' : 'ASC';
   if (!after) {
-    await appendRows(`${takenAtColumn} IS NOT NULL`, [], direction);
+    await appendRows(
+      `${takenAtColumn} <= ${firstParameter}`,
+      [maxTakenAt],
+      direction,
+    );
   } else if (after.takenAt) {
     await appendRows(
       `(${takenAtColumn}, ${idColumn}) ${isNewestFirst ? '<' : '>'}

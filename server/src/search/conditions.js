@@ -32,11 +32,15 @@ export async function resolveSearchTerms(db, userId, text = '') {
 
 // `&&` can use an index, but compares a scanned photo with every album in turn.
 // `= ANY` uses no index here, but looks the album up in a hash table.
+// Most photos are in one album, which needs no subquery.
 function buildAlbumMatchSql(albumIdsSql, albumCount) {
   return albumCount <= MAX_ALBUMS_FOR_INDEX_MATCH
     ? `album_ids && ${albumIdsSql}`
-    : `EXISTS (SELECT FROM unnest(album_ids) AS album_id
-               WHERE album_id = ANY (${albumIdsSql}))`;
+    : `album_ids[1] = ANY (${albumIdsSql})
+       OR (cardinality(album_ids) > 1 AND EXISTS (
+         SELECT FROM unnest(album_ids) AS album_id
+         WHERE album_id = ANY (${albumIdsSql})
+       ))`;
 }
 
 /**

@@ -106,6 +106,27 @@ describe('a search', () => {
     assert.equal(response.json().totalCount, 2);
   });
 
+  test('repeats the count on a later page', async () => {
+    const path = '/search?person=Mum&limit=1';
+    const { nextCursor } = (await member.get(path)).json();
+    const response = await member.get(`${path}&cursor=${nextCursor}`);
+    assert.equal(response.json().totalCount, 2);
+  });
+
+  test('refuses a malformed cursor', async () => {
+    const response = await member.get('/search?cursor=abc');
+    assert.equal(response.statusCode, 400);
+  });
+
+  test("matches a photo's second album among more than 50 titles", async () => {
+    for (let index = 0; index < 50; index += 1) {
+      await createTestAlbum(owner, { title: `${surprise.title} ${index}` });
+    }
+    assert.deepEqual(await searchNames(owner, { q: 'surprise lisbon' }), [
+      'lisbon',
+    ]);
+  });
+
   test('does not find a hidden photo', async () => {
     assert.deepEqual(await searchNames(member, { q: 'magician' }), []);
   });
