@@ -1,7 +1,7 @@
 import { albumSchema } from '@homeroll/common/schemas/album';
 import { splitSearchWords } from '@homeroll/common/searchText';
 import { v7 as createUuid } from 'uuid';
-import { replaceJourney } from '../geo/journeys.js';
+import { buildJourneyRows, replaceJourney } from '../geo/journeys.js';
 import { ApiError, parseInput } from '../http/ApiError.js';
 
 const EDITABLE_COLUMNS = `title, search_words, audience, member_ids, place_name,
@@ -75,7 +75,11 @@ async function setCovers(client, albumId, coverPhotoIds) {
 
 async function saveJourneyAndCovers(client, albumId, fields) {
   if (fields.journey) {
-    await replaceJourney(client, albumId, fields.journey);
+    await replaceJourney(
+      client,
+      albumId,
+      await buildJourneyRows(fields.journey),
+    );
   }
   if (fields.coverPhotoIds) {
     await setCovers(client, albumId, fields.coverPhotoIds);

@@ -5,7 +5,11 @@ import {
 import { idParamsSchema } from '@homeroll/common/schemas/fields';
 import { z } from 'zod';
 import { withLibraryLock } from '../database/transaction.js';
-import { getJourney } from '../geo/journeys.js';
+import {
+  buildJourneyRows,
+  getJourney,
+  replaceJourney,
+} from '../geo/journeys.js';
 import {
   albumResponseSchema,
   albumWithJourneyResponseSchema,
@@ -22,6 +26,23 @@ import {
 async function getAlbumWithJourney(db, userId, albumId) {
   const album = await getVisibleAlbum(db, userId, albumId);
   return { ...album, ...(await getJourney(db, albumId)) };
+}
+
+/**
+ * Calls `saveFields(client, fields)`, which returns the album's id, and saves
+ * the journey of `body` in the same transaction.
+ */
+async function saveAlbum(db, { body, user }, saveFields) {
+  const { journey, ...fields } = body;
+  // Routing a boat leg takes tens of milliseconds, so it precedes the lock.
+  const journeyRows = journey && (await buildJourneyRows(journey));
+  return withLibraryLock(db, async client => {
+    const albumId = await saveFields(client, fields);
+    if (journeyRows) {
+      await replaceJourney(client, albumId, journeyRows);
+    }
+    return getAlbumWithJourney(client, user.id, albumId);
+  });
 }
 
 export default async function albumRoutes(app, { context }) {
@@ -51,10 +72,9 @@ export default async function albumRoutes(app, { context }) {
     },
     async ({ body, user }, reply) => {
       reply.code(201);
-      return withLibraryLock(db, async client => {
-        const albumId = await createAlbum(client, user.id, body);
-        return getAlbumWithJourney(client, user.id, albumId);
-      });
+      return saveAlbum(db, { body, user }, (client, fields) =>
+        createAlbum(client, user.id, fields),
+      );
     },
   );
 
@@ -81,11 +101,11 @@ export default async function albumRoutes(app, { context }) {
       },
     },
     ({ body, params, user }) =>
-      withLibraryLock(db, async client => {
+      saveAlbum(db, { body, user }, async (client, changes) => {
         const album = await getVisibleAlbum(client, user.id, params.id);
         assertAlbumOwner(album, user.id);
-        await updateAlbum(client, album, body);
-        return getAlbumWithJourney(client, user.id, album.id);
+        await updateAlbum(client, album, changes);
+        return album.id;
       }),
   );
 

@@ -17,11 +17,8 @@ async function buildLegRows(stopRows, legModes) {
   return legRows;
 }
 
-/**
- * Replaces an album's stops and legs within the transaction of `client`.
- * `legModes[i]` is the mode from `stops[i]` to `stops[i + 1]`.
- */
-export async function replaceJourney(client, albumId, { stops, legModes }) {
+/** `legModes[i]` is the mode from `stops[i]` to `stops[i + 1]`. */
+export async function buildJourneyRows({ stops, legModes }) {
   const stopRows = stops.map(({ name, country, lat, lon }, position) => ({
     id: createUuid(),
     position,
@@ -30,8 +27,11 @@ export async function replaceJourney(client, albumId, { stops, legModes }) {
     lat,
     lon,
   }));
-  const legRows = await buildLegRows(stopRows, legModes);
+  return { stopRows, legRows: await buildLegRows(stopRows, legModes) };
+}
 
+/** Replaces an album's stops and legs within the transaction of `client`. */
+export async function replaceJourney(client, albumId, { stopRows, legRows }) {
   await client.query('DELETE FROM journey_stops WHERE album_id = $1', [
     albumId,
   ]);

@@ -1,4 +1,5 @@
 import { getDistanceKm } from '@homeroll/common/journey/distance';
+import pMap, { pMapSkip } from 'p-map';
 import { findPlaceAt } from '../placeQueries.js';
 import { guessLegMode } from './legMode.js';
 import {
@@ -10,6 +11,7 @@ import {
 
 const MAX_SUGGESTED_STOPS = 20;
 const MAX_TOWN_LOOKUPS = 300;
+const TOWN_LOOKUP_CONCURRENCY = 4;
 const SAME_SPOT_KM = 1.5;
 
 // Towns closer than this fraction of the journey's extent become one stop,
@@ -41,13 +43,14 @@ async function listPhotoVisits(db, albumId) {
 }
 
 async function moveVisitsToTowns(db, visits) {
-  const townVisits = [];
-  for (const visit of keepLargestVisits(visits, MAX_TOWN_LOOKUPS)) {
-    const town = await findPlaceAt(db, visit);
-    if (town) {
-      townVisits.push({ ...visit, ...town });
-    }
-  }
+  const townVisits = await pMap(
+    keepLargestVisits(visits, MAX_TOWN_LOOKUPS),
+    async visit => {
+      const town = await findPlaceAt(db, visit);
+      return town ? { ...visit, ...town } : pMapSkip;
+    },
+    { concurrency: TOWN_LOOKUP_CONCURRENCY },
+  );
   return mergeNearbyVisits(townVisits, 0);
 }
 
