@@ -32,8 +32,8 @@ const timestampSchema = acceptNumericString(
 
 const positionSchema = z
   .object({
-    latitude: acceptNumericString(latitudeSchema),
-    longitude: acceptNumericString(longitudeSchema),
+    latitude: acceptNumericString(latitudeSchema).nullish(),
+    longitude: acceptNumericString(longitudeSchema).nullish(),
   })
   .nullish();
 

@@ -58,8 +58,8 @@ function removeEditedSuffix(stem) {
 }
 
 // Takeout replaces some of a title's punctuation in the file's name.
-function removePunctuation(text) {
-  return foldName(text).replace(/[^\p{L}\p{N}]/gu, '');
+function maskPunctuation(text) {
+  return foldName(text).replace(/[^\p{L}\p{N}]/gu, '_');
 }
 
 function indexSidecars(sidecars) {
@@ -80,7 +80,7 @@ function indexSidecars(sidecars) {
 function findTruncated(sidecarsByCounter, stem, counter) {
   const titleMatches = [...(sidecarsByCounter?.values() ?? [])].filter(
     ({ title }) =>
-      !title || removePunctuation(title).startsWith(removePunctuation(stem)),
+      !title || maskPunctuation(title).startsWith(maskPunctuation(stem)),
   );
   return titleMatches.length === 1 && !counter
     ? titleMatches[0]

@@ -1,12 +1,12 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import pLimit from 'p-limit';
+import { MAX_PARALLEL_HEIC_DECODES } from '../decodeLimit.js';
 
 const DECODE_TIMEOUT_MS = 180_000;
 const ENTRY_URL = new URL('heicProcess.js', import.meta.url);
 
-// One decode of 12 megapixels takes about 250 MiB.
-const limitProcesses = pLimit(1);
+const limitProcesses = pLimit(MAX_PARALLEL_HEIC_DECODES);
 
 async function runHeicProcess(filePath) {
   const child = fork(ENTRY_URL, [filePath], {
