@@ -11,7 +11,11 @@ function serializeRequest(request) {
   return { method: request.method, route: request.routeOptions?.url };
 }
 
-export function createLogger({ logLevel }, destination) {
+// pino's own destination throws when standard output is a file on a full disk,
+// which ends the process. This one drops lines until there is space again.
+process.stdout.on('error', () => {});
+
+export function createLogger({ logLevel }, destination = process.stdout) {
   return pino(
     {
       level: logLevel,
