@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 import { assertTileToken } from '../accounts/sessions.js';
 import { assertAlbumVisible } from '../albums/queries.js';
+import { createFileResponse } from '../http/responseSchemas.js';
 import { searchPlaces } from './placeQueries.js';
 import { suggestJourney } from './suggestion/suggestJourney.js';
 import { stopRenderers } from './tiles/basemapSource.js';
@@ -66,6 +67,7 @@ export default async function geoRoutes(app, { context }) {
       schema: {
         summary: 'Get a map tile, at a URL template from GET /me',
         params: tileParamsSchema.extend({ token: z.string() }),
+        response: { 200: createFileResponse(['image/*']) },
       },
     },
     async (request, reply) => {

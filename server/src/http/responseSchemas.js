@@ -7,6 +7,17 @@ const timestamp = z.iso.datetime();
 
 export const emptyResponseSchema = z.null().describe('No content');
 
+export const redirectResponseSchema = z.null().describe('See Location');
+
+export function createFileResponse(mimeTypes) {
+  return {
+    description: 'The file',
+    content: Object.fromEntries(
+      mimeTypes.map(mimeType => [mimeType, { schema: z.file() }]),
+    ),
+  };
+}
+
 export const sessionResponseSchema = z.object({
   userId: id,
   accessToken: z.string(),

@@ -1,21 +1,31 @@
 import { idParamsSchema } from '@homeroll/common/schemas/fields';
+import { createFileResponse } from '../http/responseSchemas.js';
 import { getAuthorizedPhotoFile } from '../photos/photoFiles.js';
 import { sendRendition } from './sendRendition.js';
 
-const SUMMARIES_BY_VARIANT = {
-  thumbnail: "Get a photo's thumbnail or a video's poster, as WebP",
-  display: "Get a photo's display JPEG or a video's H.264 MP4",
-  original: 'Download the file as it was uploaded',
+const SCHEMAS_BY_VARIANT = {
+  thumbnail: {
+    summary: "Get a photo's thumbnail or a video's poster",
+    response: { 200: createFileResponse(['image/webp']) },
+  },
+  display: {
+    summary: "Get a photo's display image or a video's H.264 rendition",
+    response: { 200: createFileResponse(['image/jpeg', 'video/mp4']) },
+  },
+  original: {
+    summary: 'Download the file as it was uploaded',
+    response: { 200: createFileResponse(['image/*', 'video/*']) },
+  },
 };
 
 export default async function mediaRoutes(app, { context }) {
-  for (const [variant, summary] of Object.entries(SUMMARIES_BY_VARIANT)) {
+  for (const [variant, schema] of Object.entries(SCHEMAS_BY_VARIANT)) {
     app.route({
       // Fastify's own HEAD route would read a whole video and discard it.
       method: ['GET', 'HEAD'],
       url: `/photos/:id/${variant}`,
       config: { authenticatesInHandler: true },
-      schema: { summary, tags: ['media'], params: idParamsSchema },
+      schema: { ...schema, params: idParamsSchema },
       async handler(request, reply) {
         const { id } = request.params;
         const photo = await getAuthorizedPhotoFile(context.db, request, id);

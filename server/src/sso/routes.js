@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { createSession } from '../accounts/sessions.js';
-import { sessionResponseSchema } from '../http/responseSchemas.js';
+import {
+  redirectResponseSchema,
+  sessionResponseSchema,
+} from '../http/responseSchemas.js';
 import { renderErrorPage } from '../web/renderPage.js';
 import { getSecurityHeaders } from '../web/securityHeaders.js';
 import { consumeAuthorizationCode } from './authorizationCodes.js';
@@ -48,6 +51,7 @@ export default async function ssoRoutes(app, { context }) {
       schema: {
         summary: 'Start single sign-on: redirects to the OpenID provider',
         querystring: authorizationQuerySchema,
+        response: { 302: redirectResponseSchema },
       },
     },
     async ({ ip, query }, reply) => {
@@ -68,6 +72,7 @@ export default async function ssoRoutes(app, { context }) {
       schema: {
         summary: 'Receive the provider’s response: redirects to the app',
         querystring: callbackQuerySchema,
+        response: { 302: redirectResponseSchema },
       },
     },
     async ({ query }, reply) => {

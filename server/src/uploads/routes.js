@@ -1,15 +1,30 @@
 import { idParamsSchema, idSchema } from '@homeroll/common/schemas/fields';
 import { z } from 'zod';
-import { photoResponseSchema } from '../http/responseSchemas.js';
+import {
+  emptyResponseSchema,
+  photoResponseSchema,
+} from '../http/responseSchemas.js';
 import { getVisiblePhoto } from '../photos/queries.js';
 import { getOwnUpload } from './queries.js';
 
-const TAGS = ['uploads'];
+const creationSchema = {
+  summary: 'Create an upload (tus)',
+  response: { 201: z.null().describe('Location holds the relative URL') },
+};
 
-const SUMMARIES_BY_METHOD = {
-  HEAD: "Get an upload's offset (tus)",
-  PATCH: 'Append a chunk to an upload (tus)',
-  DELETE: 'Cancel an upload (tus)',
+const SCHEMAS_BY_METHOD = {
+  HEAD: {
+    summary: "Get an upload's offset (tus)",
+    response: { 200: z.null().describe('Upload-Offset holds the offset') },
+  },
+  PATCH: {
+    summary: 'Append a chunk to an upload (tus)',
+    response: { 204: emptyResponseSchema },
+  },
+  DELETE: {
+    summary: 'Cancel an upload (tus)',
+    response: { 204: emptyResponseSchema },
+  },
 };
 
 const completionSchema = z.object({ albumId: idSchema.nullish() });
@@ -27,17 +42,13 @@ async function registerTusRoutes(app, { context }) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (request, payload, done) => done(null));
 
-  app.post(
-    '/uploads',
-    { schema: { summary: 'Create an upload (tus)', tags: TAGS } },
-    handleTusRequest,
-  );
+  app.post('/uploads', { schema: creationSchema }, handleTusRequest);
 
-  for (const [method, summary] of Object.entries(SUMMARIES_BY_METHOD)) {
+  for (const [method, schema] of Object.entries(SCHEMAS_BY_METHOD)) {
     app.route({
       method,
       url: '/uploads/:id',
-      schema: { summary, tags: TAGS, params: idParamsSchema },
+      schema: { ...schema, params: idParamsSchema },
       async handler(request, reply) {
         await getOwnUpload(context.db, request.user.id, request.params.id);
         return handleTusRequest(request, reply);
@@ -54,7 +65,6 @@ export default async function uploadRoutes(app, { context }) {
     {
       schema: {
         summary: 'Store a fully sent upload as a photo',
-        tags: TAGS,
         params: idParamsSchema,
         body: completionSchema,
         response: { 200: photoResponseSchema },
