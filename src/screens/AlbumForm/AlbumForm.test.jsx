@@ -53,7 +53,9 @@ const renderEditForm = () => renderForm({ albumId: ALBUM.id });
 
 async function press(name, role = 'button') {
   const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 function typeText(label, text) {
