@@ -6,6 +6,7 @@ import { startHarness } from '../support/harness.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const LARGE_PHOTO_COUNT = 5000;
+const PAGE_COUNT = LARGE_PHOTO_COUNT / DEFAULT_PAGE_SIZE;
 const MAX_MOUNTED_CELL_COUNT = 100;
 const ALBUM = { title: 'Coast 2023', audience: 'everyone' };
 
@@ -45,6 +46,13 @@ async function openLargeAlbum(t, photoCount) {
 
 function getCell(page, number) {
   return page.getByLabel(new RegExp(`^Photo, .*, Place ${number}$`));
+}
+
+function scrollToEndAndCountCells(page) {
+  return page.getByTestId('photo-grid').evaluate(grid => {
+    grid.scrollBy(0, grid.scrollHeight);
+    return grid.querySelectorAll('[data-testid="photo-cell"]').length;
+  });
 }
 
 test('check 9: a non-owner sees no Edit or Delete, except Delete on their own photo', async t => {
@@ -91,22 +99,24 @@ test('check 9: a non-owner sees no Edit or Delete, except Delete on their own ph
 
 test('an album of 5,000 photos pages to its end with a bounded number of mounted cells', async t => {
   const { page, requestedUrls } = await openLargeAlbum(t, LARGE_PHOTO_COUNT);
+  const countPageRequests = () =>
+    requestedUrls.filter(url => url.includes('/photos?')).length;
   const mountedCellCounts = [];
 
+  for (let pageNumber = 1; pageNumber <= PAGE_COUNT; pageNumber += 1) {
+    await waitUntil(async () => {
+      mountedCellCounts.push(await scrollToEndAndCountCells(page));
+      return countPageRequests() >= pageNumber;
+    });
+  }
   await waitUntil(async () => {
-    await page
-      .getByTestId('photo-grid')
-      .evaluate(grid => grid.scrollBy(0, grid.scrollHeight));
-    mountedCellCounts.push(await page.getByTestId('photo-cell').count());
+    mountedCellCounts.push(await scrollToEndAndCountCells(page));
     return (await getCell(page, LARGE_PHOTO_COUNT).count()) > 0;
   });
 
   const maxCellCount = Math.max(...mountedCellCounts);
   assert.ok(maxCellCount <= MAX_MOUNTED_CELL_COUNT, `${maxCellCount} cells`);
-  assert.equal(
-    requestedUrls.filter(url => url.includes('/photos?')).length,
-    LARGE_PHOTO_COUNT / DEFAULT_PAGE_SIZE,
-  );
+  assert.equal(countPageRequests(), PAGE_COUNT);
 });
 
 test('rotating the phone keeps the top photo of the grid in view', async t => {

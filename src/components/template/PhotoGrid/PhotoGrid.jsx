@@ -62,7 +62,7 @@ export const PhotoGrid = observer(function PhotoGrid({
     () => (hasDayHeaders ? buildDayRows : buildPhotoRows)(photos, columnCount),
     [photos, columnCount, hasDayHeaders],
   );
-  const recordAnchor = useScrollAnchor(listRef, rows, columnCount);
+  const recordAnchor = useScrollAnchor(listRef, columnCount);
 
   const openViewer = useCallback(
     photoId => navigation.navigate('Viewer', { source, photoId }),

@@ -1,36 +1,43 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
+
+function scrollToPhoto(list, photoId) {
+  const index = list.props.data.findIndex(row =>
+    row.photos?.some(photo => photo.id === photoId),
+  );
+  if (index !== -1) {
+    list.scrollToIndex({ index, animated: false });
+  }
+}
+
+function getTopPhotoId(list) {
+  const rows = list.props.data;
+  const index = list.getFirstVisibleIndex();
+  // A day's header row has no photos of its own.
+  const photos = rows[index]?.photos ?? rows[index + 1]?.photos;
+  return photos?.[0].id;
+}
 
 /**
  * Keeps the photo at the top of the list there when a rotation changes
  * `columnCount`. Returns the list's `onScroll`.
  */
-export function useScrollAnchor(listRef, rows, columnCount) {
-  const anchorPhotoIdRef = useRef(null);
-
-  const scrollToAnchor = useEffectEvent(photoId => {
-    const index = rows.findIndex(row =>
-      row.photos?.some(photo => photo.id === photoId),
-    );
-    if (index !== -1) {
-      listRef.current.scrollToIndex({ index, animated: false });
-    }
-  });
+export function useScrollAnchor(listRef, columnCount) {
+  const anchorPhotoIdRef = useRef(undefined);
 
   useEffect(() => {
     const photoId = anchorPhotoIdRef.current;
-    // By the next frame the list has measured its header, which also changes.
-    const frameId = requestAnimationFrame(() => scrollToAnchor(photoId));
-    return () => cancelAnimationFrame(frameId);
-  }, [columnCount]);
+    if (photoId) {
+      // By the next frame the list has measured its header, which also changes.
+      const frameId = requestAnimationFrame(() =>
+        scrollToPhoto(listRef.current, photoId),
+      );
+      return () => cancelAnimationFrame(frameId);
+    }
+  }, [listRef, columnCount]);
 
   return function recordAnchor({ nativeEvent: { contentOffset } }) {
     const list = listRef.current;
-    if (!list || contentOffset.y <= list.getFirstItemOffset()) {
-      anchorPhotoIdRef.current = null;
-      return;
-    }
-    const index = list.getFirstVisibleIndex();
-    const photos = rows[index]?.photos ?? rows[index + 1]?.photos;
-    anchorPhotoIdRef.current = photos?.[0].id ?? null;
+    const isPastHeader = list && contentOffset.y > list.getFirstItemOffset();
+    anchorPhotoIdRef.current = isPastHeader ? getTopPhotoId(list) : undefined;
   };
 }
