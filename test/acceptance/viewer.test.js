@@ -10,9 +10,9 @@ import { waitUntil } from '../support/waitUntil.js';
 const CENTER = { x: 195, y: 422 };
 const SWIPE_LEFT = { from: { x: 380, y: 422 }, to: { x: 10, y: 422 } };
 
-function createPhoto(day, model) {
+function createPhoto(day, model, size) {
   const takenAt = `2023:08:${day} 20:41:00`;
-  return createJpeg({ takenAt, make: 'Google', model });
+  return createJpeg({ takenAt, make: 'Google', model, ...size });
 }
 
 /** Opens the first of `contents`, the files of a new album, in the Viewer. */
@@ -91,13 +91,15 @@ test('check 11: a portrait phone video plays in portrait, not stretched', async 
 });
 
 test('Viewer gestures', async t => {
-  const { page, gestures, waitUntilIdle } = await openViewer(t, [
+  const { page, gestures, requestedUrls, waitUntilIdle } = await openViewer(t, [
     createPhoto('08', 'Pixel 6'),
-    createPhoto('09', 'Pixel 7'),
+    createPhoto('09', 'Pixel 7', { width: 2000, height: 1500 }),
   ]);
   const secondPhoto = page.getByRole('img', { name: /9 Aug 2023/ });
   const details = page.getByRole('heading', { name: /9 August 2023/ });
   const viewport = page.viewportSize();
+  const hasRequestedOriginal = () =>
+    requestedUrls.some(url => url.endsWith('/original'));
 
   await t.test('a swipe moves to the next photo', async () => {
     await gestures.swipe(SWIPE_LEFT);
@@ -111,6 +113,20 @@ test('Viewer gestures', async t => {
     await waitUntilFitted(page, /9 Aug 2023/);
   });
 
+  await t.test('a tap hides the controls', async () => {
+    await page.touchscreen.tap(CENTER.x, CENTER.y);
+    await page.getByRole('slider').waitFor({ state: 'hidden' });
+  });
+
+  await t.test('a second tap shows them again', async () => {
+    await page.touchscreen.tap(CENTER.x, CENTER.y);
+    await page.getByRole('slider').waitFor();
+  });
+
+  await t.test('an unzoomed photo does not load its original', () => {
+    assert.equal(hasRequestedOriginal(), false);
+  });
+
   await t.test('a pinch stops at five times the size', async () => {
     await gestures.pinch({
       center: CENTER,
@@ -120,6 +136,10 @@ test('Viewer gestures', async t => {
     await waitUntilIdle();
     const { width } = await secondPhoto.boundingBox();
     assert.equal(Math.round(width), viewport.width * 5);
+  });
+
+  await t.test('a zoomed photo loads its original', () => {
+    assert.equal(hasRequestedOriginal(), true);
   });
 
   await t.test('a double tap undoes the zoom', async () => {
@@ -143,5 +163,26 @@ test('Viewer gestures', async t => {
   await t.test('a swipe down closes the Viewer', async () => {
     await gestures.swipe({ from: CENTER, to: { x: 195, y: 720 } });
     await page.getByRole('slider').waitFor({ state: 'detached' });
+  });
+});
+
+test('Viewer gestures on a video', async t => {
+  const { page, gestures, waitUntilIdle } = await openViewer(t, [
+    createVideo({ width: 72, height: 128 }),
+    createJpeg(),
+  ]);
+  const video = page.locator('video');
+
+  await t.test('a drag on the seek bar keeps the video', async () => {
+    const box = await video.boundingBox();
+    const y = box.y + box.height - 20;
+    await gestures.swipe({ from: { x: 340, y }, to: { x: 40, y } });
+    await waitUntilIdle();
+    assert.ok(await video.isVisible());
+  });
+
+  await t.test('a swipe elsewhere stops the video', async () => {
+    await gestures.swipe({ from: { x: 340, y: 300 }, to: { x: 40, y: 300 } });
+    await video.waitFor({ state: 'detached' });
   });
 });

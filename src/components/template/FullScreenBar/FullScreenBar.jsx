@@ -1,11 +1,17 @@
 import X from 'lucide-react-native/icons/x';
+import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/atoms/IconButton/IconButton';
 import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
-import { ThemeProvider, useFadeStyle, useSideInsetStyle } from '@/theme';
+import {
+  ThemeProvider,
+  useFadeStyle,
+  useSideInsetStyle,
+  useTheme,
+} from '@/theme';
 import { useStyles } from './styles';
 
 /**
@@ -25,6 +31,8 @@ export function FullScreenBar({
   const insets = useSafeAreaInsets();
   const sideInsetStyle = useSideInsetStyle();
   const fadeStyle = useFadeStyle(isVisible);
+  const { minTouchSize } = useTheme();
+  const actionsWidth = Children.toArray(children).length * minTouchSize;
 
   return (
     <ThemeProvider scheme="dark">
@@ -49,7 +57,11 @@ export function FullScreenBar({
               />
             </View>
             {title}
-            <View style={[styles.side, styles.actions]}>{children}</View>
+            <View
+              style={[styles.side, styles.actions, { minWidth: actionsWidth }]}
+            >
+              {children}
+            </View>
           </View>
           {footer}
         </View>

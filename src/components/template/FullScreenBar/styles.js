@@ -16,14 +16,8 @@ export const useStyles = createStyleHook(
       alignItems: 'center',
       paddingHorizontal: spacing.tiny,
     },
-    // Equal sides centre the title; only the side with one button may shrink.
-    side: {
-      flexDirection: 'row',
-      flexGrow: 1,
-      flexShrink: 1,
-      flexBasis: 3 * minTouchSize,
-      minWidth: minTouchSize,
-    },
-    actions: { flexShrink: 0, justifyContent: 'flex-end' },
+    // Equal sides centre the title, unless the actions need more than their half.
+    side: { flex: 1, flexDirection: 'row', minWidth: minTouchSize },
+    actions: { justifyContent: 'flex-end' },
   }),
 );

@@ -45,9 +45,7 @@ export function SlideshowControls({
               </Text>
               {caption ? <Text>{caption}</Text> : null}
             </View>
-            <Text variant="label" color="textMuted">
-              {hint}
-            </Text>
+            <Text variant="label">{hint}</Text>
           </View>
         </SafeAreaView>
       </Animated.View>

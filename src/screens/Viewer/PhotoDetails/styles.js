@@ -22,6 +22,7 @@ export const useStyles = createStyleHook(
       maxWidth: '100%',
       minHeight: minTouchSize,
       justifyContent: 'center',
+      paddingVertical: spacing.tiny,
     },
     personTag: { minHeight: 34, justifyContent: 'center' },
     actions: {
