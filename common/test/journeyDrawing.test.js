@@ -197,6 +197,11 @@ describe('layoutMarkers', () => {
     assert.deepEqual(getPinTexts([LISBON, SINTRA, TOKYO], 2), ['1–2', '3']);
   });
 
+  test('a shared pin counts the names that its label omits', () => {
+    const markers = layoutMarkers(createRoute([LISBON, SINTRA]), { zoom: 2 });
+    assert.deepEqual(getTexts(markers, 'label'), ['Lisbon +1']);
+  });
+
   test('stops that only overlap keep their own pins', () => {
     assert.deepEqual(getPinTexts([LISBON, SINTRA], 6), ['1', '2']);
   });

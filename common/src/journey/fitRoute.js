@@ -67,7 +67,7 @@ function isAnyPointHidden(points, worldSize, obstacles) {
   });
 }
 
-function sumLabelQuality(markers) {
+function sumQuality(markers) {
   return markers.reduce((sum, marker) => sum + (marker.quality ?? 0), 0);
 }
 
@@ -110,7 +110,7 @@ export function fitRoute(route, { width, height, obstacles = [] }) {
     });
     // A control over the route costs more than any number of missing labels.
     const score =
-      sumLabelQuality(markers) +
+      sumQuality(markers) +
       ZOOM_WEIGHT * zoom -
       (isAnyPointHidden(points, worldSize, worldObstacles) ? points.length : 0);
 

@@ -51,6 +51,15 @@ function listCandidates(pin, width) {
   }));
 }
 
+// A line may clip a corner of the label, as every leg does beside its pin.
+function getTextBox(box) {
+  return {
+    ...box,
+    width: box.width - 2 * LABEL_PADDING,
+    height: box.height - LABEL_PADDING / 2,
+  };
+}
+
 /**
  * Returns the box for the name of `pin`, on a side that hides none of `lines`
  * if there is one. Returns undefined when `isFree` rejects every side.
@@ -60,7 +69,7 @@ export function findLabelBox(pin, { lines, isFree }) {
     isFree,
   );
   const clearBox = freeBoxes.find(
-    box => !lines.some(line => isCrossedByLine(box, line)),
+    box => !lines.some(line => isCrossedByLine(getTextBox(box), line)),
   );
   return (
     clearBox ?? (freeBoxes[0] && { ...freeBoxes[0], quality: CROSSED_QUALITY })

@@ -8,6 +8,9 @@ const MODE_ICON_SIZE = 26;
 // Enough of a leg stays visible on both sides of its icon to show its style.
 const MODE_ICON_CLEARANCE = 7;
 
+// What an icon adds to a layout's score, where the best label adds 1.
+const MODE_ICON_QUALITY = 0.25;
+
 // Positions along a leg, in order of preference.
 const MODE_ICON_FRACTIONS = [0.5, 0.4, 0.6];
 
@@ -117,6 +120,7 @@ export function layoutMarkers(route, { zoom, viewport, obstacles = [] }) {
         id: `mode-${index}`,
         kind: 'mode',
         mode: line.mode,
+        quality: MODE_ICON_QUALITY,
       });
     }
   });

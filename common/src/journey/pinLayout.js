@@ -20,6 +20,11 @@ function formatNumbers(numbers) {
   return numbers.length === 2 ? `${first}·${last}` : `${first}+`;
 }
 
+function formatNames(stops) {
+  const names = [...new Set(stops.map(stop => stop.name).filter(Boolean))];
+  return names.length > 1 ? `${names[0]} +${names.length - 1}` : names[0];
+}
+
 function getPinSize(text) {
   if (text === '') {
     return { width: PLACE_PIN_SIZE, height: PLACE_PIN_SIZE };
@@ -61,13 +66,14 @@ function groupStops(stops, worldSize) {
 
 /**
  * Returns one box for each group of stops that coincide at `worldSize`, with
- * the `point` and `name` of the group's first stop.
+ * the `point` of the group's first stop.
  */
 export function layoutPins(stops, worldSize) {
   const outboundStops = stops.filter(stop => !stop.isReturn);
 
   return groupStops(outboundStops, worldSize).map(({ x, y, stops: group }) => {
-    const [{ name, number, point }] = group;
+    const [{ number, point }] = group;
+    const name = formatNames(group);
     const text = number ? formatNumbers(group.map(stop => stop.number)) : '';
     const isStart = !number || number === 1;
     return { x, y, ...getPinSize(text), point, name, text, isStart };

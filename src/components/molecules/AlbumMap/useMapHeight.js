@@ -1,7 +1,7 @@
 import { useWindowLayout } from '@/theme';
 
 const WINDOW_HEIGHT_FRACTION = 0.37;
-const MIN_HEIGHT = 210;
+const MIN_HEIGHT = 240;
 
 /** Leaves room under the map for the album's title and its first photos. */
 export function useMapHeight() {
