@@ -9,23 +9,44 @@ function sumProgress(items) {
   return items.reduce((total, item) => total + item.progress, 0);
 }
 
+function groupItemsByState(items) {
+  const itemsByState = { uploading: [], failed: [], queued: [], done: [] };
+  for (const item of items) {
+    itemsByState[item.state].push(item);
+  }
+  return itemsByState;
+}
+
+/** Returns a copy of `itemsByState` with `item` under `state`, in `id` order. */
+function moveItem(itemsByState, item, state) {
+  const targetItems = itemsByState[state];
+  return {
+    ...itemsByState,
+    [item.state]: itemsByState[item.state].filter(other => other !== item),
+    [state]: [
+      ...targetItems.filter(({ id }) => id < item.id),
+      item,
+      ...targetItems.filter(({ id }) => id > item.id),
+    ],
+  };
+}
+
 /** The persistent upload queue. `startUploadRunner` sends its items. */
 export class UploadQueueStore {
   /** In order of addition. */
   items = [];
+  // Not computed: that would track the state of thousands of items again after
+  // each change.
+  itemsByState = groupItemsByState([]);
 
   constructor(platform) {
     this.platform = platform;
-    makeAutoObservable(this, { platform: false, items: observableRef });
+    makeAutoObservable(this, {
+      platform: false,
+      items: observableRef,
+      itemsByState: observableRef,
+    });
     this.restoreItems();
-  }
-
-  get itemsByState() {
-    const itemsByState = { uploading: [], failed: [], queued: [], done: [] };
-    for (const item of this.items) {
-      itemsByState[item.state].push(item);
-    }
-    return itemsByState;
   }
 
   get pendingCount() {
@@ -38,10 +59,10 @@ export class UploadQueueStore {
   }
 
   // Computed apart from `progress`, so that a progress event reads only the
-  // uploading items.
+  // uploading items. A queued item without `uploadId` has never started.
   get inactiveProgressSum() {
     const { queued, done } = this.itemsByState;
-    return sumProgress(queued) + done.length;
+    return sumProgress(queued.filter(item => item.uploadId)) + done.length;
   }
 
   /** The mean progress of all items; a failed item counts as 0. */
@@ -63,7 +84,7 @@ export class UploadQueueStore {
           isLocationWithheld,
         }),
     );
-    this.items = [...this.items, ...addedItems];
+    this.setItems([...this.items, ...addedItems]);
 
     for (const item of addedItems) {
       const errorCode = getSizeErrorCode(item.file.sizeBytes);
@@ -77,19 +98,24 @@ export class UploadQueueStore {
   }
 
   updateItem(item, changes) {
+    if (changes.state && changes.state !== item.state) {
+      this.itemsByState = moveItem(this.itemsByState, item, changes.state);
+    }
     Object.assign(item, changes);
     this.saveItem(item);
   }
 
   retryItems(items) {
     for (const item of items) {
-      this.updateItem(item, { state: 'queued', errorCode: null });
+      Object.assign(item, { state: 'queued', errorCode: null });
+      this.saveItem(item);
     }
+    this.setItems(this.items);
   }
 
   async removeItems(items) {
     const removedItems = new Set(items);
-    this.items = this.items.filter(item => !removedItems.has(item));
+    this.setItems(this.items.filter(item => !removedItems.has(item)));
     for (const item of items) {
       this.platform.keyValueStorage.remove(KEY_PREFIX + item.id);
     }
@@ -117,6 +143,11 @@ export class UploadQueueStore {
     }
   }
 
+  setItems(items) {
+    this.items = items;
+    this.itemsByState = groupItemsByState(items);
+  }
+
   saveItem(item) {
     writeJson(this.platform.keyValueStorage, KEY_PREFIX + item.id, {
       ...item,
@@ -126,11 +157,12 @@ export class UploadQueueStore {
 
   restoreItems() {
     const { keyValueStorage } = this.platform;
-    this.items = keyValueStorage
+    const items = keyValueStorage
       .getAllKeys()
       .filter(key => key.startsWith(KEY_PREFIX))
       .map(key => new UploadItem(readJson(keyValueStorage, key)))
       .sort((first, second) => first.id - second.id);
+    this.setItems(items);
     this.removeFinishedBatch();
   }
 }
