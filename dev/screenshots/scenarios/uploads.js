@@ -28,7 +28,7 @@ async function openAlbum({ server, openApp, t }, deviceSettings) {
   const app = await openApp({ username: 'mum', deviceSettings });
   await app.openAlbum(ALBUM_TITLE);
   const getButton = key => app.page.getByRole('button', { name: t(key) });
-  const addButton = getButton('uploads:title').first();
+  const addButton = getButton('album:addPhotos').first();
   return { app, page: app.page, addButton, getButton };
 }
 
@@ -77,7 +77,10 @@ export const scenarios = [
         await createPhoto(15),
       ]);
       await page.getByText('2 / 7').last().waitFor();
-      await page.locator('[aria-valuenow="35"]').waitFor();
+      await page
+        .getByRole('progressbar', { name: 'IMG_0407.jpg' })
+        .and(page.locator(':not([aria-valuenow="0"])'))
+        .waitFor();
       await capture(page, 'uploads-queue', { isLoading: true });
 
       await getButton('uploads:cancelAll.label').tap();
