@@ -12,6 +12,7 @@ export { Icon } from './Icon/Icon';
 export { IconButton } from './IconButton/IconButton';
 export { Print } from './Print/Print';
 export { ProgressBar } from './ProgressBar/ProgressBar';
+export { RecyclingList } from './RecyclingList/RecyclingList';
 export { RemoteImage } from './RemoteImage/RemoteImage';
 export { Skeleton } from './Skeleton/Skeleton';
 export { Spinner } from './Spinner/Spinner';

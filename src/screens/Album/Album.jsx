@@ -1,6 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState } from '@/components/molecules';
 import {
@@ -16,13 +16,29 @@ import { AlbumOverview } from './AlbumOverview/AlbumOverview';
 
 export function AlbumScreen({ navigation, route }) {
   const { albumId } = route.params;
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  function leaveDeletedAlbum() {
+    setIsDeleted(true);
+    navigation.popTo('Tabs');
+  }
+
+  // The content would request the deleted album while the screen slides away.
+  if (isDeleted) {
+    return <Screen />;
+  }
   // A notification can replace albumId; the selection and scroll must not stay.
   return (
-    <AlbumContent key={albumId} albumId={albumId} navigation={navigation} />
+    <AlbumContent
+      key={albumId}
+      albumId={albumId}
+      navigation={navigation}
+      onDeleted={leaveDeletedAlbum}
+    />
   );
 }
 
-function AlbumContent({ albumId, navigation }) {
+function AlbumContent({ albumId, navigation, onDeleted }) {
   const { t } = useTranslation('album');
   const source = useMemo(() => ({ albumId }), [albumId]);
   const albumQuery = useAlbumQuery(albumId);
@@ -72,7 +88,11 @@ function AlbumContent({ albumId, navigation }) {
           query={photosQuery}
           totalCount={album?.photoCount ?? 0}
         >
-          <AlbumHeader album={album} selection={selection} />
+          <AlbumHeader
+            album={album}
+            selection={selection}
+            onDeleted={onDeleted}
+          />
         </SelectionHeader>
       }
     >

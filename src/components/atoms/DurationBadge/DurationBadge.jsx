@@ -1,7 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
-import { formatDuration } from '@/utils/formatDuration';
+import { formatDuration } from '@homeroll/common/formatDuration';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { useStyles } from './styles';

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RecyclingList } from '@/components/atoms/RecyclingList/RecyclingList';
 import { Skeleton } from '@/components/atoms/Skeleton/Skeleton';
 import { Text } from '@/components/atoms/Text/Text';
 import { ErrorState } from '../ErrorState/ErrorState';
@@ -9,8 +9,6 @@ import { TextField } from '../TextField/TextField';
 import { useStyles } from './styles';
 
 const SKELETON_WIDTHS = ['55%', '40%', '65%', '35%', '50%'];
-// Filtering replaces the rows, so there is no position to maintain.
-const UNANCHORED_SCROLL = { disabled: true };
 
 /**
  * The body of a Sheet: a TextField with `fieldProps` over `items`, which the
@@ -30,7 +28,7 @@ export function SearchableList({
   function renderList() {
     if (items) {
       return (
-        <FlashList
+        <RecyclingList
           data={items}
           keyExtractor={getKey}
           renderItem={({ item }) => renderRow(item)}
@@ -39,7 +37,6 @@ export function SearchableList({
               {emptyMessage}
             </Text>
           }
-          maintainVisibleContentPosition={UNANCHORED_SCROLL}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />

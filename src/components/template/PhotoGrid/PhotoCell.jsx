@@ -5,7 +5,7 @@ import { DurationBadge } from '@/components/atoms/DurationBadge/DurationBadge';
 import { RemoteImage } from '@/components/atoms/RemoteImage/RemoteImage';
 import { SelectionMark } from '@/components/atoms/SelectionMark/SelectionMark';
 import { Text } from '@/components/atoms/Text/Text';
-import { formatDuration } from '@/utils/formatDuration';
+import { formatDuration } from '@homeroll/common/formatDuration';
 import { useFormatters } from '@/utils/useFormatters';
 import { useStyles } from './styles';
 

@@ -1,8 +1,8 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { RecyclingList } from '@/components/atoms/RecyclingList/RecyclingList';
 import { ErrorState } from '@/components/molecules/ErrorState/ErrorState';
 import { usePullToRefresh } from '@/components/molecules/PullToRefresh/usePullToRefresh';
 import { useBottomInset } from '../Screen/useBottomInset';
@@ -19,9 +19,6 @@ import { useGridLayout } from './useGridLayout';
 import { useScrollAnchor } from './useScrollAnchor';
 
 const NO_PHOTOS = [];
-// By default FlashList holds the visible rows still, which would scroll the
-// header away when the map above them changes height.
-const UNANCHORED_SCROLL = { disabled: true };
 // About three rows beyond each edge, which bounds the number of mounted cells.
 const DRAW_DISTANCE = 300;
 const PREFETCH_SCREEN_COUNT = 2;
@@ -111,7 +108,7 @@ export const PhotoGrid = observer(function PhotoGrid({
 
   return (
     <View style={styles.fill}>
-      <FlashList
+      <RecyclingList
         ref={listRef}
         testID="photo-grid"
         data={rows}
@@ -125,7 +122,6 @@ export const PhotoGrid = observer(function PhotoGrid({
         onScroll={recordAnchor}
         onEndReached={query.loadNextPage}
         onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
-        maintainVisibleContentPosition={UNANCHORED_SCROLL}
         refreshControl={refreshControl}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

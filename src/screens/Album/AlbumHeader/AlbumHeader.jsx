@@ -14,7 +14,7 @@ import { useDeleteAlbumMutation } from '@/services';
 import { useIsOffline, useStores } from '@/store';
 import { getErrorMessage } from '@/utils/errors';
 
-function OwnerActions({ album }) {
+function OwnerActions({ album, onDeleted }) {
   const { t } = useTranslation('album');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
@@ -35,7 +35,7 @@ function OwnerActions({ album }) {
     }
     try {
       await deleteMutation.mutateAsync();
-      navigation.popTo('Tabs');
+      onDeleted();
       showToast(t('delete.succeeded'));
     } catch (error) {
       showToast(getErrorMessage(t, error), { isError: true });
@@ -68,14 +68,16 @@ function OwnerActions({ album }) {
 }
 
 /** `album` is undefined while it loads. */
-export function AlbumHeader({ album, selection }) {
+export function AlbumHeader({ album, selection, onDeleted }) {
   const navigation = useNavigation();
   const { userId } = useStores().session;
 
   return (
     <Header onBack={navigation.goBack}>
       {album?.photoCount > 0 && <StartSelectionButton selection={selection} />}
-      {album?.ownerId === userId && <OwnerActions album={album} />}
+      {album?.ownerId === userId && (
+        <OwnerActions album={album} onDeleted={onDeleted} />
+      )}
     </Header>
   );
 }

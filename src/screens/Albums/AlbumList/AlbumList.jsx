@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RecyclingList } from '@/components/atoms';
 import { AlbumCard } from '../AlbumCard/AlbumCard';
 import { CardRow } from '../CardRow/CardRow';
 import {
@@ -12,10 +12,6 @@ import {
 import { HeaderRow } from '../HeaderRow/HeaderRow';
 import { useColumnCount } from '../columns';
 import { useStyles } from './styles';
-
-// By default FlashList holds the visible rows still, which would leave an album
-// added at the top out of sight.
-const UNANCHORED_SCROLL = { disabled: true };
 
 /** `grouping` is 'year' or 'place'. */
 export function AlbumList({ albums, grouping, refreshControl, onAlbumPress }) {
@@ -57,13 +53,12 @@ export function AlbumList({ albums, grouping, refreshControl, onAlbumPress }) {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
-      maintainVisibleContentPosition={UNANCHORED_SCROLL}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
