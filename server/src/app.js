@@ -36,6 +36,15 @@ const API_PLUGINS = [
 
 const PAGE_PLUGINS = [webRoutes, adminPages, guestPages];
 
+// Unlike setValidatorCompiler, a factory stops Fastify from loading Ajv and
+// fast-json-stringify at start-up.
+const COMPILERS_FACTORY = {
+  buildValidator: () => validatorCompiler,
+  // Response schemas document the API; parsing every response with them would
+  // cost more than most queries.
+  buildSerializer: () => () => body => JSON.stringify(body),
+};
+
 async function registerApi(api, { context }) {
   requireAuthentication(api, context.db);
   // A route that sends a cacheable file replaces the cache-control header.
@@ -62,11 +71,8 @@ export function buildApp(context) {
     frameworkErrors: handleError,
     // The built-in response does not have the API's error format.
     return503OnClosing: false,
+    schemaController: { compilersFactory: COMPILERS_FACTORY },
   });
-  app.setValidatorCompiler(validatorCompiler);
-  // Response schemas document the API; parsing every response with them would
-  // cost more than most queries.
-  app.setSerializerCompiler(() => body => JSON.stringify(body));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) =>
     request.url.startsWith(API_PREFIX)
