@@ -1,3 +1,4 @@
+import { createSingleFlight } from '../createSingleFlight.js';
 import { withLibraryLock } from '../database/transaction.js';
 import { ApiError } from '../http/ApiError.js';
 import { getDisplayJobState, scheduleDisplayJob } from './displayJobs.js';
@@ -11,7 +12,7 @@ import {
 
 const RETRY_AFTER_SEC = 5;
 
-const pendingRendersByPath = new Map();
+const shareRender = createSingleFlight();
 
 async function renderVariant(originalPath, photo, variant) {
   if (variant === 'display') {
@@ -37,15 +38,7 @@ async function renderAndStore({ config, db }, photo, variant) {
  */
 export function createRendition(context, photo, variant) {
   const filePath = getRenditionPath(context.config, photo, variant);
-  if (!pendingRendersByPath.has(filePath)) {
-    pendingRendersByPath.set(
-      filePath,
-      renderAndStore(context, photo, variant).finally(() => {
-        pendingRendersByPath.delete(filePath);
-      }),
-    );
-  }
-  return pendingRendersByPath.get(filePath);
+  return shareRender(filePath, () => renderAndStore(context, photo, variant));
 }
 
 /** The job for an image's display rendition, which a request may have made first. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createSingleFlight } from '../../createSingleFlight.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createBasemapSource } from './basemapSource.js';
 import { detectImageType } from './imageType.js';
@@ -21,7 +22,7 @@ export const tileParamsSchema = z.object({
 });
 
 // Concurrent requests for one tile share a load.
-const pendingLoadsByKey = new Map();
+const shareLoad = createSingleFlight();
 
 function assertTileExists(config, tile) {
   const { tileMaxZoom } = getTileSettings(config);
@@ -63,15 +64,9 @@ export async function sendTile(context, reply, tile) {
     ? createUpstreamSource(config.tileUpstreamUrl)
     : createBasemapSource(logger);
   const key = await source.getCacheKey(tile);
-  if (!pendingLoadsByKey.has(key)) {
-    pendingLoadsByKey.set(
-      key,
-      loadThroughCache(context, source, key, tile).finally(() =>
-        pendingLoadsByKey.delete(key),
-      ),
-    );
-  }
-  const content = await pendingLoadsByKey.get(key);
+  const content = await shareLoad(key, () =>
+    loadThroughCache(context, source, key, tile),
+  );
   return reply
     .type(detectImageType(content))
     .header('cache-control', `private, max-age=${CLIENT_MAX_AGE_SEC}`)
