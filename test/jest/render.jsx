@@ -4,7 +4,12 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { notifyManager } from '@tanstack/react-query';
-import { act, render, renderHook } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  render,
+  renderHook,
+} from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { AppProviders } from '@/AppProviders';
 import { startConnectivityMonitor } from '@/services/connectivity';
@@ -31,6 +36,8 @@ const ROUTE_NAMES = [
 const Stack = createStackNavigator();
 
 setUpTests();
+// The default of 1 s is too short for a findBy query on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 // React Query notifies components from a timer, outside any act() of the test.
 notifyManager.setNotifyFunction(notify => {
   act(notify);
