@@ -150,6 +150,12 @@ main {
   max-width: 24rem;
 }
 
+/* Otherwise the viewport follows these down as a new page pushes them. */
+.pager,
+.site-footer {
+  overflow-anchor: none;
+}
+
 .site-footer {
   display: flex;
   flex-wrap: wrap;

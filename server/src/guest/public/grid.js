@@ -75,6 +75,14 @@ export async function loadNextPage() {
   return isLoaded;
 }
 
+async function handlePagerIntersection(entries, observer) {
+  if (entries.some(entry => entry.isIntersecting) && (await loadNextPage())) {
+    // Observing again reports a pager that is still within PRELOAD_DISTANCE.
+    observer.unobserve(pager);
+    observer.observe(pager);
+  }
+}
+
 export function startGrid() {
   paintPlaceholders(grid);
   if (!pager) {
@@ -84,8 +92,7 @@ export function startGrid() {
     event.preventDefault();
     loadNextPage();
   });
-  new IntersectionObserver(
-    entries => entries.some(entry => entry.isIntersecting) && loadNextPage(),
-    { rootMargin: PRELOAD_DISTANCE },
-  ).observe(pager);
+  new IntersectionObserver(handlePagerIntersection, {
+    rootMargin: PRELOAD_DISTANCE,
+  }).observe(pager);
 }
