@@ -28,6 +28,8 @@ export async function startPrefixProxy() {
     );
     request.pipe(upstreamRequest).on('error', () => response.destroy());
   }).listen(0, '127.0.0.1');
+  // A setup that fails before it can call close must not hang the test run.
+  proxy.unref();
   await once(proxy, 'listening');
 
   return {
