@@ -1,6 +1,6 @@
 import { createInstance } from 'i18next';
 import common from '@/translations/en/common.json';
-import { formatDuration } from './formatDuration';
+import { formatDuration } from '@homeroll/common/formatDuration';
 import { createNumberFormatters } from './numberFormatters';
 
 const i18n = createInstance();
