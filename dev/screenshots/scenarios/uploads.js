@@ -27,8 +27,9 @@ async function openAlbum({ server, openApp, t }, deviceSettings) {
   await server.callApi('mum', 'POST', '/albums', { title: ALBUM_TITLE });
   const app = await openApp({ username: 'mum', deviceSettings });
   await app.openAlbum(ALBUM_TITLE);
-  const getButton = key => app.page.getByRole('button', { name: t(key) });
-  const addButton = getButton('album:addPhotos').first();
+  const getButton = key =>
+    app.page.getByRole('button', { name: t(key), exact: true });
+  const addButton = getButton('album:addPhotos');
   return { app, page: app.page, addButton, getButton };
 }
 
