@@ -88,6 +88,13 @@
   color: var(--color-print-outline);
 }
 
+/* Leaves room for a form with its error and its button. */
+@media (max-height: 40rem) {
+  .prints {
+    max-width: 10rem;
+  }
+}
+
 @media (min-width: 56rem) {
   .splash {
     grid-template-columns: 1fr 25rem;
