@@ -1,6 +1,6 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import '../../../../test/jest/render';
+import { renderWithProviders } from '../../../../test/jest/render';
 import { RecyclingList } from './RecyclingList';
 
 function buildList(data) {
@@ -14,7 +14,7 @@ function findLayoutHandler(element) {
 }
 
 test('ignores the late layout event of a row that was removed', async () => {
-  render(buildList(['first', 'second']));
+  await renderWithProviders(buildList(['first', 'second']));
   const onLayout = findLayoutHandler(await screen.findByText('second'));
 
   screen.rerender(buildList(['first']));
