@@ -3,6 +3,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Skeleton } from '@/components/atoms';
 import { EmptyState } from '@/components/molecules';
 import { describeMap } from '@/components/molecules/AlbumMap/describeJourney';
@@ -22,6 +23,7 @@ export function JourneyView({ album }) {
   const { t } = useTranslation('journey');
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const insets = useSafeAreaInsets();
   const { isLandscape } = useWindowLayout();
   const { route, isPending } = useAlbumRoute(album);
   const [focus, setFocus] = useState({});
@@ -45,7 +47,13 @@ export function JourneyView({ album }) {
 
   return (
     <View style={[styles.fill, isLandscape && styles.sideBySide]}>
-      <View style={[styles.fill, { marginBottom: mapInset }]}>
+      <View
+        style={[
+          styles.fill,
+          mapInset > 0 && [styles.bottomEdge, { marginBottom: mapInset }],
+          insets.left > 0 && styles.leftEdge,
+        ]}
+      >
         <View
           accessible
           role="img"

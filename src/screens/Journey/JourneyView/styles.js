@@ -3,6 +3,12 @@ import { createStyleHook } from '@/theme';
 export const useStyles = createStyleHook(({ colors, borderWidths }) => ({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
+  // A map that a safe area keeps from the screen's edge ends in a rule.
+  leftEdge: { borderLeftWidth: borderWidths.heavy, borderColor: colors.border },
+  bottomEdge: {
+    borderBottomWidth: borderWidths.heavy,
+    borderColor: colors.border,
+  },
   showAll: { position: 'absolute', top: 9, right: 9 },
   bottomPanel: {
     maxHeight: '38%',
