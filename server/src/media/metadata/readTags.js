@@ -2,6 +2,8 @@ import { ExifTool } from 'exiftool-vendored';
 import { MAX_PARALLEL_DECODES } from '../decodeLimit.js';
 
 const IDLE_TIMEOUT_MS = 5000;
+// A process takes 30 MiB, and reads tags in a tenth of the time of a decode.
+const DECODES_PER_PROCESS = 6;
 
 // -G0 prefixes each key with its group, and a trailing # requests a number.
 const READ_ARGUMENTS = [
@@ -32,7 +34,7 @@ const READ_ARGUMENTS = [
 ];
 
 const exifTool = new ExifTool({
-  maxProcs: MAX_PARALLEL_DECODES,
+  maxProcs: Math.ceil(MAX_PARALLEL_DECODES / DECODES_PER_PROCESS),
   maxIdleMsPerProcess: IDLE_TIMEOUT_MS,
   useMWG: false,
 });
