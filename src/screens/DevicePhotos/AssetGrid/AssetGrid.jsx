@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RecyclingList } from '@/components/atoms';
 import { useToast } from '@/components/template';
 import { GridFooter } from '@/components/template/PhotoGrid/GridFooter';
 import { GridRow } from '@/components/template/PhotoGrid/GridRow';
@@ -9,9 +9,6 @@ import { AssetCell } from '../AssetCell/AssetCell';
 import { AssetDayHeader } from '../AssetDayHeader/AssetDayHeader';
 import { buildAssetRows, listDayAssets } from '../assetRows';
 
-// By default FlashList holds the visible rows still, which would leave a photo
-// that was just taken out of sight.
-const UNANCHORED_SCROLL = { disabled: true };
 const PREFETCH_SCREEN_COUNT = 2;
 
 /** `query` is `useDeviceAssetsQuery()`, with at least one asset. */
@@ -73,7 +70,7 @@ export function AssetGrid({ query, selection, header }) {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => row.key}
@@ -82,7 +79,6 @@ export function AssetGrid({ query, selection, header }) {
       ListFooterComponent={<GridFooter query={query} />}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
-      maintainVisibleContentPosition={UNANCHORED_SCROLL}
     />
   );
 }
