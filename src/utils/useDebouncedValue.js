@@ -7,9 +7,12 @@ export function useDebouncedValue(value) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
+    if (value === debouncedValue) {
+      return undefined;
+    }
     const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, debouncedValue]);
 
   return debouncedValue;
 }
