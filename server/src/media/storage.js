@@ -1,10 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { constants, createReadStream } from 'node:fs';
+import { constants } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { createMissingOriginalError } from './mediaErrors.js';
 
-const HASH_CHUNK_BYTES = 1024 * 1024;
+const HASH_CHUNK_BYTES = 256 * 1024;
 const TEMPORARY_FILE_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 function getTemporaryDirectory({ dataDirectory }) {
@@ -72,11 +72,17 @@ export async function locateOriginal(config, photo) {
 /** Returns the file's SHA-256 as a Buffer. */
 export async function hashFile(filePath) {
   const hash = createHash('sha256');
-  const chunks = createReadStream(filePath, {
-    highWaterMark: HASH_CHUNK_BYTES,
-  });
-  for await (const chunk of chunks) {
-    hash.update(chunk);
+  // A read stream would allocate a buffer for every chunk.
+  const buffer = Buffer.allocUnsafe(HASH_CHUNK_BYTES);
+  const handle = await fs.open(filePath);
+  try {
+    let bytesRead;
+    do {
+      ({ bytesRead } = await handle.read({ buffer }));
+      hash.update(buffer.subarray(0, bytesRead));
+    } while (bytesRead > 0);
+  } finally {
+    await handle.close();
   }
   return hash.digest();
 }
