@@ -98,6 +98,7 @@ test('reads a sidecar with a byte order mark', async () => {
 for (const [name, content, expectedReason] of [
   ['a.jpg.json', '{"title": ', /Not JSON/],
   ['a.jpg.xmp', 'not XML', /Not valid XMP/],
+  ['a.xmp', LIGHTROOM_XMP.slice(0, 200), /Not valid XMP/],
 ]) {
   test(`imports the photo and names its damaged sidecar ${name}`, async () => {
     const { report } = await importTree({

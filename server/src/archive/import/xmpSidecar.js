@@ -15,7 +15,8 @@ export async function readXmpSidecar(config, filePath) {
     await copyFile(filePath, copyPath);
     return readTags(copyPath, 'application/rdf+xml');
   });
-  if (tags['File:FileType'] !== 'XMP') {
+  const isMalformed = /format error/.test(tags['ExifTool:Warning']);
+  if (tags['File:FileType'] !== 'XMP' || isMalformed) {
     throw new ApiError('INVALID_INPUT', 'Not valid XMP');
   }
   const { takenAt, lat, lon, people } = parseMetadata(tags);

@@ -10,6 +10,7 @@ const READ_ARGUMENTS = [
   '-G0',
   '-struct',
   '-FileType',
+  '-Warning',
   '-DateTimeOriginal',
   '-OffsetTimeOriginal',
   '-SubSecTimeOriginal',
