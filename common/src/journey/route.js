@@ -1,5 +1,6 @@
 import { getDistanceKm, unwrapLongitude } from './distance.js';
 import { projectToWorld } from './mercator.js';
+import { buildParabola } from './parabola.js';
 
 const ARC_SEGMENT_COUNT = 48;
 
@@ -20,18 +21,11 @@ function getArcBend([fromX, fromY], [toX, toY]) {
 
 // A parabola, because a short great circle looks straight.
 function buildArc(from, to) {
-  const bend = getArcBend(from, to);
-  const deltaX = to[0] - from[0];
-  const deltaY = to[1] - from[1];
-  return Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) => {
-    const fraction = index / ARC_SEGMENT_COUNT;
-    const offset = 4 * bend * fraction * (1 - fraction);
-    const y = from[1] + deltaY * fraction + deltaX * offset;
-    return [
-      from[0] + deltaX * fraction - deltaY * offset,
-      Math.max(0, Math.min(1, y)),
-    ];
-  });
+  const shape = { bend: getArcBend(from, to), segmentCount: ARC_SEGMENT_COUNT };
+  return buildParabola(from, to, shape).map(([x, y]) => [
+    x,
+    Math.max(0, Math.min(1, y)),
+  ]);
 }
 
 /** Projects `locations`, each within half a turn of the one before it. */
@@ -77,6 +71,18 @@ export function buildRoute({ stops, legs }) {
       points: buildLegPoints(leg, points[index], points[index + 1]),
     })),
   };
+}
+
+/** Returns the route of an unsaved journey, whose surface legs are straight. */
+export function buildDraftRoute({ stops, legModes }) {
+  const legs = legModes.map((mode, index) => ({
+    mode,
+    geometry:
+      mode === 'plane'
+        ? null
+        : stops.slice(index, index + 2).map(({ lon, lat }) => [lon, lat]),
+  }));
+  return buildRoute({ stops, legs });
 }
 
 /** Returns a route of unnumbered, unconnected `{ name?, lat, lon }` places. */
