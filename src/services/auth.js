@@ -19,15 +19,15 @@ export function useSignInMutation() {
   });
 }
 
-/** Succeeds without a session when the user closes the browser. */
 export function useSsoSignInMutation() {
   const context = useAppContext();
   return useMutation({
     mutationFn: async () => {
       const authorization = await authorizeInBrowser(context);
-      if (authorization) {
-        await startSession(context, '/auth/sso/token', authorization);
+      if (!authorization) {
+        throw new ApiError('SSO_CANCELLED', 'The user closed the browser');
       }
+      await startSession(context, '/auth/sso/token', authorization);
     },
   });
 }

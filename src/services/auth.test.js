@@ -137,8 +137,10 @@ describe('sign-in', () => {
     expect(stores.session.isSignedIn).toBe(true);
   });
 
-  test('treats a closed SSO browser as no error', async () => {
-    expect(await runMutation(mutations.signInWithSso)).toBeUndefined();
+  test('reports a closed SSO browser as SSO_CANCELLED', async () => {
+    const error = await runMutation(mutations.signInWithSso);
+
+    expect(error.code).toBe('SSO_CANCELLED');
   });
 
   test.each([

@@ -12,7 +12,11 @@ import { Keyboard, View } from 'react-native';
 import { Button, Text } from '@/components/atoms';
 import { ErrorMessage, TextField } from '@/components/molecules';
 import { WelcomeLayout } from '@/components/template';
-import { useSignInMutation, useSsoSignInMutation } from '@/services';
+import {
+  useServerInfoQuery,
+  useSignInMutation,
+  useSsoSignInMutation,
+} from '@/services';
 import { useStores } from '@/store';
 import { getErrorAdvice, getErrorMessage } from '@/utils/errors';
 import { useStyles } from './styles';
@@ -23,6 +27,8 @@ export const SignInScreen = observer(function SignInScreen({ navigation }) {
   const { t } = useTranslation('connect');
   const styles = useStyles();
   const { server, hasExpired } = useStores().session;
+  // Updates `server`, whose siteName and ssoEnabled date from the last Connect.
+  useServerInfoQuery();
   const passwordSignIn = useSignInMutation();
   const ssoSignIn = useSsoSignInMutation();
   const { control, handleSubmit, setFocus } = useForm({

@@ -6,8 +6,9 @@ import { renderScreen } from '../../../test/jest/render';
 import { SignInScreen } from './SignIn';
 
 async function renderSignIn({ ssoEnabled = false } = {}) {
+  stubApi({ 'GET /info': { ...SERVER, ssoEnabled } });
   const { platform, stores } = await createTestContext({ isSignedIn: false });
-  stores.session.setServer({ ...SERVER, ssoEnabled });
+  stores.session.setServer({ ...SERVER, ssoEnabled: false });
   return renderScreen(SignInScreen, { platform, isSignedIn: false });
 }
 
@@ -72,6 +73,12 @@ test('has no SSO button when the site does not offer it', async () => {
   expect(screen.queryByRole('button', { name: 'SSO' })).toBeNull();
 });
 
+test('shows the SSO button once the site has started to offer it', async () => {
+  await renderSignIn({ ssoEnabled: true });
+
+  expect(await screen.findByRole('button', { name: 'SSO' })).toBeOnTheScreen();
+});
+
 test('signs in through the browser when the site offers SSO', async () => {
   stubApi({ 'POST /auth/sso/token': buildTokens() });
   const { context, platform } = await renderSignIn({ ssoEnabled: true });
@@ -80,7 +87,7 @@ test('signs in through the browser when the site offers SSO', async () => {
     codeVerifier: 'verifier',
   });
 
-  fireEvent.press(screen.getByRole('button', { name: 'SSO' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'SSO' }));
 
   await waitFor(() => expect(context.stores.session.isSignedIn).toBe(true));
 });
