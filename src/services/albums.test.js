@@ -113,7 +113,7 @@ describe('share links', () => {
       'DELETE /share-links/:id': null,
     });
     ({ result } = await renderHookWithProviders(() => ({
-      links: useShareLinksQuery(COAST.id).data,
+      links: useShareLinksQuery(COAST.id).data?.shareLinks,
       createLink: useCreateShareLinkMutation(COAST.id),
       revokeLink: useRevokeShareLinkMutation(COAST.id),
     })));

@@ -3,16 +3,17 @@ import { patchQueries } from './queryClient';
 import { queryKeys } from './queryKeys';
 import { useApi } from './useApi';
 
-/** Lists the links that are neither revoked nor expired. */
+/** The data is `{ baseUrl, shareLinks }`, without revoked or expired links. */
 export function useShareLinksQuery(albumId) {
   const api = useApi();
   return useQuery({
     queryKey: queryKeys.shareLinks(albumId),
-    queryFn: async ({ signal }) => {
-      const path = `/albums/${albumId}/share-links`;
-      return (await api.request('GET', path, { signal })).shareLinks;
-    },
-    select: shareLinks => shareLinks.filter(isShareLinkActive),
+    queryFn: ({ signal }) =>
+      api.request('GET', `/albums/${albumId}/share-links`, { signal }),
+    select: ({ baseUrl, shareLinks }) => ({
+      baseUrl,
+      shareLinks: shareLinks.filter(isShareLinkActive),
+    }),
   });
 }
 
@@ -23,7 +24,7 @@ export function useCreateShareLinkMutation(albumId) {
     mutationFn: fields =>
       api.request('POST', `/albums/${albumId}/share-links`, { json: fields }),
     onSuccess: shareLink =>
-      patchQueries(queryClient, queryKeys.shareLinks(albumId), shareLinks => [
+      patchShareLinks(queryClient, albumId, shareLinks => [
         shareLink,
         ...excludeShareLink(shareLinks, shareLink.id),
       ]),
@@ -37,10 +38,17 @@ export function useRevokeShareLinkMutation(albumId) {
     mutationFn: shareLinkId =>
       api.request('DELETE', `/share-links/${shareLinkId}`),
     onSuccess: (_, shareLinkId) =>
-      patchQueries(queryClient, queryKeys.shareLinks(albumId), shareLinks =>
+      patchShareLinks(queryClient, albumId, shareLinks =>
         excludeShareLink(shareLinks, shareLinkId),
       ),
   });
+}
+
+function patchShareLinks(queryClient, albumId, update) {
+  patchQueries(queryClient, queryKeys.shareLinks(albumId), data => ({
+    ...data,
+    shareLinks: update(data.shareLinks),
+  }));
 }
 
 function isShareLinkActive({ revoked, expiresAt }) {

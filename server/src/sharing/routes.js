@@ -37,14 +37,20 @@ export default async function sharingRoutes(app, { context: { config, db } }) {
         summary: "List an own album's active share links, newest first",
         params: idParamsSchema,
         response: {
-          200: z.object({ shareLinks: z.array(shareLinkResponseSchema) }),
+          200: z.object({
+            baseUrl: z.url().describe('The address that each link starts with'),
+            shareLinks: z.array(shareLinkResponseSchema),
+          }),
         },
       },
     },
     async request => {
       await assertOwnAlbum(request);
       const links = await listActiveShareLinks(db, request.params.id);
-      return { shareLinks: links.map(link => formatShareLink(request, link)) };
+      return {
+        baseUrl: getBaseUrl(config, request),
+        shareLinks: links.map(link => formatShareLink(request, link)),
+      };
     },
   );
 

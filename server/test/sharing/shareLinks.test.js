@@ -61,6 +61,19 @@ test('uses PUBLIC_URL with its path prefix', async t => {
   assert.match(url, /^https:\/\/family\.test\/photos\/s\/\w+$/);
 });
 
+test('reports the base address of links for an album that has none', async () => {
+  const { id } = await createTestAlbum(owner);
+
+  const response = await owner.get(`/albums/${id}/share-links`, {
+    headers: { host: '192.168.1.20:8080' },
+  });
+
+  assert.deepEqual(response.json(), {
+    baseUrl: 'http://192.168.1.20:8080',
+    shareLinks: [],
+  });
+});
+
 test('stores only a hash of the password', async () => {
   const { id } = await createTestShareLink(owner, album.id);
 

@@ -3,37 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Skeleton, Text } from '@/components/atoms';
 import { ErrorMessage } from '@/components/molecules';
-import { useShareLinksQuery } from '@/services';
 import { useIsOffline } from '@/store';
 import { getErrorMessage } from '@/utils/errors';
-import { HomeNetworkNotice } from './HomeNetworkNotice';
 import { ShareLinkCard } from './ShareLinkCard';
 import { useStyles } from './styles';
 
-export function ActiveLinks({ album }) {
+export function ActiveLinks({ album, linksQuery }) {
   const { t } = useTranslation('share');
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const {
-    data: shareLinks,
-    error,
-    isFetching,
-    refetch,
-  } = useShareLinksQuery(album.id);
+  const { data, error, isFetching, refetch } = linksQuery;
+  const shareLinks = data?.shareLinks;
 
   if (shareLinks?.length > 0) {
-    return (
-      <>
-        <HomeNetworkNotice url={shareLinks[0].url} />
-        {shareLinks.map(shareLink => (
-          <ShareLinkCard
-            key={shareLink.id}
-            album={album}
-            shareLink={shareLink}
-          />
-        ))}
-      </>
-    );
+    return shareLinks.map(shareLink => (
+      <ShareLinkCard key={shareLink.id} album={album} shareLink={shareLink} />
+    ));
   }
   if (shareLinks || (error && isOffline)) {
     return (

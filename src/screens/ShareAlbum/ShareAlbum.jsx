@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Skeleton, Text } from '@/components/atoms';
 import { ErrorState, SectionHeading } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
-import { useAlbumQuery } from '@/services';
+import { useAlbumQuery, useShareLinksQuery } from '@/services';
 import { ActiveLinks } from './ActiveLinks';
+import { HomeNetworkNotice } from './HomeNetworkNotice';
 import { NewLinkSheet } from './NewLinkSheet';
 import { ShareLinkForm } from './ShareLinkForm';
 import { useStyles } from './styles';
@@ -18,12 +19,9 @@ function AlbumTitle({ album }) {
 export function ShareAlbumScreen({ navigation, route }) {
   const { t } = useTranslation('share');
   const styles = useStyles();
-  const {
-    data: album,
-    error,
-    isFetching,
-    refetch,
-  } = useAlbumQuery(route.params.albumId);
+  const { albumId } = route.params;
+  const { data: album, error, isFetching, refetch } = useAlbumQuery(albumId);
+  const linksQuery = useShareLinksQuery(albumId);
   const [newLink, setNewLink] = useState(null);
   const header = (
     <Header title={t('title')} onBack={() => navigation.goBack()} />
@@ -55,9 +53,10 @@ export function ShareAlbumScreen({ navigation, route }) {
         />
       </Text>
       <ShareLinkForm albumId={album.id} onCreate={setNewLink} />
+      {linksQuery.data && <HomeNetworkNotice url={linksQuery.data.baseUrl} />}
       <View style={styles.links}>
         <SectionHeading title={t('activeLinks')} />
-        <ActiveLinks album={album} />
+        <ActiveLinks album={album} linksQuery={linksQuery} />
       </View>
       {newLink && (
         <NewLinkSheet

@@ -11,6 +11,7 @@ import { renderScreen } from '../../../test/jest/render';
 import { ShareAlbumScreen } from './ShareAlbum';
 
 const ALBUM = buildAlbum({ title: 'Tom & <b>Léa</b>', stops: [], legs: [] });
+const LIST_ROUTE = 'GET /albums/:id/share-links';
 const CREATE_ROUTE = 'POST /albums/:id/share-links';
 const REVOKE_ROUTE = 'DELETE /share-links/:id';
 
@@ -21,10 +22,12 @@ function getEndOfDay(dayOffset) {
   return date.toISOString();
 }
 
+const BASE_URL = 'https://photos.example.org';
+
 const SHARE_LINK = {
   id: 'link-1',
   albumId: ALBUM.id,
-  url: 'https://photos.example.org/s/0123',
+  url: `${BASE_URL}/s/0123`,
   expiresAt: getEndOfDay(6),
   revoked: false,
   createdAt: getEndOfDay(-1),
@@ -33,7 +36,7 @@ const SHARE_LINK = {
 async function renderShareAlbum(shareLinks = [], routes) {
   const server = stubApi({
     'GET /albums/:id': ALBUM,
-    'GET /albums/:id/share-links': { shareLinks },
+    [LIST_ROUTE]: { baseUrl: BASE_URL, shareLinks },
     [CREATE_ROUTE]: SHARE_LINK,
     [REVOKE_ROUTE]: null,
     ...routes,
@@ -154,17 +157,19 @@ test('says that a link still works when revocation fails', async () => {
   expect(await screen.findByText(/^The link still works/)).toBeOnTheScreen();
 });
 
-test('says when a link works only on the home network', async () => {
-  await renderShareAlbum([{ ...SHARE_LINK, url: 'http://10.0.0.2/s/0123' }]);
+test('says before the first link that it would work only on the home network', async () => {
+  await renderShareAlbum([], {
+    [LIST_ROUTE]: { baseUrl: 'http://10.0.0.2', shareLinks: [] },
+  });
 
   expect(screen.getByText(/only on your home network/)).toBeOnTheScreen();
 });
 
 test('loads the links again on Retry', async () => {
   await renderShareAlbum([], {
-    'GET /albums/:id/share-links': () => createErrorResponse(403, 'FORBIDDEN'),
+    [LIST_ROUTE]: () => createErrorResponse(403, 'FORBIDDEN'),
   });
-  stubApi({ 'GET /albums/:id/share-links': { shareLinks: [SHARE_LINK] } });
+  stubApi({ [LIST_ROUTE]: { baseUrl: BASE_URL, shareLinks: [SHARE_LINK] } });
 
   pressButton('Retry');
 
