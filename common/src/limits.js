@@ -25,6 +25,7 @@ export const MAX_YEAR = 2200;
 
 export const MAX_SEARCH_QUERY_LENGTH = 200;
 export const MAX_FACET_VALUES = 1000;
+export const MAX_SUGGESTED_VALUES = 8;
 
 export const MIN_SHARE_LINK_LIFETIME_MS = 60 * 60 * 1000;
 export const MAX_SHARE_LINK_LIFETIME_MS = 366 * 24 * 60 * 60 * 1000;

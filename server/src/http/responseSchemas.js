@@ -62,6 +62,12 @@ export const photoPageResponseSchema = z.object({
   nextCursor: z.string().nullable(),
 });
 
+export const coverResponseSchema = z.object({
+  id,
+  thumbHash: z.string(),
+  thumbUrl: z.string(),
+});
+
 export const albumResponseSchema = z.object({
   id,
   number: z.int(),
@@ -77,9 +83,7 @@ export const albumResponseSchema = z.object({
   audience: z.enum(AUDIENCES),
   memberIds: z.array(id),
   coverPhotoIds: z.array(id),
-  covers: z.array(
-    z.object({ id, thumbHash: z.string(), thumbUrl: z.string() }),
-  ),
+  covers: z.array(coverResponseSchema),
   photoCount: z.int(),
   createdAt: timestamp,
   updatedAt: timestamp,

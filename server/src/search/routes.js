@@ -1,11 +1,17 @@
 import { pageQuerySchema } from '@homeroll/common/schemas/fields';
 import { searchFiltersSchema } from '@homeroll/common/schemas/search';
 import { z } from 'zod';
-import { photoPageResponseSchema } from '../http/responseSchemas.js';
-import { getSearchFacets, searchPhotos } from './queries.js';
+import {
+  coverResponseSchema,
+  photoPageResponseSchema,
+} from '../http/responseSchemas.js';
+import { getSearchFacets, getSearchSuggestions } from './facets.js';
+import { searchPhotos } from './queries.js';
 
-function createFacetSchema(valueSchema) {
-  return z.array(z.object({ value: valueSchema, photoCount: z.int() }));
+function createFacetSchema(valueSchema, extraFields) {
+  return z.array(
+    z.object({ value: valueSchema, photoCount: z.int(), ...extraFields }),
+  );
 }
 
 const facetsResponseSchema = z.object({
@@ -13,6 +19,12 @@ const facetsResponseSchema = z.object({
   years: createFacetSchema(z.int()),
   cameras: createFacetSchema(z.string()),
   people: createFacetSchema(z.string()),
+});
+
+const suggestionsResponseSchema = z.object({
+  people: createFacetSchema(z.string(), { cover: coverResponseSchema }),
+  places: createFacetSchema(z.string(), { cover: coverResponseSchema }),
+  years: createFacetSchema(z.int(), { cover: coverResponseSchema }),
 });
 
 export default async function searchRoutes(app, { context }) {
@@ -42,5 +54,17 @@ export default async function searchRoutes(app, { context }) {
       },
     },
     ({ query, user }) => getSearchFacets(db, user.id, query),
+  );
+
+  app.get(
+    '/search/suggestions',
+    {
+      schema: {
+        summary:
+          'List people, places and years to search for, with a cover each',
+        response: { 200: suggestionsResponseSchema },
+      },
+    },
+    ({ user }) => getSearchSuggestions(db, user.id),
   );
 }

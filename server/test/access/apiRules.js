@@ -56,6 +56,7 @@ export const API_RULES = [
   ['GET /events', expectForMembers(200)],
   ['GET /search', expectForMembers(200)],
   ['GET /search/facets', expectForMembers(200)],
+  ['GET /search/suggestions', expectForMembers(200)],
   ['GET /places', expectForMembers(200), () => ({ query: { q: 'Lisbon' } })],
   [
     'GET /tiles/:token/:scheme/:z/:x/:y.png',

@@ -45,6 +45,7 @@ for (const url of [
   '/photos/:id',
   '/search',
   '/search/facets',
+  '/search/suggestions',
   '/events',
 ]) {
   test(`GET ${url} returns exactly its documented fields`, async () => {

@@ -184,3 +184,35 @@ describe('facets', () => {
     );
   });
 });
+
+describe('suggestions', () => {
+  async function listCoverIds(facetName) {
+    const suggestions = (await member.get('/search/suggestions')).json();
+    return suggestions[facetName].map(({ value, cover }) => [value, cover.id]);
+  }
+
+  test('offer only the values of visible photos', async () => {
+    assert.deepEqual(await listCoverIds('places'), [
+      ['Lisbon', photoIds.lisbon],
+      ['Tromsø', photoIds.tromso],
+    ]);
+  });
+
+  test('never use a hidden photo as a cover', async () => {
+    const [firstSuggestion] = await listCoverIds('people');
+    assert.deepEqual(firstSuggestion, ['Mum', photoIds.lisbon]);
+  });
+
+  test('give two people in the same photos different covers', async t => {
+    const familyServer = await createTestServer();
+    t.after(() => familyServer.close());
+    const people = ['Dad', 'Mum'];
+    await insertTestPhoto(familyServer.db, familyServer.owner, { people });
+    await insertTestPhoto(familyServer.db, familyServer.owner, { people });
+
+    const response = await familyServer.owner.get('/search/suggestions');
+
+    const [dad, mum] = response.json().people;
+    assert.notEqual(dad.cover.id, mum.cover.id);
+  });
+});
