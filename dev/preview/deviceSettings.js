@@ -11,6 +11,8 @@ const DEFAULT_SETTINGS = {
   permissions: {},
   // The user's answer to the system prompt by name. The default is 'granted'.
   permissionAnswers: {},
+  // The file name extensions that the device's photo library refuses.
+  unsupportedExtensions: [],
 };
 
 export function getSettings() {

@@ -50,7 +50,7 @@ export function invalidateAlbumContents(queryClient, albumIds) {
   }
 }
 
-function invalidateSearches(queryClient) {
+export function invalidateSearches(queryClient) {
   queryClient.invalidateQueries({ queryKey: queryKeys.allSearchResults });
   queryClient.invalidateQueries({ queryKey: queryKeys.allFacets });
 }

@@ -30,16 +30,17 @@ export {
   useAddPhotosToAlbumMutation,
   useDeletePhotosMutation,
   useRemovePhotosFromAlbumMutation,
-  useUpdatePhotoMutation,
-  useUpdatePhotosMutation,
+  useUpdatePeopleMutation,
+  useUpdateTakenAtMutation,
 } from './photoMutations';
-export { usePhotoQuery, usePhotosQuery } from './photos';
+export { downloadPhoto } from './photoDownload';
+export { usePhotosQuery, useRenditionPolling } from './photos';
 export {
   normalizeFilters,
-  useFacetCoverQuery,
   useFacetsQuery,
   usePhotosInNoAlbumCountQuery,
   usePlacesQuery,
+  useSearchSuggestionsQuery,
 } from './search';
 export { useConnectMutation, useServerInfoQuery } from './server';
 export {

@@ -32,9 +32,6 @@ export function replacePhotosInCache(queryClient, photos) {
       photos: page.photos.map(photo => photosById.get(photo.id) ?? photo),
     })),
   }));
-  for (const photo of photos) {
-    patchQueries(queryClient, queryKeys.photo(photo.id), () => photo);
-  }
 }
 
 export function removePhotosFromAlbumCache(queryClient, albumId, photos) {

@@ -3,6 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import {
   invalidateAlbumContents,
   invalidateAlbumSummaries,
+  invalidateSearches,
 } from './albumCache';
 import { runBatch } from './batch';
 import {
@@ -71,8 +72,8 @@ export function useAddPhotosToAlbumMutation() {
   });
 }
 
-/** `getChanges(photo)` returns `{ people }` or `{ takenAt }`. */
-export function useUpdatePhotosMutation() {
+/** `getChanges(photo)` returns `{ addPeople, removePeople }`. */
+export function useUpdatePeopleMutation() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
@@ -80,36 +81,29 @@ export function useUpdatePhotosMutation() {
       runForEachPhoto(photos, photo =>
         updatePhoto(api, photo.id, getChanges(photo)),
       ),
-    onSuccess: ({ succeeded }, { getChanges }) => {
-      const hasNewDates = succeeded.some(
-        photo => 'takenAt' in getChanges(photo),
-      );
-      saveUpdatedPhotos(queryClient, succeeded, hasNewDates);
+    onSuccess: ({ succeeded }) => {
+      replacePhotosInCache(queryClient, succeeded);
+      invalidateSearches(queryClient);
     },
   });
 }
 
-export function useUpdatePhotoMutation() {
+export function useUpdateTakenAtMutation() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: ({ photoId, ...changes }) => updatePhoto(api, photoId, changes),
-    onSuccess: (photo, changes) =>
-      saveUpdatedPhotos(queryClient, [photo], 'takenAt' in changes),
+    mutationFn: ({ photoId, takenAt }) =>
+      updatePhoto(api, photoId, { takenAt }),
+    onSuccess: photo => {
+      replacePhotosInCache(queryClient, [photo]);
+      // A new takenAt moves the photo within each album that holds it.
+      invalidateAlbumContents(queryClient, photo.albumIds);
+    },
   });
 }
 
 function updatePhoto(api, photoId, changes) {
   return api.request('PATCH', `/photos/${photoId}`, { json: changes });
-}
-
-// A new capture time moves a photo within each album that holds it.
-function saveUpdatedPhotos(queryClient, photos, hasNewDates) {
-  replacePhotosInCache(queryClient, photos);
-  const reorderedAlbumIds = hasNewDates
-    ? new Set(photos.flatMap(photo => photo.albumIds))
-    : [];
-  invalidateAlbumContents(queryClient, reorderedAlbumIds);
 }
 
 async function runForEachPhoto(photos, task) {

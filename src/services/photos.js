@@ -68,19 +68,21 @@ export function usePhotosQuery(source, { enabled = true } = {}) {
   return { ...query, data, loadNextPage, loadAllPhotos };
 }
 
-/** Polls while a video's rendition is pending. */
-export function usePhotoQuery(photoId, { enabled = true } = {}) {
+/** Polls the video `photoId`, and updates the lists once its rendition is ready. */
+export function useRenditionPolling(photoId, { enabled }) {
   const api = useApi();
   const queryClient = useQueryClient();
-  return useQuery({
-    queryKey: queryKeys.photo(photoId),
+  useQuery({
+    queryKey: queryKeys.renditionStatus(photoId),
     queryFn: async ({ signal }) => {
       const photo = await api.request('GET', `/photos/${photoId}`, { signal });
-      replacePhotosInCache(queryClient, [photo]);
-      return photo;
+      if (photo.isDisplayReady) {
+        replacePhotosInCache(queryClient, [photo]);
+      }
+      return photo.isDisplayReady;
     },
     refetchInterval: ({ state }) =>
-      state.data?.isDisplayReady === false && RENDITION_POLL_INTERVAL_MS,
+      state.error?.status !== 404 && RENDITION_POLL_INTERVAL_MS,
     enabled,
   });
 }

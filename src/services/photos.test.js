@@ -10,7 +10,8 @@ import {
   useDeletePhotosMutation,
   usePhotosQuery,
   useRemovePhotosFromAlbumMutation,
-  useUpdatePhotoMutation,
+  useUpdatePeopleMutation,
+  useUpdateTakenAtMutation,
 } from './index';
 import { addUploadedPhotoToCache } from './photoCache';
 import { queryKeys } from './queryKeys';
@@ -39,7 +40,8 @@ async function openAlbum(options) {
       addPhotos: useAddPhotosToAlbumMutation(),
       deletePhotos: useDeletePhotosMutation(),
       removePhotos: useRemovePhotosFromAlbumMutation(),
-      updatePhoto: useUpdatePhotoMutation(),
+      updatePeople: useUpdatePeopleMutation(),
+      updateTakenAt: useUpdateTakenAtMutation(),
     }),
     options,
   );
@@ -251,11 +253,11 @@ describe('in an open album', () => {
   });
 
   test('new people show without reloading the photos', async () => {
-    stubApi({ 'PATCH /photos/:id': ({ body }) => ({ ...PHOTOS[0], ...body }) });
+    stubApi({ 'PATCH /photos/:id': { ...PHOTOS[0], people: ['Leo'] } });
 
-    await runMutation(result.current.updatePhoto, {
-      photoId: PHOTOS[0].id,
-      people: ['Leo'],
+    await runMutation(result.current.updatePeople, {
+      photos: [PHOTOS[0]],
+      getChanges: () => ({ addPeople: ['Leo'] }),
     });
 
     await expectPhotos([{ ...PHOTOS[0], people: ['Leo'] }, PHOTOS[1]]);
@@ -271,7 +273,7 @@ describe('in an open album', () => {
       },
     });
 
-    await runMutation(result.current.updatePhoto, {
+    await runMutation(result.current.updateTakenAt, {
       photoId: photo.id,
       takenAt: photo.takenAt,
     });

@@ -10,11 +10,11 @@ export const queryKeys = {
   albumPhotos: albumId => ['photos', 'album', albumId],
   allSearchResults: ['photos', 'search'],
   searchResults: filters => ['photos', 'search', filters],
-  photo: photoId => ['photo', photoId],
+  renditionStatus: photoId => ['renditionStatus', photoId],
 
   allFacets: ['facets'],
   facets: filters => ['facets', filters],
-  facetCover: filters => ['facets', 'cover', filters],
+  searchSuggestions: ['facets', 'suggestions'],
   photosInNoAlbumCount: ['photosInNoAlbumCount'],
   places: text => ['places', text],
 

@@ -11,30 +11,22 @@ export function normalizeFilters({ q, ...otherFilters }) {
   );
 }
 
-export function useFacetsQuery(filters, { enabled = true } = {}) {
+export function useFacetsQuery(filters) {
   const api = useApi();
   const searchParams = normalizeFilters(filters);
   return useQuery({
     queryKey: queryKeys.facets(searchParams),
     queryFn: ({ signal }) =>
       api.request('GET', '/search/facets', { searchParams, signal }),
-    placeholderData: keepPreviousData,
-    enabled,
   });
 }
 
-/** The newest photo that matches `filters`, or null, to illustrate them. */
-export function useFacetCoverQuery(filters) {
+export function useSearchSuggestionsQuery() {
   const api = useApi();
   return useQuery({
-    queryKey: queryKeys.facetCover(filters),
-    queryFn: async ({ signal }) => {
-      const { photos } = await api.request('GET', '/search', {
-        searchParams: { ...filters, limit: 1 },
-        signal,
-      });
-      return photos[0] ?? null;
-    },
+    queryKey: queryKeys.searchSuggestions,
+    queryFn: ({ signal }) =>
+      api.request('GET', '/search/suggestions', { signal }),
   });
 }
 

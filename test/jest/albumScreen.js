@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AlbumScreen } from '@/screens/Album/Album';
 import { stubApi } from './apiStub';
 import { buildAlbum } from './fixtures';
@@ -32,22 +32,4 @@ export function selectCells(...indexes) {
     const cell = screen.getAllByTestId('photo-cell')[index];
     fireEvent(cell, position === 0 ? 'longPress' : 'press');
   }
-}
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await pressAndFlush(button);
-}
-
-export async function answerDialog(buttonName) {
-  const dialog = within(await screen.findByTestId('confirm-dialog'));
-  const button = dialog.getByRole('button', { name: buttonName });
-  await pressAndFlush(button);
-}
-
-// The handler's promise is not returned to act: it can wait for a dialog.
-function pressAndFlush(element) {
-  return act(async () => {
-    fireEvent.press(element);
-  });
 }

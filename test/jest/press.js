@@ -12,7 +12,7 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
-export function pressDialogButton(name) {
-  const dialog = within(screen.getByTestId('confirm-dialog'));
+export async function pressDialogButton(name) {
+  const dialog = within(await screen.findByTestId('confirm-dialog'));
   return pressControl('button', name, dialog);
 }

@@ -29,7 +29,3 @@ export function adjustCounter(actionName) {
     nativeEvent: { actionName },
   });
 }
-
-export function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}

@@ -1,3 +1,4 @@
+import { getSettings } from '../deviceSettings';
 import { deviceState } from '../deviceState';
 import { importFile, readLocalFile } from '../localFiles';
 
@@ -37,6 +38,12 @@ export const photoLibrary = {
   async saveFile({ path, kind }) {
     const { size } = await readLocalFile(path);
     const fileName = path.split('/').at(-1);
+    const extension = fileName.split('.').at(-1);
+    if (getSettings().unsupportedExtensions.includes(extension)) {
+      throw Object.assign(new Error(`extension ${extension} is unsupported`), {
+        code: 'UNSUPPORTED_FORMAT',
+      });
+    }
     deviceState.savedFiles.push({ fileName, kind, sizeBytes: size });
   },
 };

@@ -68,6 +68,25 @@ export const scenarios = [
     },
   },
   {
+    name: 'failed-page',
+    async run({ server, openApp, capture, t }) {
+      const { app, page, albumPath } = await openAlbumList({ server, openApp });
+      // No demo album fills a page of the default size.
+      await page.route(`**${albumPath}/photos?*`, route =>
+        route.continue({
+          url: route
+            .request()
+            .url()
+            .replace(/limit=\d+/, 'limit=6'),
+        }),
+      );
+      server.faults.set({ kind: 'failed', path: 'cursor=' });
+      await app.openAlbum('Coast 2023');
+      await app.scrollTo(page.getByRole('button', { name: t('common:retry') }));
+      await capture(page, 'album-failed-page');
+    },
+  },
+  {
     name: 'unavailable',
     async run({ server, openApp, capture, t }) {
       const { app, page, albumPath } = await openAlbumList({ server, openApp });

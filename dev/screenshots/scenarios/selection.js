@@ -39,11 +39,15 @@ export const scenarios = [
       await page.getByLabel(t('selection:people.field')).fill('Gran');
       await capture(page, 'selection-people-typed');
       await tapButton(page, t('common:close'));
-      await tapButton(page, t('selection:people.discard'));
+      await tapButton(page, t('selection:discard.confirm'));
 
       await tapButton(page, t('selection:actions.addToAlbum'));
       await capture(page, 'selection-album-chooser');
       await tapButton(page, t('common:close'));
+
+      await tapButton(page, t('selection:actions.remove'));
+      await capture(page, 'selection-remove');
+      await tapButton(page, t('common:cancel'));
 
       await tapButton(page, t('selection:actions.delete'));
       await capture(page, 'selection-delete');
@@ -67,7 +71,13 @@ export const scenarios = [
 
       await app.updateDeviceSettings({
         permissions: { savePhotos: 'granted' },
+        unsupportedExtensions: ['jpg'],
       });
+      await tapButton(page, t('selection:actions.save'));
+      await page.getByRole('alertdialog').waitFor();
+      await capture(page, 'selection-save-rendition');
+      await tapButton(page, t('common:cancel'));
+
       server.faults.set({
         kind: 'slow',
         path: '/original',

@@ -9,11 +9,11 @@ function getPoint(page, xFraction, yFraction) {
   return { x: width * xFraction, y: height * yFraction };
 }
 
-async function tapCenter(page) {
+/** Taps the photo, and waits until the controls are in `expectedState`. */
+async function toggleControls(page, expectedState) {
   const { x, y } = getPoint(page, 0.4, 0.3);
   await page.touchscreen.tap(x, y);
-  // A single tap is reported once a double tap is ruled out.
-  await page.waitForTimeout(600);
+  await page.getByRole('slider').waitFor({ state: expectedState });
 }
 
 async function openItem(app, index) {
@@ -52,16 +52,15 @@ export const scenarios = [
       await openItem(app, 1);
       await capture(page, 'viewer');
 
-      await tapCenter(page);
+      await toggleControls(page, 'hidden');
       await capture(page, 'viewer-controls-hidden');
 
-      await tapCenter(page);
+      await toggleControls(page, 'visible');
       await gestures.doubleTap(getPoint(page, 0.5, 0.5));
-      await page.waitForTimeout(600);
       await capture(page, 'viewer-zoomed');
 
       await gestures.doubleTap(getPoint(page, 0.5, 0.5));
-      await page.waitForTimeout(600);
+      await app.waitUntilIdle();
       await getButton(page, t('viewer:info.title')).tap();
       await capture(page, 'viewer-info');
 
@@ -77,7 +76,11 @@ export const scenarios = [
       await capture(page, 'viewer-delete');
       await getButton(page, t('common:cancel')).tap();
 
-      server.faults.set({ kind: 'slow', path: '/original', delayMs: 12_000 });
+      server.faults.set({
+        kind: 'slow',
+        path: /\/(display|original)/,
+        delayMs: 12_000,
+      });
       await getButton(page, t('viewer:saveOriginal')).tap();
       await capture(page, 'viewer-saving', { isLoading: true });
       await getButton(page, t('common:cancel')).tap();

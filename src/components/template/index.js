@@ -7,6 +7,7 @@ export {
   useConfirm,
   useToast,
 } from './OverlayProvider/OverlayProvider';
+export { useConfirmedClose } from './PhotoActions/useConfirmedClose';
 export { usePhotoActions } from './PhotoActions/usePhotoActions';
 export { PhotoGrid } from './PhotoGrid/PhotoGrid';
 export { Screen } from './Screen/Screen';

@@ -1,15 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import {
-  answerDialog,
-  pressButton,
-  renderAlbum,
-} from '../../../test/jest/albumScreen';
+import { renderAlbum } from '../../../test/jest/albumScreen';
 import { createErrorResponse, stubApi } from '../../../test/jest/apiStub';
 import {
   buildAlbum,
   buildPhoto,
   OTHER_USER,
 } from '../../../test/jest/fixtures';
+import { pressButton, pressDialogButton } from '../../../test/jest/press';
 
 const OWNER_ACTIONS = /^(Share|Edit|Delete) album$/;
 
@@ -17,7 +14,7 @@ test('summarises the place, dates, photo count and audience', async () => {
   await renderAlbum({ photos: [buildPhoto()] });
 
   expect(
-    await screen.findByText('Portugal · 8–16 Aug 2023 · 1 photo · Everyone'),
+    await screen.findByLabelText('Portugal, 8–16 Aug 2023, 1 photo, Everyone'),
   ).toBeOnTheScreen();
 });
 
@@ -58,6 +55,22 @@ test('clears the processing mark once the rendition is ready', async () => {
   ).toBeOnTheScreen();
 });
 
+test('clears the mark of a video while an earlier one is still pending', async () => {
+  const pendingVideo = buildPhoto({ kind: 'video', isDisplayReady: false });
+  const readyVideo = buildPhoto({ kind: 'video', durationSec: 24 });
+  await renderAlbum({
+    photos: [pendingVideo, { ...readyVideo, isDisplayReady: false }],
+    routes: {
+      'GET /photos/:id': ({ params }) =>
+        params.id === readyVideo.id ? readyVideo : pendingVideo,
+    },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: /^Video, .*0:24$/ }),
+  ).toBeOnTheScreen();
+});
+
 test('offers Share, Edit and Delete to the owner', async () => {
   await renderAlbum();
 
@@ -79,7 +92,7 @@ test('returns to the tabs after a confirmed deletion', async () => {
   });
 
   await pressButton('Delete album');
-  await answerDialog('Delete');
+  await pressDialogButton('Delete');
   await screen.findByText('Album deleted');
 
   expect(server.getRequests('DELETE /albums/:id')).toHaveLength(1);
@@ -90,7 +103,7 @@ test('keeps the album when the deletion is cancelled', async () => {
   const { server } = await renderAlbum();
 
   await pressButton('Delete album');
-  await answerDialog('Cancel');
+  await pressDialogButton('Cancel');
 
   expect(server.getRequests('DELETE /albums/:id')).toEqual([]);
 });

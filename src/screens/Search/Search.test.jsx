@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../test/jest/albumScreen';
 import { stubApi } from '../../../test/jest/apiStub';
 import { buildPhoto } from '../../../test/jest/fixtures';
+import { pressButton } from '../../../test/jest/press';
 import { renderScreen } from '../../../test/jest/render';
 import { PhotosInNoAlbumScreen } from '../PhotosInNoAlbum/PhotosInNoAlbum';
 import { SearchScreen } from './Search';
@@ -16,16 +16,23 @@ const FACETS = {
   people: [{ value: 'Mum', photoCount: 4 }],
 };
 
-/** Returns a function that lists the filters of each search, covers aside. */
+const COVER = buildPhoto();
+const SUGGESTIONS = {
+  people: [{ value: 'Mum', photoCount: 4, cover: COVER }],
+  places: [{ value: 'Lisbon', photoCount: 12, cover: COVER }],
+  years: [],
+};
+
+/** Returns a function that lists the filters of each search. */
 function stubSearch(photos = [buildPhoto()]) {
   const server = stubApi({
     'GET /search/facets': FACETS,
+    'GET /search/suggestions': SUGGESTIONS,
     'GET /search': { photos, totalCount: photos.length, nextCursor: null },
   });
   return () =>
     server
       .getRequests('GET /search')
-      .filter(({ query }) => query.limit !== '1')
       .map(({ query: { limit, ...filters } }) => filters);
 }
 

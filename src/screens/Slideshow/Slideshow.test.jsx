@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { stubApi } from '../../../test/jest/apiStub';
 import { buildAlbum, buildPhoto } from '../../../test/jest/fixtures';
 import { renderScreen } from '../../../test/jest/render';
 import { SlideshowScreen } from './Slideshow';
 
 const SLIDE_DURATION_MS = 5000;
+const CROSSFADE_DURATION_MS = 800;
+const FRAME_DURATION_MS = 16;
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
@@ -68,6 +71,19 @@ test('shows each photo for five seconds', async () => {
 
   advanceTime(1000);
   expect(getShownUri()).toContain(second.displayUrl);
+});
+
+test('fades to the next photo in 800 ms', async () => {
+  await startSlideshow([first, second]);
+  await showNextSlide();
+  const getOpacity = () =>
+    getAnimatedStyle(screen.getAllByTestId('shown-slide').at(-1)).opacity;
+
+  advanceTime(CROSSFADE_DURATION_MS / 2);
+  expect(getOpacity()).toBeCloseTo(0.5, 1);
+
+  advanceTime(CROSSFADE_DURATION_MS / 2 + FRAME_DURATION_MS);
+  expect(getOpacity()).toBe(1);
 });
 
 test('waits for the next photo to load', async () => {

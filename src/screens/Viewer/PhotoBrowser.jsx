@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -7,8 +6,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { usePhotoActions } from '@/components/template';
 import { useNextPagePrefetch } from '@/services';
-import { formatPhotoCaption } from '@/utils/formatPhotoCaption';
-import { useFormatters } from '@/utils/useFormatters';
 import { DateEditor } from './DateEditor/DateEditor';
 import { InfoSheet } from './InfoSheet/InfoSheet';
 import { Pager } from './Pager/Pager';
@@ -16,6 +13,7 @@ import { PhotoCounter } from './PhotoCounter/PhotoCounter';
 import { PhotoDetails } from './PhotoDetails/PhotoDetails';
 import { useStyles } from './styles';
 import { Toolbar } from './Toolbar/Toolbar';
+import { useCaption } from './useCaption';
 import { useCurrentIndex } from './useCurrentIndex';
 import { useInfoSheet } from './useInfoSheet';
 import { useViewerLayout } from './useViewerLayout';
@@ -38,9 +36,7 @@ export function PhotoBrowser({
   onSearch,
   onClose,
 }) {
-  const { t } = useTranslation('viewer');
   const styles = useStyles();
-  const formatters = useFormatters();
   const { photos } = photosQuery.data;
   const [index, setIndex] = useCurrentIndex(photos, initialPhotoId);
   const { layout, onToolbarLayout } = useViewerLayout();
@@ -52,6 +48,7 @@ export function PhotoBrowser({
   useNextPagePrefetch(photosQuery, photos.length - 1 - index);
 
   const photo = photos[index];
+  const caption = useCaption(photo);
   // A tap on a video goes to its player, and could not bring the controls back.
   const areControlsVisible =
     !isImmersive || infoSheet.isOpen || photo.kind === 'video';
@@ -102,7 +99,7 @@ export function PhotoBrowser({
         <InfoSheet
           infoSheet={infoSheet}
           layout={layout}
-          caption={formatPhotoCaption(photo, formatters) || t('info.undated')}
+          caption={caption}
           isDimmed={!areControlsVisible}
         >
           <PhotoDetails

@@ -1,6 +1,7 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { usePlatform } from '@/store';
 import { projectRelease, SNAP_TIMING } from './snapping';
 
 /**
@@ -9,6 +10,7 @@ import { projectRelease, SNAP_TIMING } from './snapping';
  * their `translation` and `velocity` are negative in the opening direction.
  */
 export function useInfoSheet(sheetTravel) {
+  const { backButton } = usePlatform();
   const [isOpen, setIsOpen] = useState(false);
   const progress = useSharedValue(0);
   const startProgress = useSharedValue(0);
@@ -20,6 +22,16 @@ export function useInfoSheet(sheetTravel) {
     },
     [progress],
   );
+
+  // Android's back button closes the open sheet before it closes the Viewer.
+  useEffect(() => {
+    if (isOpen) {
+      return backButton.subscribe(() => {
+        setOpen(false);
+        return true;
+      });
+    }
+  }, [backButton, isOpen, setOpen]);
 
   function startDrag() {
     'worklet';

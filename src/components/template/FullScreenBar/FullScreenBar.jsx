@@ -16,7 +16,8 @@ import { useStyles } from './styles';
 
 /**
  * The bar over the top of a black, full-screen view. `children` are its actions,
- * and `footer` goes under it.
+ * and `footer` goes under it. `onLayout` leaves out `footer`, so that a brief
+ * one does not move the content.
  */
 export function FullScreenBar({
   title,
@@ -32,40 +33,35 @@ export function FullScreenBar({
   const sideInsetStyle = useSideInsetStyle();
   const fadeStyle = useFadeStyle(isVisible);
   const { minTouchSize } = useTheme();
-  const actionsWidth = Children.toArray(children).length * minTouchSize;
+  const actionCount = Children.toArray(children).length;
+  const flexBasis = Math.max(actionCount, 1) * minTouchSize;
 
   return (
     <ThemeProvider scheme="dark">
       <StatusBar animated barStyle="light-content" hidden={!isVisible} />
       <Animated.View
         aria-hidden={!isVisible}
-        onLayout={onLayout}
-        style={[
-          styles.bar,
-          !isVisible && styles.hidden,
-          { paddingTop: insets.top },
-          fadeStyle,
-        ]}
+        style={[styles.bar, !isVisible && styles.hidden, fadeStyle]}
       >
-        <View style={sideInsetStyle}>
-          <View style={styles.row}>
-            <View style={styles.side}>
-              <IconButton
-                icon={X}
-                accessibilityLabel={t('close')}
-                onPress={onClose}
-              />
-            </View>
-            {title}
-            <View
-              style={[styles.side, styles.actions, { minWidth: actionsWidth }]}
-            >
-              {children}
+        <View onLayout={onLayout} style={{ paddingTop: insets.top }}>
+          <View style={sideInsetStyle}>
+            <View style={styles.row}>
+              <View style={[styles.side, styles.closeSide, { flexBasis }]}>
+                <IconButton
+                  icon={X}
+                  accessibilityLabel={t('close')}
+                  onPress={onClose}
+                />
+              </View>
+              {title}
+              <View style={[styles.side, styles.actionSide, { flexBasis }]}>
+                {children}
+              </View>
             </View>
           </View>
-          {footer}
+          <OfflineBanner />
         </View>
-        <OfflineBanner />
+        <View style={sideInsetStyle}>{footer}</View>
       </Animated.View>
     </ThemeProvider>
   );

@@ -16,8 +16,10 @@ export const useStyles = createStyleHook(
       alignItems: 'center',
       paddingHorizontal: spacing.tiny,
     },
-    // Equal sides centre the title, unless the actions need more than their half.
-    side: { flex: 1, flexDirection: 'row', minWidth: minTouchSize },
-    actions: { justifyContent: 'flex-end' },
+    // Both sides get the width of the actions as their flexBasis, which centres
+    // the title. Only the close button's side gives way when space runs out.
+    side: { flexGrow: 1, flexDirection: 'row' },
+    closeSide: { flexShrink: 1, minWidth: minTouchSize },
+    actionSide: { justifyContent: 'flex-end' },
   }),
 );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/atoms/Button/Button';
 import { RemoteImage } from '@/components/atoms/RemoteImage/RemoteImage';
 import { Text } from '@/components/atoms/Text/Text';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Sheet } from '@/components/molecules/Sheet/Sheet';
 import { getErrorMessage } from '@/utils/errors';
-import { View } from 'react-native';
 import { useStyles } from './styles';
 
 const MAX_LISTED_FAILURES = 20;

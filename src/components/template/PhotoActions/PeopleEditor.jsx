@@ -12,13 +12,12 @@ import { SearchableList } from '@/components/molecules/SearchableList/Searchable
 import { Sheet } from '@/components/molecules/Sheet/Sheet';
 import { useFacetsQuery } from '@/services';
 import { containsText } from '@/utils/textMatch';
-import { useConfirm } from '../OverlayProvider/OverlayProvider';
 import { countPeople, filterChangedPhotos, findKnownName } from './peopleDraft';
+import { useConfirmedClose } from './useConfirmedClose';
 
 /** Edits the names in `photos`. `onSave` receives a draft: see peopleDraft.js. */
 export function PeopleEditor({ photos, isSaving, onSave, onClose, children }) {
   const { t } = useTranslation('selection');
-  const confirm = useConfirm();
   const knownPeople = useFacetsQuery({}).data?.people ?? [];
   const photoCounts = useMemo(() => countPeople(photos), [photos]);
   const [draft, setDraft] = useState(new Map());
@@ -41,6 +40,7 @@ export function PeopleEditor({ photos, isSaving, onSave, onClose, children }) {
     ? new Map(draft).set(knownName ?? typedName, true)
     : draft;
   const hasChanges = filterChangedPhotos(photos, finalDraft).length > 0;
+  const closeEditor = useConfirmedClose(hasChanges, onClose);
 
   function addTypedName() {
     if (isNewName) {
@@ -53,20 +53,6 @@ export function PeopleEditor({ photos, isSaving, onSave, onClose, children }) {
   function setPresence(name, isPresent) {
     setDraft(new Map(draft).set(name, isPresent));
     setText('');
-  }
-
-  async function closeEditor() {
-    const canClose =
-      !hasChanges ||
-      (await confirm({
-        title: t('people.discardTitle'),
-        confirmLabel: t('people.discard'),
-        cancelLabel: t('people.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) {
-      onClose();
-    }
   }
 
   function renderName(name) {

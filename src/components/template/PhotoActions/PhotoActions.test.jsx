@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Button } from 'react-native';
 import { createFakePlatform } from '../../../../test/fakes/platform';
-import { answerDialog, pressButton } from '../../../../test/jest/albumScreen';
 import { createErrorResponse, stubApi } from '../../../../test/jest/apiStub';
 import { buildAlbum, buildPhoto } from '../../../../test/jest/fixtures';
+import { pressButton, pressDialogButton } from '../../../../test/jest/press';
 import { renderWithProviders } from '../../../../test/jest/render';
 import { usePhotoActions } from './usePhotoActions';
 
@@ -69,7 +69,7 @@ describe('savePhotos', () => {
     const video = buildPhoto({ kind: 'video', fileName: 'a.b.mts' });
     await startAction('savePhotos', [video], { platform });
 
-    await answerDialog('Save copy');
+    await pressDialogButton('Save copy');
     await screen.findByText('1 photo saved to this device');
 
     expect(platform.fileSystem.downloadFile.mock.lastCall[0]).toMatchObject({
@@ -83,7 +83,7 @@ describe('savePhotos', () => {
     platform.permissions.setStatus('savePhotos', 'blocked');
     await startAction('savePhotos', [buildPhoto()], { platform });
 
-    await answerDialog('Open Settings');
+    await pressDialogButton('Open Settings');
 
     await waitFor(() =>
       expect(platform.permissions.openSettings).toHaveBeenCalled(),
@@ -147,10 +147,16 @@ describe('deletePhotos', () => {
     );
   });
 
+  test('calls a single video a video', async () => {
+    await startAction('deletePhotos', [buildPhoto({ kind: 'video' })]);
+
+    expect(await screen.findByText('Delete this video?')).toBeOnTheScreen();
+  });
+
   test('sends no request when cancelled', async () => {
     await startAction('deletePhotos', [buildPhoto()]);
 
-    await answerDialog('Cancel');
+    await pressDialogButton('Cancel');
 
     expect(stubApi({}).getRequests('DELETE /photos/:id')).toEqual([]);
   });

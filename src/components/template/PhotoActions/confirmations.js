@@ -7,7 +7,10 @@ export function buildDeleteConfirmation(t, photos, album) {
   });
   const permanenceWarning = t('delete.message', { count });
   return {
-    title: t('delete.title', { count }),
+    title:
+      count === 1
+        ? t(`delete.singleTitle.${photos[0].kind}`)
+        : t('delete.title', { count }),
     message:
       albumIds.size > 0
         ? `${permanenceWarning} ${albumWarning}`

@@ -4,7 +4,7 @@ import {
   useAddPhotosToAlbumMutation,
   useDeletePhotosMutation,
   useRemovePhotosFromAlbumMutation,
-  useUpdatePhotosMutation,
+  useUpdatePeopleMutation,
 } from '@/services';
 import { useStores } from '@/store';
 import { getErrorMessage } from '@/utils/errors';
@@ -25,7 +25,7 @@ import { useSavePhotos } from './useSavePhotos';
  * reports its result; `onComplete({ actionName, succeeded, failed })` follows.
  * `album` is the album being browsed, if any. Render `overlay` once.
  */
-export function usePhotoActions({ album, onComplete } = {}) {
+export function usePhotoActions({ album, onComplete }) {
   const { t } = useTranslation('selection');
   const { userId } = useStores().session;
   const confirm = useConfirm();
@@ -34,7 +34,7 @@ export function usePhotoActions({ album, onComplete } = {}) {
   const addMutation = useAddPhotosToAlbumMutation();
   const deleteMutation = useDeletePhotosMutation();
   const removeMutation = useRemovePhotosFromAlbumMutation();
-  const updateMutation = useUpdatePhotosMutation();
+  const peopleMutation = useUpdatePeopleMutation();
   const [pendingActionName, setPendingActionName] = useState(null);
   const [peopleEditorPhotos, setPeopleEditorPhotos] = useState(null);
   const [albumChooserPhotos, setAlbumChooserPhotos] = useState(null);
@@ -92,7 +92,7 @@ export function usePhotoActions({ album, onComplete } = {}) {
 
   function savePeople(draft) {
     runAction('editPeople', async () => {
-      const result = await updateMutation.mutateAsync({
+      const result = await peopleMutation.mutateAsync({
         photos: filterChangedPhotos(peopleEditorPhotos, draft),
         getChanges: photo => getPeopleChanges(photo, draft),
       });

@@ -1,17 +1,17 @@
+import { formatDuration } from '@homeroll/common/formatDuration';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { DurationBadge } from '@/components/atoms/DurationBadge/DurationBadge';
 import { RemoteImage } from '@/components/atoms/RemoteImage/RemoteImage';
 import { SelectionMark } from '@/components/atoms/SelectionMark/SelectionMark';
-import { Text } from '@/components/atoms/Text/Text';
-import { formatDuration } from '@homeroll/common/formatDuration';
 import { useFormatters } from '@/utils/useFormatters';
+import { ProcessingMark } from './ProcessingMark';
 import { useStyles } from './styles';
 
 const LONG_PRESS_DELAY_MS = 350;
 
-export function isProcessing(photo) {
+function isProcessing(photo) {
   return photo.kind === 'video' && !photo.isDisplayReady;
 }
 
@@ -57,19 +57,7 @@ export const PhotoCell = observer(function PhotoCell({
         thumbHash={photo.thumbHash}
         style={styles.fill}
       />
-      {isProcessing(photo) && (
-        <View style={styles.processing}>
-          <Text
-            variant="captionBold"
-            color="viewerText"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={styles.processingLabel}
-          >
-            {t('grid.processing')}
-          </Text>
-        </View>
-      )}
+      {isProcessing(photo) && <ProcessingMark photoId={photo.id} />}
       {photo.kind === 'video' && (
         <DurationBadge
           durationSec={photo.durationSec}

@@ -12,8 +12,7 @@ import { GridFooter } from './GridFooter';
 import { GridRow } from './GridRow';
 import { buildDayRows, buildPhotoRows } from './gridRows';
 import { GridSkeleton } from './GridSkeleton';
-import { isProcessing, PhotoCell } from './PhotoCell';
-import { RenditionPoller } from './RenditionPoller';
+import { PhotoCell } from './PhotoCell';
 import { useStyles } from './styles';
 import { useGridLayout } from './useGridLayout';
 import { useScrollAnchor } from './useScrollAnchor';
@@ -53,7 +52,6 @@ export const PhotoGrid = observer(function PhotoGrid({
   useScrollToTop(listRef);
 
   const photos = query.data?.photos ?? NO_PHOTOS;
-  const processingVideo = photos.find(isProcessing);
   const impliedYear = getImpliedYear(album);
   const rows = useMemo(
     () => (hasDayHeaders ? buildDayRows : buildPhotoRows)(photos, columnCount),
@@ -139,7 +137,6 @@ export const PhotoGrid = observer(function PhotoGrid({
         album={album}
         onLayout={event => setActionsHeight(event.nativeEvent.layout.height)}
       />
-      {processingVideo && <RenditionPoller photoId={processingVideo.id} />}
     </View>
   );
 });

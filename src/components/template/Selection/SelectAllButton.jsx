@@ -15,6 +15,7 @@ export const SelectAllButton = observer(function SelectAllButton({
   const [isLoading, setIsLoading] = useState(false);
   const photos = query.data?.photos ?? [];
   const isEverythingSelected =
+    photos.length > 0 &&
     !query.hasNextPage &&
     selection.filterSelected(photos).length === photos.length;
 
@@ -42,6 +43,7 @@ export const SelectAllButton = observer(function SelectAllButton({
       variant="link"
       label={t('selectAll')}
       isBusy={isLoading}
+      isDisabled={photos.length === 0}
       onPress={selectAll}
     />
   );

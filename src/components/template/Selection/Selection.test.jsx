@@ -1,11 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../../test/fakes/platform';
-import {
-  answerDialog,
-  pressButton,
-  renderAlbum,
-  selectCells,
-} from '../../../../test/jest/albumScreen';
+import { renderAlbum, selectCells } from '../../../../test/jest/albumScreen';
 import { createErrorResponse } from '../../../../test/jest/apiStub';
 import { createDeferred } from '../../../../test/jest/deferred';
 import {
@@ -14,6 +9,7 @@ import {
   OTHER_USER,
   USER,
 } from '../../../../test/jest/fixtures';
+import { pressButton, pressDialogButton } from '../../../../test/jest/press';
 
 const ACTION_NAMES = /^(Save|People|To album|Remove|Delete)$/;
 
@@ -129,7 +125,7 @@ test('takes removed photos out of the grid', async () => {
   selectCells(0, 1);
 
   await pressButton('Remove');
-  await answerDialog('Remove');
+  await pressDialogButton('Remove');
   await screen.findByText('2 photos removed from the album');
 
   expect(screen.getAllByTestId('photo-cell')).toHaveLength(1);
@@ -149,7 +145,7 @@ describe('after a partial failure', () => {
     });
     selectCells(0, 1, 2);
     await pressButton('Delete');
-    await answerDialog('Delete');
+    await pressDialogButton('Delete');
     await screen.findByText('Couldn’t delete 1 photo');
   });
 

@@ -6,16 +6,11 @@ import Users from 'lucide-react-native/icons/users';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/atoms/Button/Button';
 import { useIsOffline } from '@/store';
-import { useWindowLayout } from '@/theme';
 import { usePhotoActions } from '../PhotoActions/usePhotoActions';
 import { useBottomInset } from '../Screen/useBottomInset';
+import { ActionRow } from './ActionRow/ActionRow';
 import { useStyles } from './styles';
-
-// Below this width, in text units, three buttons fit a row only without icons.
-const MIN_WIDTH_FOR_ICONS = 390;
-const MAX_BUTTON_WIDTH = 180;
 
 const BUTTONS = [
   { actionName: 'savePhotos', labelKey: 'save', icon: Download },
@@ -53,7 +48,6 @@ export const SelectionActions = observer(function SelectionActions({
   const styles = useStyles();
   const isOffline = useIsOffline();
   const bottomInset = useBottomInset();
-  const { width, fontScale } = useWindowLayout();
   const actions = usePhotoActions({ album, onComplete: keepFailedSelected });
 
   function keepFailedSelected({ failed }) {
@@ -70,11 +64,16 @@ export const SelectionActions = observer(function SelectionActions({
 
   const selectedPhotos = selection.filterSelected(photos);
   const permissions = actions.getPermissions(selectedPhotos);
-  const permittedButtons = BUTTONS.filter(
+  const buttons = BUTTONS.filter(
     ({ permission }) => !permission || permissions[permission],
-  );
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
-  const maxWidth = permittedButtons.length * MAX_BUTTON_WIDTH * fontScale;
+  ).map(({ actionName, labelKey, icon, variant }) => ({
+    label: t(`actions.${labelKey}`),
+    icon,
+    variant,
+    isBusy: actions.pendingActionName === actionName,
+    isDisabled: isOffline || isOtherActionPending(actionName),
+    onPress: () => actions[actionName](selectedPhotos),
+  }));
 
   return (
     <>
@@ -83,22 +82,7 @@ export const SelectionActions = observer(function SelectionActions({
           onLayout={onLayout}
           style={[styles.actionLayer, { bottom: bottomInset }]}
         >
-          <View role="toolbar" style={[styles.actions, { maxWidth }]}>
-            {permittedButtons.map(({ actionName, labelKey, icon, variant }) => (
-              <Button
-                key={actionName}
-                isCompact
-                isRaised
-                variant={variant}
-                icon={hasIcons ? icon : undefined}
-                label={t(`actions.${labelKey}`)}
-                isBusy={actions.pendingActionName === actionName}
-                isDisabled={isOffline || isOtherActionPending(actionName)}
-                onPress={() => actions[actionName](selectedPhotos)}
-                style={styles.action}
-              />
-            ))}
-          </View>
+          <ActionRow buttons={buttons} />
         </View>
       )}
       {actions.overlay}

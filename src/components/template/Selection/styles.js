@@ -24,15 +24,5 @@ export const useStyles = createStyleHook(
       paddingVertical: spacing.medium,
       pointerEvents: 'box-none',
     },
-    // The destructive actions come last, so they wrap furthest from the thumb.
-    actions: {
-      width: '100%',
-      flexDirection: 'row',
-      flexWrap: 'wrap-reverse',
-      columnGap: spacing.medium,
-      rowGap: spacing.tiny,
-      pointerEvents: 'box-none',
-    },
-    action: { flexGrow: 1, maxWidth: '100%' },
   }),
 );

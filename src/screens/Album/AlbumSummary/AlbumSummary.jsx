@@ -8,6 +8,7 @@ import { useAddPhotos } from '@/components/template/AddPhotos/useAddPhotos';
 import { useIsOffline, useStores } from '@/store';
 import { useWindowLayout } from '@/theme';
 import { useFormatters } from '@/utils/useFormatters';
+import { DetailList } from './DetailList';
 import { useStyles } from './styles';
 
 // A longer title takes the smaller type, so that it does not fill the screen.
@@ -50,9 +51,7 @@ export function AlbumSummary({ album }) {
             {album.title}
           </Text>
         </View>
-        <Text color="textMuted" style={styles.details}>
-          {details.filter(Boolean).join(' · ')}
-        </Text>
+        <DetailList details={details.filter(Boolean)} />
       </View>
       <View style={styles.buttons}>
         <Button

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Print, RemoteImage, Skeleton, Text } from '@/components/atoms';
-import { useFacetCoverQuery } from '@/services';
 import { useWindowLayout } from '@/theme';
 import { useStyles } from './styles';
 
@@ -16,18 +15,10 @@ function useTileWidth() {
   return isTablet ? TILE_WIDTHS.tablet : TILE_WIDTHS.phone * scale;
 }
 
-/** A print of the newest photo whose `filterName` is `value`. */
-export function SuggestionTile({
-  index,
-  filterName,
-  value,
-  photoCount,
-  onPress,
-}) {
+export function SuggestionTile({ index, value, photoCount, cover, onPress }) {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const width = useTileWidth();
-  const { data: cover } = useFacetCoverQuery({ [filterName]: value });
   const countLabel = t('photoCount', { count: photoCount });
 
   return (
@@ -41,13 +32,11 @@ export function SuggestionTile({
         tiltDegrees={TILT_DEGREES[index % TILT_DEGREES.length]}
         style={styles.print}
       >
-        {cover && (
-          <RemoteImage
-            path={cover.thumbUrl}
-            thumbHash={cover.thumbHash}
-            style={styles.image}
-          />
-        )}
+        <RemoteImage
+          path={cover.thumbUrl}
+          thumbHash={cover.thumbHash}
+          style={styles.image}
+        />
       </Print>
       <Text variant="bodyBold" numberOfLines={1}>
         {value}

@@ -1,3 +1,4 @@
+import { MAX_SUGGESTED_VALUES } from '@homeroll/common/limits';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -8,15 +9,14 @@ import {
   SectionHeading,
   usePullToRefresh,
 } from '@/components/molecules';
-import { useFacetsQuery } from '@/services';
+import { useSearchSuggestionsQuery } from '@/services';
 import { FACET_KEYS } from '../facets';
 import { useStyles } from './styles';
 import { SuggestionTile, SuggestionTileSkeleton } from './SuggestionTile';
 
 const SUGGESTED_FILTER_NAMES = ['person', 'place', 'year'];
-const MAX_TILE_COUNT = 8;
 
-function SuggestionRow({ filterName, facetValues, onChoose, onSeeAll }) {
+function SuggestionRow({ filterName, suggestions, onChoose, onSeeAll }) {
   const { t } = useTranslation('search');
   const styles = useStyles();
   const title = t(`suggestions.${filterName}`);
@@ -27,7 +27,7 @@ function SuggestionRow({ filterName, facetValues, onChoose, onSeeAll }) {
         title={title}
         style={styles.heading}
         action={
-          facetValues?.length > MAX_TILE_COUNT && (
+          suggestions?.length === MAX_SUGGESTED_VALUES && (
             <Button
               variant="link"
               label={t('suggestions.seeAll')}
@@ -43,20 +43,16 @@ function SuggestionRow({ filterName, facetValues, onChoose, onSeeAll }) {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tiles}
       >
-        {facetValues
-          ? facetValues
-              .slice(0, MAX_TILE_COUNT)
-              .map(({ value, photoCount }, index) => (
-                <SuggestionTile
-                  key={value}
-                  index={index}
-                  filterName={filterName}
-                  value={value}
-                  photoCount={photoCount}
-                  onPress={() => onChoose(filterName, value)}
-                />
-              ))
-          : Array.from({ length: MAX_TILE_COUNT }, (_, index) => (
+        {suggestions
+          ? suggestions.map((suggestion, index) => (
+              <SuggestionTile
+                key={suggestion.value}
+                {...suggestion}
+                index={index}
+                onPress={() => onChoose(filterName, suggestion.value)}
+              />
+            ))
+          : Array.from({ length: MAX_SUGGESTED_VALUES }, (_, index) => (
               <SuggestionTileSkeleton key={index} />
             ))}
       </ScrollView>
@@ -68,10 +64,10 @@ function SuggestionRow({ filterName, facetValues, onChoose, onSeeAll }) {
 export function Suggestions({ onChoose, onSeeAll }) {
   const { t } = useTranslation('search');
   const styles = useStyles();
-  const { data: facets, error, isFetching, refetch } = useFacetsQuery({});
+  const { data, error, isFetching, refetch } = useSearchSuggestionsQuery();
   const refreshControl = usePullToRefresh(refetch);
 
-  if (!facets && error) {
+  if (!data && error) {
     return (
       <ErrorState error={error} isRetrying={isFetching} onRetry={refetch} />
     );
@@ -79,8 +75,8 @@ export function Suggestions({ onChoose, onSeeAll }) {
 
   const rows = SUGGESTED_FILTER_NAMES.map(filterName => ({
     filterName,
-    facetValues: facets?.[FACET_KEYS[filterName]],
-  })).filter(({ facetValues }) => facetValues?.length !== 0);
+    suggestions: data?.[FACET_KEYS[filterName]],
+  })).filter(({ suggestions }) => suggestions?.length !== 0);
 
   if (rows.length === 0) {
     return (

@@ -10,8 +10,8 @@ import {
   Sheet,
   TextField,
 } from '@/components/molecules';
-import { useConfirm, useToast } from '@/components/template';
-import { useUpdatePhotoMutation } from '@/services';
+import { useConfirmedClose, useToast } from '@/components/template';
+import { useUpdateTakenAtMutation } from '@/services';
 import { useIsOffline } from '@/store';
 import { getErrorMessage } from '@/utils/errors';
 import { buildTakenAt, dateFormSchema, getFormValues } from './takenAt';
@@ -21,10 +21,9 @@ const MINIMUM_DATE = new Date(MIN_YEAR, 0, 1);
 /** A sheet, open while mounted, that corrects when `photo` was taken. */
 export function DateEditor({ photo, onClose }) {
   const { t } = useTranslation('viewer');
-  const confirm = useConfirm();
   const showToast = useToast();
   const isOffline = useIsOffline();
-  const photoUpdate = useUpdatePhotoMutation();
+  const takenAtMutation = useUpdateTakenAtMutation();
   const {
     control,
     handleSubmit,
@@ -34,9 +33,10 @@ export function DateEditor({ photo, onClose }) {
     defaultValues: getFormValues(photo.takenAt),
   });
   const hasDate = useWatch({ control, name: 'date' }) !== null;
+  const closeEditor = useConfirmedClose(isDirty, onClose);
 
   const saveDate = handleSubmit(values =>
-    photoUpdate.mutate(
+    takenAtMutation.mutate(
       { photoId: photo.id, takenAt: buildTakenAt(values, photo.takenAt) },
       {
         onSuccess: () => {
@@ -47,36 +47,23 @@ export function DateEditor({ photo, onClose }) {
     ),
   );
 
-  async function confirmClose() {
-    const canClose =
-      !isDirty ||
-      (await confirm({
-        title: t('date.discardTitle'),
-        confirmLabel: t('date.discard'),
-        isDestructive: true,
-      }));
-    if (canClose) {
-      onClose();
-    }
-  }
-
   return (
     <Sheet
       isVisible
       title={t('date.title')}
-      onClose={confirmClose}
+      onClose={closeEditor}
       footer={
         <Button
           variant="primary"
           label={t('common:save')}
-          isBusy={photoUpdate.isPending}
+          isBusy={takenAtMutation.isPending}
           isDisabled={isOffline}
           onPress={saveDate}
         />
       }
     >
-      {photoUpdate.error && (
-        <ErrorMessage message={getErrorMessage(t, photoUpdate.error)} />
+      {takenAtMutation.error && (
+        <ErrorMessage message={getErrorMessage(t, takenAtMutation.error)} />
       )}
       <Controller
         control={control}

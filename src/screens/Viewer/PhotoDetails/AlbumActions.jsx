@@ -1,5 +1,5 @@
-import FolderMinus from 'lucide-react-native/icons/folder-minus';
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import ImageMinus from 'lucide-react-native/icons/image-minus';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,13 +18,13 @@ export function AlbumActions({ photo, album, actions }) {
   const showToast = useToast();
   const isOffline = useIsOffline();
   const { userId } = useStores().session;
-  const albumUpdate = useUpdateAlbumMutation(album?.id);
+  const albumMutation = useUpdateAlbumMutation(album?.id);
   const { canRemove, canAddToAlbum } = actions.getPermissions([photo]);
   const isCover = album?.coverPhotoIds[0] === photo.id;
 
   async function makeCover() {
     try {
-      await albumUpdate.mutateAsync({ coverPhotoIds: [photo.id] });
+      await albumMutation.mutateAsync({ coverPhotoIds: [photo.id] });
       showToast(t('cover.saved'));
     } catch (error) {
       showToast(getErrorMessage(t, error), { isError: true });
@@ -35,17 +35,17 @@ export function AlbumActions({ photo, album, actions }) {
     album?.ownerId === userId && {
       icon: Star,
       title: isCover ? t('cover.current') : t('cover.make'),
-      isDisabled: isOffline || isCover || albumUpdate.isPending,
+      isDisabled: isOffline || isCover || albumMutation.isPending,
       onPress: makeCover,
     },
     canAddToAlbum && {
-      icon: FolderPlus,
+      icon: ImagePlus,
       title: t('info.addToAlbum'),
       isDisabled: isOffline,
       onPress: () => actions.addToAlbum([photo]),
     },
     canRemove && {
-      icon: FolderMinus,
+      icon: ImageMinus,
       title: t('info.removeFromAlbum'),
       isDisabled: isOffline,
       onPress: () => actions.removeFromAlbum([photo]),

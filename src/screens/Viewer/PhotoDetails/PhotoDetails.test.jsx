@@ -1,16 +1,31 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { ANIMATION_DURATION_MS } from '@homeroll/common/designTokens';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../../test/jest/apiStub';
 import {
   buildAlbum,
   buildPhoto,
   OTHER_USER,
 } from '../../../../test/jest/fixtures';
-import { pressButton, renderViewer } from '../../../../test/jest/viewer';
+import { pressButton } from '../../../../test/jest/press';
+import { renderViewer } from '../../../../test/jest/viewer';
+
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+// The sheet's animation sets state, so it must end within the same act call.
+function moveSheet(startMoving) {
+  return act(async () => {
+    startMoving();
+    await jest.advanceTimersByTimeAsync(2 * ANIMATION_DURATION_MS);
+  });
+}
 
 describe('info sheet', () => {
   async function renderDetails(photo, options) {
     const result = await renderViewer({ photos: [photo], ...options });
-    pressButton('Details');
+    await moveSheet(() =>
+      fireEvent.press(screen.getByRole('button', { name: 'Details' })),
+    );
     return result;
   }
 
@@ -19,6 +34,14 @@ describe('info sheet', () => {
 
     expect(screen.getByText('Added by you')).toBeOnTheScreen();
     expect(screen.queryByRole('img', { name: /^Map/ })).toBeNull();
+  });
+
+  test("closes on Android's back button", async () => {
+    const { platform } = await renderDetails(buildPhoto());
+
+    await moveSheet(() => platform.backButton.press());
+
+    expect(screen.getByRole('button', { name: 'Details' })).toBeCollapsed();
   });
 
   test.each([
@@ -35,7 +58,7 @@ describe('info sheet', () => {
       }),
     );
 
-    pressButton(`Search for ${fact}`);
+    await pressButton(`Search for ${fact}`);
 
     expect(navigationRef.getCurrentRoute().params).toEqual({
       screen: 'Search',
@@ -51,7 +74,7 @@ describe('info sheet', () => {
       routes: { 'PATCH /albums/:id': album },
     });
 
-    pressButton('Make it the cover');
+    await pressButton('Make it the cover');
 
     await screen.findByText('Cover changed');
     expect(server.getRequests('PATCH /albums/:id')[0].body).toEqual({
@@ -72,9 +95,9 @@ describe('info sheet', () => {
       const result = await renderDetails(buildPhoto(), {
         routes: { 'PATCH /photos/:id': response },
       });
-      pressButton('Change date and time');
+      await pressButton('Change date and time');
       fireEvent.changeText(screen.getByLabelText('Time'), time);
-      pressButton('Save');
+      await pressButton('Save');
       return result;
     }
 

@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import Share2 from 'lucide-react-native/icons/share-2';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { Button, IconButton, ProgressBar, Text } from '@/components/atoms';
@@ -53,8 +53,9 @@ export function Toolbar({ photo, actions, isVisible, ...barProps }) {
       />
       {actions.getPermissions([photo]).canDelete && (
         <IconButton
-          icon={Trash2}
+          icon={Trash}
           accessibilityLabel={t('common:delete')}
+          isBusy={actions.pendingActionName === 'deletePhotos'}
           isDisabled={isOffline}
           onPress={() => actions.deletePhotos([photo])}
         />

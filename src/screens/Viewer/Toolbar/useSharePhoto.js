@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components/template';
-import { useApi } from '@/services';
+import { downloadPhoto, useApi } from '@/services';
 import { usePlatform } from '@/store';
 import { getErrorMessage } from '@/utils/errors';
 
 /**
- * Downloads the original of `photo` and opens the system share sheet.
+ * Opens the system share sheet with the display rendition of `photo`, because
+ * the original would disclose its GPS position to the receiver.
  * `progress` is null unless a download is running. Paging cancels it.
  */
 export function useSharePhoto(photo) {
@@ -19,15 +20,14 @@ export function useSharePhoto(photo) {
 
   useEffect(() => () => controllerRef.current?.abort(), [photo.id]);
 
-  async function downloadOriginal(signal) {
+  async function downloadRendition(signal) {
     setProgress(0);
     try {
       // The receiving app reads a file after the share sheet has closed, so the
       // previous download can be deleted only now.
       await fileSystem.clearTemporaryFiles();
-      return await api.downloadFile({
-        path: photo.originalUrl,
-        fileName: photo.fileName,
+      return await downloadPhoto(api, photo, {
+        isRendition: true,
         onProgress: fraction => signal.aborted || setProgress(fraction),
         signal,
       });
@@ -40,8 +40,7 @@ export function useSharePhoto(photo) {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     try {
-      const path = await downloadOriginal(signal);
-      await shareSheet.shareFile({ path, mimeType: photo.mimeType });
+      await shareSheet.shareFile(await downloadRendition(signal));
     } catch (error) {
       if (!signal.aborted) {
         showToast(getErrorMessage(t, error), { isError: true });

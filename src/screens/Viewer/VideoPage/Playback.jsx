@@ -3,9 +3,9 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useMediaSource, usePhotoQuery } from '@/services';
+import { useMediaSource, useRenditionPolling } from '@/services';
 import { useIsOffline } from '@/store';
-import { Notice } from '../Notice/Notice';
+import { MediaNotice } from '../MediaNotice/MediaNotice';
 import { Player } from './Player';
 import { useStyles } from './styles';
 
@@ -20,17 +20,17 @@ export function Playback({ photo, size }) {
   const path = photo.isDisplayReady ? photo.displayUrl : photo.originalUrl;
   const media = useMediaSource(path);
   const positionSecRef = useRef(0);
-  usePhotoQuery(photo.id, { enabled: !photo.isDisplayReady });
+  useRenditionPolling(photo.id, { enabled: !photo.isDisplayReady });
 
   function renderFailure() {
     if (isOffline) {
-      return <Notice icon={CloudOff} message={t('video.offline')} />;
+      return <MediaNotice icon={CloudOff} message={t('video.offline')} />;
     }
     if (!photo.isDisplayReady) {
-      return <Notice message={t('video.processing')} />;
+      return <MediaNotice message={t('video.processing')} />;
     }
     return (
-      <Notice
+      <MediaNotice
         icon={VideoOff}
         message={t('video.failed')}
         onRetry={media.retry}

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RemoteImage } from '@/components/atoms';
-import { formatPhotoCaption } from '@/utils/formatPhotoCaption';
-import { useFormatters } from '@/utils/useFormatters';
 import { fitPhoto } from '../layout';
+import { useCaption } from '../useCaption';
 import { Playback } from './Playback';
 import { useStyles } from './styles';
 
@@ -14,7 +13,7 @@ const MIN_PLAYER_WIDTH = 320;
 export function VideoPage({ photo, rect, isActive }) {
   const { t } = useTranslation('viewer');
   const styles = useStyles();
-  const formatters = useFormatters();
+  const caption = useCaption(photo);
   const size = fitPhoto(photo, rect);
   const playerWidth = Math.min(
     Math.max(size.width, MIN_PLAYER_WIDTH),
@@ -23,13 +22,7 @@ export function VideoPage({ photo, rect, isActive }) {
 
   return (
     <View style={styles.centeredLayer}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('videoLabel', {
-          caption: formatPhotoCaption(photo, formatters) || t('info.undated'),
-        })}
-      >
+      <View accessible role="img" aria-label={t('videoLabel', { caption })}>
         <RemoteImage
           path={photo.thumbUrl}
           thumbHash={photo.thumbHash}

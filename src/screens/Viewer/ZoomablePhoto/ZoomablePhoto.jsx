@@ -6,11 +6,10 @@ import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { RemoteImage } from '@/components/atoms';
 import { useMediaSource } from '@/services';
 import { useIsOffline } from '@/store';
-import { formatPhotoCaption } from '@/utils/formatPhotoCaption';
-import { useFormatters } from '@/utils/useFormatters';
 import { fitPhoto } from '../layout';
-import { Notice } from '../Notice/Notice';
+import { MediaNotice } from '../MediaNotice/MediaNotice';
 import { DRAG_THRESHOLD } from '../snapping';
+import { useCaption } from '../useCaption';
 import { ImageLayer } from './ImageLayer';
 import { OriginalLayer } from './OriginalLayer';
 import { getDisplaySize, getOriginalThreshold } from './renditions';
@@ -35,7 +34,7 @@ export function ZoomablePhoto({
 }) {
   const { t } = useTranslation('viewer');
   const styles = useStyles();
-  const formatters = useFormatters();
+  const caption = useCaption(photo);
   const isOffline = useIsOffline();
   const display = useMediaSource(photo.displayUrl);
   const size = fitPhoto(photo, layout.windowRect);
@@ -75,10 +74,7 @@ export function ZoomablePhoto({
             <View
               accessible
               role="img"
-              aria-label={t('photoLabel', {
-                caption:
-                  formatPhotoCaption(photo, formatters) || t('info.undated'),
-              })}
+              aria-label={t('photoLabel', { caption })}
               accessibilityActions={[{ name: 'activate' }]}
               onAccessibilityAction={onTap}
               style={[styles.frame, size]}
@@ -102,7 +98,7 @@ export function ZoomablePhoto({
       </GestureDetector>
       {display.hasFailed && !isOffline && (
         <View style={[styles.noticeArea, layout.clearRect]}>
-          <Notice
+          <MediaNotice
             icon={ImageOff}
             message={t('photoFailed')}
             onRetry={display.retry}

@@ -4,7 +4,7 @@ import { Button, Icon, Spinner, Text } from '@/components/atoms';
 import { useStyles } from './styles';
 
 /** A message over a photo or poster. Without `icon` it shows a spinner. */
-export function Notice({ icon, message, onRetry }) {
+export function MediaNotice({ icon, message, onRetry }) {
   const { t } = useTranslation('common');
   const styles = useStyles();
 
