@@ -9,7 +9,7 @@ import { buildLines } from '../src/journey/lines.js';
 import { buildMapStyle } from '../src/journey/mapStyle.js';
 import { layoutMarkers } from '../src/journey/markers.js';
 import { projectToWorld } from '../src/journey/mercator.js';
-import { buildRoute, getJourneyDistanceKm } from '../src/journey/route.js';
+import { buildDraftRoute, getJourneyDistanceKm } from '../src/journey/route.js';
 import { getWorldSize } from '../src/journey/worldPoints.js';
 import { LEG_MODES } from '../src/schemas/album.js';
 
@@ -34,14 +34,7 @@ const stopsArbitrary = fc.array(
 );
 
 function createRoute(stops, mode = 'plane') {
-  const legs = stops.slice(1).map((to, index) => ({
-    mode,
-    geometry:
-      mode === 'plane'
-        ? null
-        : [stops[index], to].map(({ lon, lat }) => [lon, lat]),
-  }));
-  return buildRoute({ stops, legs });
+  return buildDraftRoute({ stops, legModes: stops.slice(1).map(() => mode) });
 }
 
 function getTexts(markers, kind) {
@@ -141,6 +134,14 @@ describe('fitRoute', () => {
   test('shows the region around a single stop', () => {
     const { camera } = fitRoute(createRoute([LISBON]), SIZE);
     assert.equal(camera.zoom, SINGLE_PLACE_ZOOM);
+  });
+
+  test('enlarges no tile by more than 11%, whatever the height', () => {
+    const route = createRoute([LISBON, PORTO], 'car');
+    for (let height = 240; height < 480; height += 8) {
+      const { zoom } = fitRoute(route, { ...SIZE, height }).camera;
+      assert.ok(2 ** (zoom - Math.round(zoom)) < 1.11);
+    }
   });
 
   test('keeps every marker in view', () => {

@@ -9,12 +9,13 @@ const MAX_FITTED_ZOOM = 10;
 // Shows enough coast and towns around a lone place to recognise the region.
 export const SINGLE_PLACE_ZOOM = 8;
 
-// The candidates trade zoom for room for labels and controls.
+// The candidates trade zoom for room for labels and controls. The earlier one
+// wins a tie, and labels prefer the right side.
 const PADDINGS = [
   { left: 40, right: 40, top: 30, bottom: 40 },
+  { left: 40, right: 108, top: 30, bottom: 72 },
   { left: 40, right: 40, top: 30, bottom: 72 },
   { left: 68, right: 68, top: 44, bottom: 72 },
-  { left: 40, right: 108, top: 30, bottom: 72 },
   { left: 100, right: 108, top: 68, bottom: 72 },
 ];
 
@@ -25,15 +26,30 @@ const ZOOM_WEIGHT = 0.9;
 const PADDING_GROWTH = 0.14;
 const PHONE_MAP_SIZE = 390;
 
+// A map scales the tiles of the nearest whole zoom, so between these fractions
+// of a level their names and coastlines are enlarged by up to 41%.
+const MAX_ENLARGED_FRACTION = 0.15;
+const MIN_REDUCED_FRACTION = 0.52;
+// From this fraction, the padding has room for MIN_REDUCED_FRACTION.
+const ZOOM_IN_FRACTION = 0.4;
+
 const EDGE_MARGIN = 4;
 const POINT_CLEARANCE = 14;
+
+function avoidEnlargedTiles(zoom) {
+  const level = Math.floor(zoom);
+  return zoom - level < ZOOM_IN_FRACTION
+    ? Math.min(zoom, level + MAX_ENLARGED_FRACTION)
+    : Math.max(zoom, level + MIN_REDUCED_FRACTION);
+}
 
 function getFittedZoom(bounds, width, height) {
   if (bounds.width === 0 && bounds.height === 0) {
     return SINGLE_PLACE_ZOOM;
   }
   const worldSize = Math.min(width / bounds.width, height / bounds.height);
-  return Math.min(Math.log2(worldSize / TILE_SIZE), MAX_FITTED_ZOOM);
+  const zoom = avoidEnlargedTiles(Math.log2(worldSize / TILE_SIZE));
+  return Math.min(zoom, MAX_FITTED_ZOOM);
 }
 
 function getInnerSize(size, padding) {

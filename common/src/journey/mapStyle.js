@@ -2,7 +2,7 @@ import { colorsByScheme } from '../designTokens.js';
 import { TILE_SIZE } from './mercator.js';
 
 // Fades the basemap into the water colour, so that the route stands out.
-export const TILE_OPACITY = 0.75;
+export const TILE_OPACITY = 0.9;
 
 // MapLibre counts zoom in tiles of 512 points, twice TILE_SIZE.
 export const toMapLibreZoom = zoom => zoom - 1;
