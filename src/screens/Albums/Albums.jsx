@@ -20,7 +20,7 @@ const GROUPINGS = ['year', 'place'];
 export function AlbumsScreen({ navigation }) {
   const { t } = useTranslation('albums');
   const isOffline = useIsOffline();
-  const { data: albums, error, refetch } = useAlbumsQuery();
+  const { data: albums, error, isFetching, refetch } = useAlbumsQuery();
   const refreshControl = usePullToRefresh(refetch);
   const [grouping, setGrouping] = useState('year');
 
@@ -36,7 +36,12 @@ export function AlbumsScreen({ navigation }) {
   function renderContent() {
     if (!albums) {
       return error ? (
-        <ErrorState title={t('loadFailed')} error={error} onRetry={refetch} />
+        <ErrorState
+          title={t('loadFailed')}
+          error={error}
+          isRetrying={isFetching}
+          onRetry={refetch}
+        />
       ) : (
         <AlbumListSkeleton />
       );

@@ -16,23 +16,28 @@ function groupAlbums(albums, getTitle) {
   return [...groupsByKey.values()];
 }
 
+function moveUntitledGroupToEnd(groups) {
+  return [
+    ...groups.filter(group => group.title !== null),
+    ...groups.filter(group => group.title === null),
+  ];
+}
+
 /**
  * Groups `albums`, which are in number order, by the year of startDate. The
- * undated group is not moved to the end, so that a new, empty album is on top.
+ * undated group is last, unless it holds album #1: a new, empty album is on top.
  */
 export function groupAlbumsByYear(albums) {
-  return groupAlbums(albums, album => album.startDate?.slice(0, 4));
+  const groups = groupAlbums(albums, album => album.startDate?.slice(0, 4));
+  return groups[0]?.title === null ? groups : moveUntitledGroupToEnd(groups);
 }
 
 /** Groups by placeName in the alphabetical order of `locale`, unknown last. */
 export function groupAlbumsByPlace(albums, locale) {
   const collator = new Intl.Collator(locale);
   const groups = groupAlbums(albums, album => album.placeName);
-  const namedGroups = groups
-    .filter(group => group.title !== null)
-    .sort((first, second) => collator.compare(first.title, second.title));
-
-  return [...namedGroups, ...groups.filter(group => group.title === null)];
+  groups.sort((first, second) => collator.compare(first.key, second.key));
+  return moveUntitledGroupToEnd(groups);
 }
 
 function createGroupRows({ key, title, albums }, columnCount) {

@@ -31,7 +31,17 @@ test('groups albums by the year of their start date', () => {
   ]);
 });
 
-test('puts the undated group at the position of its first album', () => {
+test('puts the undated group after the years, with its numbers', () => {
+  const albums = buildAlbums('startDate', ['2023-08-08', null, '2019-12-31']);
+
+  expect(summarizeGroups(groupAlbumsByYear(albums))).toEqual([
+    ['2023', [1]],
+    ['2019', [3]],
+    [null, [2]],
+  ]);
+});
+
+test('puts the undated group first when it holds album #1', () => {
   const albums = buildAlbums('startDate', [null, '2023-08-08', null]);
 
   expect(summarizeGroups(groupAlbumsByYear(albums))).toEqual([
