@@ -6,6 +6,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React's development build captures a stack for each element that it creates,
+// and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 // Development warnings that libraries print about their own code.
 const LIBRARY_WARNINGS = [
   /InteractionManager has been deprecated/,
