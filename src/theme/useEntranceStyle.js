@@ -8,14 +8,17 @@ import {
 
 /**
  * Returns an animated style that fades in on mount while moving from `offsetY`
- * to 0. withTiming jumps to the end when the system asks for reduced motion.
+ * to 0, and reverses while `isExiting`. withTiming jumps to the end when the
+ * system asks for reduced motion.
  */
-export function useEntranceStyle(offsetY) {
+export function useEntranceStyle(offsetY, isExiting = false) {
   const progress = useSharedValue(0);
 
   useEffect(() => {
-    progress.set(withTiming(1, { duration: ANIMATION_DURATION_MS }));
-  }, [progress]);
+    progress.set(
+      withTiming(isExiting ? 0 : 1, { duration: ANIMATION_DURATION_MS }),
+    );
+  }, [progress, isExiting]);
 
   return useAnimatedStyle(() => ({
     opacity: progress.get(),

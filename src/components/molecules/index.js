@@ -1,3 +1,4 @@
+export { Columns } from './Columns/Columns';
 export { DateField } from './DateField/DateField';
 export { EmptyState } from './EmptyState/EmptyState';
 export { ErrorMessage } from './ErrorMessage/ErrorMessage';
@@ -9,4 +10,5 @@ export { usePullToRefresh } from './PullToRefresh/usePullToRefresh';
 export { SectionHeading } from './SectionHeading/SectionHeading';
 export { SegmentedControl } from './SegmentedControl/SegmentedControl';
 export { Sheet } from './Sheet/Sheet';
+export { SheetPresence } from './SheetPresence/SheetPresence';
 export { TextField } from './TextField/TextField';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Skeleton } from '@/components/atoms';
-import { ErrorState } from '@/components/molecules';
+import { Columns, ErrorState } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
 import { useAlbumQuery } from '@/services';
 import { AlbumEditor } from './AlbumEditor/AlbumEditor';
@@ -37,13 +37,15 @@ export function AlbumFormScreen({ navigation, route }) {
     );
   }
   return (
-    <Screen header={header} isScrollable>
-      {SKELETON_FIELDS.map(field => (
-        <View key={field} style={styles.skeletonField}>
-          <Skeleton style={styles.skeletonLabel} />
-          <Skeleton style={styles.skeletonInput} />
-        </View>
-      ))}
+    <Screen header={header} isScrollable hasColumns>
+      <Columns
+        left={SKELETON_FIELDS.map(field => (
+          <View key={field} style={styles.skeletonField}>
+            <Skeleton style={styles.skeletonLabel} />
+            <Skeleton style={styles.skeletonInput} />
+          </View>
+        ))}
+      />
     </Screen>
   );
 }

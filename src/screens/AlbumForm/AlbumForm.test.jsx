@@ -7,6 +7,7 @@ import {
   LISBON,
   PORTO,
 } from '../../../test/jest/journeys';
+import { pressButton, pressControl } from '../../../test/jest/press';
 import { renderScreen } from '../../../test/jest/render';
 import { AlbumFormScreen } from './AlbumForm';
 
@@ -51,13 +52,6 @@ async function renderForm(params) {
 
 const renderEditForm = () => renderForm({ albumId: ALBUM.id });
 
-async function press(name, role = 'button') {
-  const element = await screen.findByRole(role, { name });
-  await act(async () => {
-    fireEvent.press(element);
-  });
-}
-
 function typeText(label, text) {
   return act(async () =>
     fireEvent.changeText(screen.getByLabelText(label), text),
@@ -65,14 +59,14 @@ function typeText(label, text) {
 }
 
 async function pickDate(label, date) {
-  await press(new RegExp(`^${label}`));
+  await pressButton(new RegExp(`^${label}`));
   fireEvent(screen.getByTestId('date-picker'), 'change', date);
   fireEvent.press(screen.getAllByRole('button', { name: 'Done' })[0]);
 }
 
 /** Presses Save and returns the body of the request to `route`. */
 async function saveAlbum(route = 'PATCH /albums/:id') {
-  await press('Save');
+  await pressButton('Save');
   await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
   await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
   return server.getRequests(route)[0].body;
@@ -101,7 +95,7 @@ describe('saving', () => {
   ])('refuses a name that is %s', async (_, title, expectedMessage) => {
     await renderForm();
     await typeText('Name', title);
-    await press('Save');
+    await pressButton('Save');
     expect(await screen.findByText(expectedMessage)).toBeTruthy();
   });
 
@@ -111,7 +105,7 @@ describe('saving', () => {
     });
     await renderForm();
     await typeText('Name', 'Coast 2023');
-    await press('Save');
+    await pressButton('Save');
     await screen.findByText('Not saved yet');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Coast 2023');
   });
@@ -126,7 +120,7 @@ describe('saving', () => {
 describe('leaving', () => {
   test('closes an unchanged form at once', async () => {
     const { navigationRef } = await renderEditForm();
-    await press('Close');
+    await pressButton('Close');
     expect(navigationRef.getCurrentRoute().name).toBe('Tabs');
   });
 
@@ -137,9 +131,9 @@ describe('leaving', () => {
     'asks about changes, and "%s" leads to %s',
     async (answer, expectedRoute) => {
       const { navigationRef } = await renderEditForm();
-      await press('Train', 'radio');
-      await press('Close');
-      await press(answer);
+      await pressControl('radio', 'Train');
+      await pressButton('Close');
+      await pressButton(answer);
       expect(navigationRef.getCurrentRoute().name).toBe(expectedRoute);
     },
   );
@@ -148,8 +142,8 @@ describe('leaving', () => {
 describe('fields', () => {
   test('a place from the search has coordinates', async () => {
     await renderEditForm();
-    await press('Place, Portugal');
-    await press(/^Coimbra/);
+    await pressButton('Place, Portugal');
+    await pressButton(/^Coimbra/);
     expect(await saveAlbum()).toEqual({
       placeName: 'Coimbra',
       placeLat: COIMBRA.lat,
@@ -157,11 +151,20 @@ describe('fields', () => {
     });
   });
 
+  test('the search lists every kind of place', async () => {
+    const kinds = ['town', 'region', 'country', 'airport'];
+    const places = kinds.map(kind => ({ ...COIMBRA, kind }));
+    stubApi({ 'GET /places': { places } });
+    await renderEditForm();
+    await pressButton('Place, Portugal');
+    expect(await screen.findAllByText('Coimbra')).toHaveLength(kinds.length);
+  });
+
   test('a place can be free text', async () => {
     await renderEditForm();
-    await press('Place, Portugal');
+    await pressButton('Place, Portugal');
     await typeText('Search places', 'The garden');
-    await press(/^Use “The garden”/);
+    await pressButton(/^Use “The garden”/);
     expect(await saveAlbum()).toEqual({
       placeName: 'The garden',
       placeLat: null,
@@ -172,9 +175,9 @@ describe('fields', () => {
   test('a first day after the last day clears the last day', async () => {
     stubApi({ 'GET /albums/:id': { ...ALBUM, hasCustomDates: true } });
     await renderEditForm();
-    await press(/^Dates/);
+    await pressButton(/^Dates/);
     await pickDate('First day', new Date(2023, 8, 1));
-    await press('Done');
+    await pressButton('Done');
     expect(await saveAlbum()).toEqual({
       startDate: '2023-09-01',
       endDate: null,
@@ -184,15 +187,15 @@ describe('fields', () => {
   test('cleared dates come from the photos again', async () => {
     stubApi({ 'GET /albums/:id': { ...ALBUM, hasCustomDates: true } });
     await renderEditForm();
-    await press('Clear Dates');
+    await pressButton('Clear Dates');
     expect(await saveAlbum()).toEqual({ startDate: null, endDate: null });
   });
 
   test('chosen members become the audience', async () => {
     await renderEditForm();
-    await press('Choose…', 'radio');
-    await press(OTHER_USER.displayName, 'checkbox');
-    await press('Done');
+    await pressControl('radio', 'Choose…');
+    await pressControl('checkbox', OTHER_USER.displayName);
+    await pressButton('Done');
     expect(await saveAlbum()).toEqual({
       audience: 'members',
       memberIds: [OTHER_USER.id],
@@ -201,9 +204,9 @@ describe('fields', () => {
 
   test('an audience of no members is refused', async () => {
     await renderEditForm();
-    await press('Choose…', 'radio');
-    await press('Done');
-    await press('Save');
+    await pressControl('radio', 'Choose…');
+    await pressButton('Done');
+    await pressButton('Save');
     expect(await screen.findByText(/^Choose at least one member/)).toBeTruthy();
   });
 });
@@ -211,9 +214,9 @@ describe('fields', () => {
 describe('journey', () => {
   test('adds a stop from the search', async () => {
     await renderEditForm();
-    await press('Add stop');
+    await pressButton('Add stop');
     await typeText('Search places', 'coim');
-    await press(/^Coimbra/);
+    await pressButton(/^Coimbra/);
     expect((await saveAlbum()).journey).toEqual({
       stops: [LISBON, PORTO, COIMBRA],
       legModes: ['car', 'car'],
@@ -222,13 +225,13 @@ describe('journey', () => {
 
   test('sets the mode of a leg', async () => {
     await renderEditForm();
-    await press('Boat', 'radio');
+    await pressControl('radio', 'Boat');
     expect((await saveAlbum()).journey.legModes).toEqual(['boat']);
   });
 
   test('removes a stop', async () => {
     await renderEditForm();
-    await press('Remove Lisbon');
+    await pressButton('Remove Lisbon');
     expect((await saveAlbum()).journey).toEqual({
       stops: [PORTO],
       legModes: [],
@@ -245,8 +248,8 @@ describe('journey', () => {
 
   test('"Draw from photos" fills the editor without saving', async () => {
     await renderEditForm();
-    await press('Draw from photos');
-    await press('Replace');
+    await pressButton('Draw from photos');
+    await pressButton('Replace');
     expect(await screen.findByLabelText('Stop 1, Coimbra')).toBeTruthy();
     expect(server.getRequests('PATCH /albums/:id')).toEqual([]);
   });
@@ -256,7 +259,7 @@ describe('journey', () => {
       'GET /albums/:id/journey-suggestion': { stops: [], legModes: [] },
     });
     await renderEditForm();
-    await press('Draw from photos');
+    await pressButton('Draw from photos');
     await screen.findByText(/don’t say where they were taken/);
     expect(screen.getByLabelText('Stop 1, Lisbon')).toBeTruthy();
   });

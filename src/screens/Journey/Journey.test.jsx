@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AlbumMap } from '@/components/molecules/AlbumMap/AlbumMap';
 import { createErrorResponse, stubApi } from '../../../test/jest/apiStub';
 import {
@@ -13,15 +13,12 @@ import {
   LISBON,
   PORTO,
 } from '../../../test/jest/journeys';
+import { pressButton } from '../../../test/jest/press';
 import { renderScreen } from '../../../test/jest/render';
 import { JourneyScreen } from './Journey';
 
 const JOURNEY = buildJourney([LISBON, PORTO], ['car']);
 const JOURNEY_MAP_NAME = 'Journey map: Lisbon, Porto. 1 leg · 274 km';
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('AlbumMap', () => {
   function renderAlbumMap(album, photos = []) {
@@ -32,7 +29,7 @@ describe('AlbumMap', () => {
   test('opens the journey full screen on a tap', async () => {
     const album = buildAlbum(JOURNEY);
     const { navigationRef } = await renderAlbumMap(album);
-    pressButton(JOURNEY_MAP_NAME);
+    await pressButton(JOURNEY_MAP_NAME);
     expect(navigationRef.getCurrentRoute()).toMatchObject({
       name: 'Journey',
       params: { albumId: album.id },
@@ -66,7 +63,7 @@ describe('AlbumMap', () => {
 
   test('invites the owner to add a journey', async () => {
     const { navigationRef } = await renderAlbumMap(buildAlbum());
-    pressButton('Add a journey');
+    await pressButton('Add a journey');
     expect(navigationRef.getCurrentRoute().name).toBe('AlbumForm');
   });
 
@@ -101,7 +98,7 @@ describe('JourneyScreen', () => {
 
   test('centres the map on a tapped stop', async () => {
     await renderMap();
-    pressButton('Stop 2, Porto');
+    await pressButton('Stop 2, Porto');
     expect(getMapCanvasProps().camera.center).toEqual([
       expect.closeTo(PORTO.lon),
       expect.closeTo(PORTO.lat),
@@ -111,8 +108,8 @@ describe('JourneyScreen', () => {
   test('returns to the whole journey', async () => {
     await renderMap();
     const fittedCamera = getMapCanvasProps().camera;
-    pressButton('Stop 2, Porto');
-    pressButton('Show the whole map');
+    await pressButton('Stop 2, Porto');
+    await pressButton('Show the whole map');
     expect(getMapCanvasProps().camera).toEqual(fittedCamera);
   });
 

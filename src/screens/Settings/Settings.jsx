@@ -1,36 +1,27 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Skeleton, Text } from '@/components/atoms';
-import { ListRow, SectionHeading } from '@/components/molecules';
+import { Columns, SectionHeading } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
-import { useMeQuery, usePhotosInNoAlbumCountQuery } from '@/services';
+import { useMeQuery } from '@/services';
 import { useStores } from '@/store';
 import { CacheRow } from './CacheRow/CacheRow';
+import { LibrarySection } from './LibrarySection/LibrarySection';
 import { NotificationsRow } from './NotificationsRow/NotificationsRow';
 import { SignOutButton } from './SignOutButton/SignOutButton';
 import { useStyles } from './styles';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
 
-export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
+export const SettingsScreen = observer(function SettingsScreen() {
   const { t } = useTranslation('settings');
   const styles = useStyles();
   const { server } = useStores().session;
-  const { data: me, isPending, refetch: refetchMe } = useMeQuery();
-  const { data: photoCount, refetch: refetchPhotoCount } =
-    usePhotosInNoAlbumCountQuery();
-
-  // A tab stays mounted, and other members' actions change both.
-  useFocusEffect(
-    useCallback(() => {
-      refetchMe({ cancelRefetch: false });
-      refetchPhotoCount({ cancelRefetch: false });
-    }, [refetchMe, refetchPhotoCount]),
-  );
+  const { data: me, isPending, refetch } = useMeQuery();
+  useRefetchOnFocus(refetch);
 
   return (
-    <Screen isScrollable header={<Header title={t('title')} />}>
+    <Screen isScrollable hasColumns header={<Header title={t('title')} />}>
       <View style={styles.user}>
         {me && <Avatar name={me.displayName} />}
         {isPending && <Skeleton style={styles.avatarSkeleton} />}
@@ -43,39 +34,21 @@ export const SettingsScreen = observer(function SettingsScreen({ navigation }) {
         </View>
       </View>
 
-      <View style={styles.section}>
-        <SectionHeading isSmall title={t('thisPhone')} />
-        <NotificationsRow />
-        <CacheRow style={styles.lastRow} />
-      </View>
-
-      <View style={styles.section}>
-        <SectionHeading isSmall title={t('library')} />
-        <ListRow title={t('serverAddress')} subtitle={server.baseUrl} />
-        <ListRow
-          title={t('serverInfo.title')}
-          subtitle={t('serverInfo.version', { version: server.version })}
-          onPress={() => navigation.navigate('ServerInfo')}
-        />
-        <ListRow
-          title={t('photosInNoAlbum')}
-          subtitle={
-            photoCount !== undefined &&
-            t('common:photoCount', { count: photoCount })
-          }
-          onPress={() => navigation.navigate('PhotosInNoAlbum')}
-          style={!me?.hasPassword && styles.lastRow}
-        />
-        {me?.hasPassword && (
-          <ListRow
-            title={t('password.title')}
-            onPress={() => navigation.navigate('ChangePassword')}
-            style={styles.lastRow}
-          />
-        )}
-      </View>
-
-      <SignOutButton />
+      <Columns
+        left={
+          <View style={styles.section}>
+            <SectionHeading isSmall title={t('thisPhone')} />
+            <NotificationsRow />
+            <CacheRow style={styles.lastRow} />
+          </View>
+        }
+        right={
+          <>
+            <LibrarySection hasPassword={me?.hasPassword} />
+            <SignOutButton />
+          </>
+        }
+      />
     </Screen>
   );
 });

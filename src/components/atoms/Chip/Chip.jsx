@@ -14,7 +14,6 @@ export function Chip({
   isActive = false,
   isDisabled = false,
   accessibilityLabel = label,
-  style,
 }) {
   const styles = useStyles();
   const color = isDisabled ? 'disabled' : 'text';
@@ -26,7 +25,7 @@ export function Chip({
       accessibilityState={{ selected: isActive }}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.touchTarget, style]}
+      style={styles.touchTarget}
     >
       {({ pressed }) => (
         <View

@@ -10,7 +10,6 @@ export function FloatingButton({
   accessibilityLabel,
   onPress,
   isDisabled = false,
-  style,
 }) {
   const styles = useStyles();
 
@@ -20,7 +19,7 @@ export function FloatingButton({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.touchTarget, style]}
+      style={styles.touchTarget}
     >
       {({ pressed }) => (
         <>

@@ -8,7 +8,6 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   size = 22,
-  color = 'text',
   isOutlined = false,
   isBusy = false,
   isDisabled = false,
@@ -34,12 +33,12 @@ export function IconButton({
           ]}
         >
           {isBusy ? (
-            <Spinner color={color} />
+            <Spinner />
           ) : (
             <Icon
               icon={icon}
               size={size}
-              color={isDisabled ? 'disabled' : color}
+              color={isDisabled ? 'disabled' : 'text'}
             />
           )}
         </View>

@@ -8,12 +8,7 @@ import { useStyles } from './styles';
 
 const THUMB_TRAVEL = 24;
 
-export function Switch({
-  value,
-  onValueChange,
-  accessibilityLabel,
-  isDisabled = false,
-}) {
+export function Switch({ value, onValueChange, accessibilityLabel }) {
   const styles = useStyles();
   const thumbPositionStyle = useAnimatedStyle(() => ({
     transform: [
@@ -30,12 +25,8 @@ export function Switch({
       role="switch"
       aria-label={accessibilityLabel}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onValueChange(!value)}
-      style={({ pressed }) => [
-        styles.touchTarget,
-        (pressed || isDisabled) && styles.dimmed,
-      ]}
+      style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
     >
       <View style={[styles.track, value && styles.trackOn]}>
         <Animated.View

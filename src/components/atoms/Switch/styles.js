@@ -3,7 +3,7 @@ import { createStyleHook } from '@/theme';
 export const useStyles = createStyleHook(
   ({ colors, borderWidths, minTouchSize }) => ({
     touchTarget: { minHeight: minTouchSize, justifyContent: 'center' },
-    dimmed: { opacity: 0.5 },
+    pressed: { opacity: 0.5 },
     track: {
       width: 56,
       padding: 3,

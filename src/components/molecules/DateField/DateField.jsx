@@ -7,6 +7,7 @@ import { usePlatform } from '@/store';
 import { useFormatters } from '@/utils/useFormatters';
 import { PressableField } from '../PressableField/PressableField';
 import { Sheet } from '../Sheet/Sheet';
+import { SheetPresence } from '../SheetPresence/SheetPresence';
 
 function clampDate(date, minimumDate, maximumDate) {
   if (minimumDate && date < minimumDate) {
@@ -70,20 +71,23 @@ export function DateField({
         {...fieldProps}
       />
       {DatePicker.isInline ? (
-        <Sheet
-          isVisible={draftDate !== null}
-          title={label}
-          onClose={closePicker}
-          footer={
-            <Button
-              variant="primary"
-              label={t('done')}
-              onPress={() => commitDate(draftDate)}
-            />
-          }
-        >
-          {picker}
-        </Sheet>
+        <SheetPresence>
+          {picker && (
+            <Sheet
+              title={label}
+              onClose={closePicker}
+              footer={
+                <Button
+                  variant="primary"
+                  label={t('done')}
+                  onPress={() => commitDate(draftDate)}
+                />
+              }
+            >
+              {picker}
+            </Sheet>
+          )}
+        </SheetPresence>
       ) : (
         picker
       )}

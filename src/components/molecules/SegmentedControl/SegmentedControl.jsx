@@ -15,7 +15,6 @@ export function SegmentedControl({
   onChange,
   accessibilityLabel,
   isCompact = false,
-  isDisabled = false,
   style,
 }) {
   const styles = useStyles();
@@ -24,7 +23,7 @@ export function SegmentedControl({
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      style={[styles.group, isDisabled && styles.disabled, style]}
+      style={[styles.group, style]}
     >
       {options.map((option, index) => {
         const isSelected = option.value === value;
@@ -36,7 +35,6 @@ export function SegmentedControl({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            disabled={isDisabled}
             onPress={() => onChange(option.value)}
             style={[
               styles.touchTarget,

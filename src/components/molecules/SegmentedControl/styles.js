@@ -3,7 +3,6 @@ import { createStyleHook } from '@/theme';
 export const useStyles = createStyleHook(
   ({ colors, spacing, borderWidths, minTouchSize }) => ({
     group: { flexDirection: 'row' },
-    disabled: { opacity: 0.5 },
     touchTarget: { minWidth: minTouchSize, minHeight: minTouchSize },
     stretched: { flexGrow: 1, flexShrink: 1 },
     compact: { paddingVertical: 3 },

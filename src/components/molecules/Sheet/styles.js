@@ -22,7 +22,7 @@ export const useStyles = createStyleHook(
       borderBottomWidth: borderWidths.regular,
       borderColor: colors.border,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: spacing.small },
     scrollContent: { gap: spacing.large, padding: spacing.large },
     body: { flex: 1 },
     footer: {

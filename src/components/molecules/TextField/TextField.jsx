@@ -25,7 +25,6 @@ export function TextField({
   isClearable = false,
   value,
   onChangeText,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -35,11 +34,6 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -61,7 +55,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           value={value}
           onChangeText={onChangeText}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           secureTextEntry={isPassword && !isRevealed}
           placeholderTextColor={colors.textMuted}

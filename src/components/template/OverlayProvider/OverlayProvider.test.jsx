@@ -19,11 +19,11 @@ async function openConfirmation() {
   return { answer, confirm: result.current };
 }
 
-function SheetWithConfirmation() {
+function SheetWithConfirmation({ onClose }) {
   const confirm = useConfirm();
 
   return (
-    <Sheet isVisible title="People">
+    <Sheet title="People" onClose={onClose}>
       <Button label="Remove" onPress={() => confirm(CONFIRMATION)} />
     </Sheet>
   );
@@ -68,6 +68,33 @@ test("presents a confirmation inside an open sheet's modal", async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
 
   expect(within(sheetModal).getByText('Delete album?')).toBeOnTheScreen();
+});
+
+test('opens no second native modal for a confirmation in a sheet', async () => {
+  await renderWithProviders(<SheetWithConfirmation />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test('hides a sheet from screen readers below its confirmation', async () => {
+  await renderWithProviders(<SheetWithConfirmation />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+
+  expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull();
+});
+
+test('the Android back button closes a confirmation before its sheet', async () => {
+  const onClose = jest.fn();
+  await renderWithProviders(<SheetWithConfirmation onClose={onClose} />);
+  fireEvent.press(screen.getByRole('button', { name: 'Remove' }));
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(screen.queryByText('Delete album?')).toBeNull();
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 test('announces a toast to screen readers', async () => {

@@ -3,13 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '@/components/molecules/FormScrollView/FormScrollView';
 import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
 import { UploadIndicator } from '@/components/molecules/UploadIndicator/UploadIndicator';
-import { useSideInsetStyle, useTheme } from '@/theme';
+import { useSideInsetStyle, useTheme, useWindowLayout } from '@/theme';
 import { useStyles } from './styles';
 import { useBottomInset } from './useBottomInset';
 
 /**
  * `isScrollable` puts `children` in a padded, scrolling column of readable
- * width; otherwise they fill the screen. `footer` stays above the keyboard.
+ * width, which `hasColumns` widens for Columns; otherwise they fill the screen.
+ * `footer` stays above the keyboard.
  * The Offline banner and the upload indicator go under `header`.
  * `scrollRef` receives the ScrollView.
  */
@@ -17,11 +18,13 @@ export function Screen({
   header,
   footer,
   isScrollable = false,
+  hasColumns = false,
   hasUploadIndicator = true,
   scrollRef,
   children,
 }) {
   const { isDark } = useTheme();
+  const { hasTwoColumns } = useWindowLayout();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideInsetStyle = useSideInsetStyle();
@@ -48,7 +51,14 @@ export function Screen({
               !footer && { paddingBottom: bottomInset },
             ]}
           >
-            <View style={styles.column}>{children}</View>
+            <View
+              style={[
+                styles.column,
+                hasColumns && hasTwoColumns && styles.wide,
+              ]}
+            >
+              {children}
+            </View>
           </FormScrollView>
         ) : (
           <View style={styles.body}>{children}</View>

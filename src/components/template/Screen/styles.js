@@ -14,6 +14,7 @@ export const useStyles = createStyleHook(
       body: { flex: 1 },
       scrollContent: { flexGrow: 1 },
       column: { ...readableWidth, flexGrow: 1, gap: spacing.large },
+      wide: { maxWidth: 2 * contentMaxWidth },
       footer: {
         ...readableWidth,
         gap: spacing.medium,

@@ -1,16 +1,16 @@
-import { MAX_ALBUM_TITLE_LENGTH } from '@homeroll/common/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { Button } from '@/components/atoms';
-import { ErrorMessage, TextField } from '@/components/molecules';
+import { Columns, ErrorMessage } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
 import { useCreateAlbumMutation, useUpdateAlbumMutation } from '@/services';
 import { useIsOffline } from '@/store';
+import { useWindowLayout } from '@/theme';
 import { getErrorMessage } from '@/utils/errors';
 import {
   albumFormSchema,
@@ -20,6 +20,8 @@ import {
 import { AudienceField } from '../AudienceField/AudienceField';
 import { DatesField } from '../DatesField/DatesField';
 import { JourneyEditor } from '../JourneyEditor/JourneyEditor';
+import { JourneyPreview } from '../JourneyPreview/JourneyPreview';
+import { NameField } from '../NameField/NameField';
 import { PlaceField } from '../PlaceField/PlaceField';
 import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { useStyles } from './styles';
@@ -30,6 +32,7 @@ export function AlbumEditor({ album }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const { hasTwoColumns } = useWindowLayout();
   const scrollRef = useAnimatedRef();
   const isNew = album === undefined;
   const createAlbum = useCreateAlbumMutation();
@@ -64,6 +67,7 @@ export function AlbumEditor({ album }) {
   return (
     <Screen
       isScrollable
+      hasColumns
       scrollRef={scrollRef}
       header={
         <Header
@@ -91,31 +95,18 @@ export function AlbumEditor({ album }) {
       }
     >
       <FormProvider {...form}>
-        <Controller
-          name="title"
-          render={({ field, fieldState: { error } }) => (
-            <TextField
-              ref={field.ref}
-              label={t('name.label')}
-              placeholder={t('name.placeholder')}
-              value={field.value}
-              error={
-                error &&
-                t([`name.errors.${error.type}`, 'invalidText'], {
-                  maxLength: MAX_ALBUM_TITLE_LENGTH,
-                })
-              }
-              autoFocus={isNew}
-              returnKeyType="done"
-              onChangeText={field.onChange}
-              onBlur={field.onBlur}
-            />
-          )}
+        <Columns
+          left={
+            <>
+              <NameField autoFocus={isNew} />
+              <PlaceField />
+              <DatesField />
+              <AudienceField />
+              {hasTwoColumns && <JourneyPreview />}
+            </>
+          }
+          right={<JourneyEditor album={album} scrollRef={scrollRef} />}
         />
-        <PlaceField />
-        <DatesField />
-        <AudienceField />
-        <JourneyEditor album={album} scrollRef={scrollRef} />
       </FormProvider>
     </Screen>
   );

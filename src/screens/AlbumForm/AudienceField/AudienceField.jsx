@@ -8,6 +8,7 @@ import {
   Field,
   PressableField,
   SegmentedControl,
+  SheetPresence,
 } from '@/components/molecules';
 import { useUsersQuery } from '@/services';
 import { MemberSheet } from '../MemberSheet/MemberSheet';
@@ -71,13 +72,16 @@ export function AudienceField() {
       {audience === 'members' && (
         <MembersField onPress={() => setIsPicking(true)} />
       )}
-      {isPicking && (
-        <MemberSheet
-          memberIds={memberIds}
-          onChange={newMemberIds => setFields({ memberIds: newMemberIds })}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
+      <SheetPresence>
+        {' '}
+        {isPicking && (
+          <MemberSheet
+            memberIds={memberIds}
+            onChange={newMemberIds => setFields({ memberIds: newMemberIds })}
+            onClose={() => setIsPicking(false)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

@@ -4,7 +4,12 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Text } from '@/components/atoms';
-import { DateField, PressableField, Sheet } from '@/components/molecules';
+import {
+  DateField,
+  PressableField,
+  Sheet,
+  SheetPresence,
+} from '@/components/molecules';
 import { parseCalendarDate, toCalendarDate } from '@/utils/calendarDate';
 import { useFormatters } from '@/utils/useFormatters';
 import { useSetFields } from '../useSetFields';
@@ -43,40 +48,43 @@ export function DatesField() {
         onPress={() => setIsOpen(true)}
         onClear={clearDates}
       />
-      <Sheet
-        isVisible={isOpen}
-        title={t('dates.label')}
-        onClose={() => setIsOpen(false)}
-        footer={
-          <Button
-            variant="primary"
-            label={t('common:done')}
-            onPress={() => setIsOpen(false)}
-          />
-        }
-      >
-        <Text color="textMuted">{t('dates.hint')}</Text>
-        <DateField
-          label={t('dates.start')}
-          placeholder={t('dates.automatic')}
-          value={firstDay}
-          minimumDate={MINIMUM_DATE}
-          maximumDate={MAXIMUM_DATE}
-          onChange={setFirstDay}
-          onClear={clearDates}
-        />
-        <DateField
-          label={t('dates.end')}
-          placeholder={t(firstDay ? 'dates.sameDay' : 'dates.automatic')}
-          value={endDate && parseCalendarDate(endDate)}
-          defaultDate={firstDay}
-          minimumDate={firstDay ?? MINIMUM_DATE}
-          maximumDate={MAXIMUM_DATE}
-          isDisabled={!firstDay}
-          onChange={date => setFields({ endDate: toCalendarDate(date) })}
-          onClear={() => setFields({ endDate: null })}
-        />
-      </Sheet>
+      <SheetPresence>
+        {isOpen && (
+          <Sheet
+            title={t('dates.label')}
+            onClose={() => setIsOpen(false)}
+            footer={
+              <Button
+                variant="primary"
+                label={t('common:done')}
+                onPress={() => setIsOpen(false)}
+              />
+            }
+          >
+            <Text color="textMuted">{t('dates.hint')}</Text>
+            <DateField
+              label={t('dates.start')}
+              placeholder={t('dates.automatic')}
+              value={firstDay}
+              minimumDate={MINIMUM_DATE}
+              maximumDate={MAXIMUM_DATE}
+              onChange={setFirstDay}
+              onClear={clearDates}
+            />
+            <DateField
+              label={t('dates.end')}
+              placeholder={t(firstDay ? 'dates.sameDay' : 'dates.automatic')}
+              value={endDate && parseCalendarDate(endDate)}
+              defaultDate={firstDay}
+              minimumDate={firstDay ?? MINIMUM_DATE}
+              maximumDate={MAXIMUM_DATE}
+              isDisabled={!firstDay}
+              onChange={date => setFields({ endDate: toCalendarDate(date) })}
+              onClear={() => setFields({ endDate: null })}
+            />
+          </Sheet>
+        )}
+      </SheetPresence>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Button, Text } from '@/components/atoms';
-import { SectionHeading } from '@/components/molecules';
+import { SectionHeading, SheetPresence } from '@/components/molecules';
 import { useIsOffline } from '@/store';
 import { addStop, moveStop, removeStop, setLegMode } from '../journeyEdits';
 import { PlaceSearchSheet } from '../PlaceSearchSheet/PlaceSearchSheet';
@@ -93,13 +93,16 @@ export function JourneyEditor({ album, scrollRef }) {
           {t('journey.full', { maxCount: MAX_JOURNEY_STOPS })}
         </Text>
       )}
-      {isSearching && (
-        <PlaceSearchSheet
-          title={t('journey.addStop')}
-          onSelectPlace={handleSelectPlace}
-          onClose={() => setIsSearching(false)}
-        />
-      )}
+      <SheetPresence>
+        {' '}
+        {isSearching && (
+          <PlaceSearchSheet
+            title={t('journey.addStop')}
+            onSelectPlace={handleSelectPlace}
+            onClose={() => setIsSearching(false)}
+          />
+        )}
+      </SheetPresence>
     </View>
   );
 }

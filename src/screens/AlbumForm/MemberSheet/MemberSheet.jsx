@@ -26,7 +26,6 @@ export function MemberSheet({ memberIds, onChange, onClose }) {
 
   return (
     <Sheet
-      isVisible
       title={t('audience.label')}
       onClose={onClose}
       footer={

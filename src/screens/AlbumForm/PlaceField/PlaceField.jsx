@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PressableField } from '@/components/molecules';
+import { PressableField, SheetPresence } from '@/components/molecules';
 import { PlaceSearchSheet } from '../PlaceSearchSheet/PlaceSearchSheet';
 import { useSetFields } from '../useSetFields';
 
@@ -37,15 +37,18 @@ export function PlaceField() {
         onPress={() => setIsSearching(true)}
         onClear={() => setPlace({ name: '' })}
       />
-      {isSearching && (
-        <PlaceSearchSheet
-          title={t('place.label')}
-          initialText={field.value}
-          onSelectPlace={setPlace}
-          onSelectText={setFreeText}
-          onClose={() => setIsSearching(false)}
-        />
-      )}
+      <SheetPresence>
+        {' '}
+        {isSearching && (
+          <PlaceSearchSheet
+            title={t('place.label')}
+            initialText={field.value}
+            onSelectPlace={setPlace}
+            onSelectText={setFreeText}
+            onClose={() => setIsSearching(false)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

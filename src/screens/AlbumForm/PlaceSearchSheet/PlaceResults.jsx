@@ -1,4 +1,5 @@
 import Globe from 'lucide-react-native/icons/globe';
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plane from 'lucide-react-native/icons/plane';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,12 @@ import { usePlacesQuery } from '@/services';
 import { useDebouncedValue } from '@/utils/useDebouncedValue';
 import { ListStatus } from '../ListStatus/ListStatus';
 
-const ICONS_BY_KIND = { town: MapPin, country: Globe, airport: Plane };
+const ICONS_BY_KIND = {
+  town: MapPin,
+  region: MapIcon,
+  country: Globe,
+  airport: Plane,
+};
 
 function formatRegion({ kind, region, country }) {
   return kind === 'country' ? '' : [region, country].filter(Boolean).join(', ');

@@ -23,7 +23,7 @@ export function PlaceSearchSheet({
   const trimmedText = text.trim();
 
   return (
-    <Sheet isVisible title={title} isScrollable={false} onClose={onClose}>
+    <Sheet title={title} isScrollable={false} onClose={onClose}>
       <View style={styles.field}>
         <TextField
           label={t('search.label')}

@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
@@ -7,6 +5,7 @@ import { useConfirm, useToast } from '@/components/template';
 import { useCacheSizeQuery, useClearCacheMutation } from '@/services';
 import { getErrorMessage } from '@/utils/errors';
 import { useFormatters } from '@/utils/useFormatters';
+import { useRefetchOnFocus } from '../useRefetchOnFocus';
 
 export function CacheRow({ style }) {
   const { t } = useTranslation('settings');
@@ -15,12 +14,7 @@ export function CacheRow({ style }) {
   const showToast = useToast();
   const { data: sizeBytes, refetch } = useCacheSizeQuery();
   const clearCache = useClearCacheMutation();
-
-  useFocusEffect(
-    useCallback(() => {
-      refetch({ cancelRefetch: false });
-    }, [refetch]),
-  );
+  useRefetchOnFocus(refetch);
 
   async function confirmAndClear() {
     const isConfirmed = await confirm({
