@@ -3,6 +3,7 @@ import { ErrorBoundary } from '@/components/template';
 import { RootNavigator } from '@/navigators/RootNavigator';
 import { loadAppContext } from '@/services';
 import { AppProviders } from './AppProviders';
+import { AppTasks } from './AppTasks';
 
 export function App({ platform }) {
   const [context, setContext] = useState(null);
@@ -22,10 +23,13 @@ export function App({ platform }) {
     return null;
   }
   return (
-    <AppProviders context={context}>
-      <ErrorBoundary>
-        <RootNavigator />
-      </ErrorBoundary>
-    </AppProviders>
+    <>
+      <AppProviders context={context}>
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
+      </AppProviders>
+      <AppTasks context={context} />
+    </>
   );
 }

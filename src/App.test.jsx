@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createFakePlatform } from '../test/fakes/platform';
 import { createErrorResponse, stubApi } from '../test/jest/apiStub';
 import { renderApp } from '../test/jest/render';
@@ -12,6 +13,10 @@ function mockCreateScreen(name) {
   };
 }
 
+jest.mock('react-native-safe-area-context', () => {
+  const mock = require('react-native-safe-area-context/jest/mock').default;
+  return { ...mock, SafeAreaProvider: jest.fn(mock.SafeAreaProvider) };
+});
 jest.mock('@/screens/Album/Album', () => ({
   AlbumScreen: mockCreateScreen('Album screen'),
 }));
@@ -85,6 +90,18 @@ test('a background fetch polls for events', async () => {
   await act(task);
 
   expect(platform.notifications.show).toHaveBeenCalledTimes(1);
+});
+
+test('a launch without a window still starts the background fetch', async () => {
+  const renderBeforeLayout = () => null;
+  const platform = createFakePlatform();
+
+  await SafeAreaProvider.withImplementation(renderBeforeLayout, () =>
+    renderApp({ platform }),
+  );
+
+  expect(screen.queryByText('Albums screen')).toBeNull();
+  expect(platform.backgroundFetch.start).toHaveBeenCalled();
 });
 
 test('a pressed notification opens its album', async () => {

@@ -1,7 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { OverlayProvider } from '@/components/template';
 import { AppContext } from '@/store';
 import { ThemeProvider } from '@/theme';
@@ -12,7 +15,7 @@ export function AppProviders({ context, children }) {
       <I18nextProvider i18n={context.i18n}>
         <QueryClientProvider client={context.queryClient}>
           <GestureHandlerRootView>
-            <SafeAreaProvider>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <ThemeProvider>
                 <OverlayProvider>{children}</OverlayProvider>
               </ThemeProvider>

@@ -3,9 +3,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
-import { startConnectivityMonitor, startSignedInTasks } from '@/services';
-import { useAppContext } from '@/store';
+import { useStores } from '@/store';
 import { useNavigationTheme } from '@/theme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -18,17 +16,10 @@ const SIGN_IN_STATE = {
 };
 
 export const RootNavigator = observer(function RootNavigator() {
-  const context = useAppContext();
-  const { isSignedIn, server } = context.stores.session;
+  const { isSignedIn, server } = useStores().session;
   const navigationRef = useNavigationContainerRef();
   const theme = useNavigationTheme();
 
-  useEffect(() => startConnectivityMonitor(context), [context]);
-  useEffect(() => {
-    if (isSignedIn) {
-      return startSignedInTasks(context);
-    }
-  }, [context, isSignedIn]);
   useNotificationNavigation(navigationRef);
 
   return (

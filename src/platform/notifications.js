@@ -3,10 +3,14 @@ import notifee, { EventType } from '@notifee/react-native';
 const CHANNEL_ID = 'new-photos';
 
 const pressListeners = new Set();
+// Under iOS's scene life cycle, getInitialNotification is always null. The press
+// that launched the app arrives as an event, possibly before any listener.
+let unhandledAlbumId = null;
 
 async function handleEvent({ type, detail }) {
   const albumId = detail.notification?.data?.albumId;
   if (type === EventType.PRESS && albumId) {
+    unhandledAlbumId = pressListeners.size === 0 ? albumId : null;
     pressListeners.forEach(listener => listener(albumId));
   }
 }
@@ -46,6 +50,9 @@ export const notifications = {
 
   async getInitialAlbumId() {
     const initialPress = await notifee.getInitialNotification();
-    return initialPress?.notification.data?.albumId ?? null;
+    const albumId =
+      initialPress?.notification.data?.albumId ?? unhandledAlbumId;
+    unhandledAlbumId = null;
+    return albumId;
   },
 };

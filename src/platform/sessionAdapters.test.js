@@ -147,6 +147,9 @@ describe('notifications', () => {
     return handleEvent({ type, detail: { notification } });
   }
 
+  // Consumes a press that a test has left unhandled.
+  afterEach(() => notifications.getInitialAlbumId());
+
   test('shows a notification that opens its album', async () => {
     await notifications.show({ id: '1', albumId: 'coast', channelName: 'New' });
     const [channel] = notifee.createChannel.mock.lastCall;
@@ -174,6 +177,12 @@ describe('notifications', () => {
     unsubscribe();
     await emitEvent('onForegroundEvent', EventType.PRESS);
     expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('reports a press that precedes every listener as the launch, once', async () => {
+    await emitEvent('onForegroundEvent', EventType.PRESS);
+    expect(await notifications.getInitialAlbumId()).toBe('coast');
+    expect(await notifications.getInitialAlbumId()).toBeNull();
   });
 
   test.each([
