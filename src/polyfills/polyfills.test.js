@@ -10,10 +10,6 @@ class StubXMLHttpRequest {
 
   setRequestHeader() {}
 
-  getAllResponseHeaders() {
-    return 'content-type: application/json';
-  }
-
   send(body) {
     this.body = body;
     requests.push(this);
@@ -25,7 +21,7 @@ class StubXMLHttpRequest {
   }
 
   respond(status, json) {
-    Object.assign(this, { status, response: JSON.stringify(json) });
+    Object.assign(this, { status, responseText: JSON.stringify(json) });
     this.onload();
   }
 }
@@ -94,6 +90,14 @@ describe('HTTP client', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(await outcome).toEqual({ received: '{"a":1}' });
+  });
+
+  test('completes a request while Android has paused all timers', async () => {
+    const { outcome, request } = await startRequest('GET');
+
+    request.respond(200, { events: [] });
+
+    expect(await outcome).toEqual({ events: [] });
   });
 
   test('encodes search parameters', async () => {

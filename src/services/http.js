@@ -1,5 +1,6 @@
 import ky from 'ky';
 import { ApiError } from '@/utils/errors';
+import { fetchWithoutTimers } from './fetchWithoutTimers';
 
 export const API_PATH = '/api/v1';
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -18,6 +19,7 @@ export async function sendRequest(method, url, options) {
       timeout: REQUEST_TIMEOUT_MS,
       ...options,
       method,
+      fetch: fetchWithoutTimers,
       retry: 0,
       throwHttpErrors: false,
     });
