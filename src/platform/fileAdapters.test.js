@@ -264,3 +264,25 @@ describe('image cache', () => {
     expect(OfflineManager.clearAmbientCache).toHaveBeenCalled();
   });
 });
+
+describe('upload queue files', () => {
+  test('reports the size and modification time of a library file', async () => {
+    nativeFiles.stat.mockResolvedValueOnce({ size: 6, mtime: new Date(5000) });
+    expect(await fileSystem.statFile('content://media/1')).toEqual({
+      sizeBytes: 6,
+      modifiedAtMs: 5000,
+    });
+  });
+
+  test('deletes only the copies that are not kept', async () => {
+    const { file: keptFile } = await pickFile(iosPicker);
+    const { file: orphanedFile } = await pickFile(iosPicker);
+    await fileSystem.deleteCopiesExcept([keptFile.uri]);
+    expect(existsSync(new URL(keptFile.uri))).toBe(true);
+    expect(existsSync(new URL(orphanedFile.uri))).toBe(false);
+  });
+
+  test('has no copies to delete before the first pick', async () => {
+    await expect(fileSystem.deleteCopiesExcept([])).resolves.toBeUndefined();
+  });
+});

@@ -30,12 +30,14 @@ export async function deletePath(path) {
   }
 }
 
+/** A missing `directory` has no entries. */
+export async function listDirectory(directory) {
+  return (await exists(directory)) ? readDir(directory) : [];
+}
+
 export async function getDirectorySizeBytes(directory) {
-  if (!(await exists(directory))) {
-    return 0;
-  }
   let sizeBytes = 0;
-  for (const entry of await readDir(directory)) {
+  for (const entry of await listDirectory(directory)) {
     sizeBytes += entry.isDirectory()
       ? await getDirectorySizeBytes(entry.path)
       : entry.size;

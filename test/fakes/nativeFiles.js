@@ -24,6 +24,7 @@ export function createNativeFiles() {
       const content = await readFile(path);
       return content.toString(encoding, position, position + length);
     }),
+    stat: jest.fn(),
     downloadFile: jest.fn(),
     stopDownload: jest.fn(),
   };
