@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 import { Button } from '@/components/atoms/Button/Button';
 import { Text } from '@/components/atoms/Text/Text';
 import { useEntranceStyle } from '@/theme';
-import { ModalLayer } from '../ModalLayer/ModalLayer';
+import { ScrimLayer } from '../ScrimLayer/ScrimLayer';
 import { useStyles } from './styles';
 
 const ENTRANCE_OFFSET_Y = 12;
@@ -23,11 +23,7 @@ export function ConfirmDialog({
   const entranceStyle = useEntranceStyle(ENTRANCE_OFFSET_Y);
 
   return (
-    <ModalLayer
-      accessibilityLabel={title}
-      isCentered
-      onClose={() => onAnswer(false)}
-    >
+    <ScrimLayer isCentered onClose={() => onAnswer(false)}>
       <Animated.View
         role="alertdialog"
         aria-label={title}
@@ -57,6 +53,6 @@ export function ConfirmDialog({
           />
         </View>
       </Animated.View>
-    </ModalLayer>
+    </ScrimLayer>
   );
 }

@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -8,68 +9,82 @@ import { Text } from '@/components/atoms/Text/Text';
 import { useEntranceStyle, useWindowLayout } from '@/theme';
 import { FormScrollView } from '../FormScrollView/FormScrollView';
 import { ModalLayer } from '../ModalLayer/ModalLayer';
+import { OverlayStateContext } from '../OverlayHost/overlayContexts';
 import { OverlayHost } from '../OverlayHost/OverlayHost';
+import { ScrimLayer } from '../ScrimLayer/ScrimLayer';
+import { useIsSheetExiting } from '../SheetPresence/SheetPresence';
 import { useStyles } from './styles';
 
 const ENTRANCE_OFFSET_Y = 48;
 
-function OpenSheet({ title, onClose, footer, isScrollable = true, children }) {
+/**
+ * A bottom sheet on a phone and a centred panel on a tablet, shown while
+ * mounted. Without `isScrollable` it takes its full height, for children that
+ * bring a list. Inside a SheetPresence it also animates out.
+ */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isScrollable = true,
+  children,
+}) {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isTablet } = useWindowLayout();
-  const entranceStyle = useEntranceStyle(ENTRANCE_OFFSET_Y);
+  const isExiting = useIsSheetExiting();
+  const { confirmation } = useContext(OverlayStateContext);
+  const entranceStyle = useEntranceStyle(ENTRANCE_OFFSET_Y, isExiting);
 
   return (
     <ModalLayer
       accessibilityLabel={title}
-      isCentered={isTablet}
-      overlay={<OverlayHost />}
-      onClose={onClose}
+      onBackPress={confirmation ? () => confirmation.onAnswer(false) : onClose}
     >
-      <Animated.View
-        style={[
-          styles.panel,
-          !isScrollable && styles.tall,
-          !isTablet && [styles.docked, { paddingBottom: insets.bottom }],
-          entranceStyle,
-        ]}
+      <ScrimLayer
+        isCentered={isTablet}
+        isCovered={confirmation !== null}
+        isExiting={isExiting}
+        onClose={onClose}
       >
-        <View style={styles.header}>
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          <IconButton
-            icon={X}
-            accessibilityLabel={t('close')}
-            onPress={onClose}
-          />
-        </View>
-        {isScrollable ? (
-          <FormScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.scrollContent}
-          >
-            {children}
-          </FormScrollView>
-        ) : (
-          <View style={styles.body}>{children}</View>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </Animated.View>
+        <Animated.View
+          style={[
+            styles.panel,
+            !isScrollable && styles.tall,
+            !isTablet && [styles.docked, { paddingBottom: insets.bottom }],
+            entranceStyle,
+          ]}
+        >
+          <View style={styles.header}>
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <IconButton
+              icon={X}
+              accessibilityLabel={t('close')}
+              onPress={onClose}
+            />
+          </View>
+          {isScrollable ? (
+            <FormScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.scrollContent}
+            >
+              {children}
+            </FormScrollView>
+          ) : (
+            <View style={styles.body}>{children}</View>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </ScrimLayer>
+      <OverlayHost isInsideModal />
     </ModalLayer>
   );
-}
-
-/**
- * A bottom sheet on a phone and a centred panel on a tablet. Without
- * `isScrollable` it takes its full height, for children that bring a list.
- */
-export function Sheet({ isVisible, ...sheetProps }) {
-  return isVisible ? <OpenSheet {...sheetProps} /> : null;
 }
