@@ -28,11 +28,12 @@ export function deleteLocalFile(uri) {
   return del(uri, store);
 }
 
-export async function deleteLocalDirectory(directoryName) {
+export async function deleteLocalDirectory(directoryName, keptUris = []) {
   const uris = await keys(store);
   await Promise.all(
     uris
       .filter(uri => uri.startsWith(`${URI_PREFIX}${directoryName}/`))
+      .filter(uri => !keptUris.includes(uri))
       .map(deleteLocalFile),
   );
 }

@@ -39,6 +39,7 @@ export class UploadItem {
   constructor(fields) {
     Object.assign(this, fields);
     makeObservable(this, {
+      file: observableRef,
       state: observableRef,
       sentBytes: observableRef,
       errorCode: observableRef,

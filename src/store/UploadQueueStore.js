@@ -137,6 +137,14 @@ export class UploadQueueStore {
     }
   }
 
+  /** A crash between the picker and `addFiles` leaves copies without an item. */
+  async deleteOrphanedCopies() {
+    const keptUris = this.items.map(item => item.file.uri);
+    await Promise.allSettled([
+      this.platform.fileSystem.deleteCopiesExcept(keptUris),
+    ]);
+  }
+
   removeFinishedBatch() {
     if (this.pendingCount === 0) {
       this.removeItems(this.itemsByState.done);

@@ -6,4 +6,4 @@ export {
   useStores,
 } from './AppContext';
 export { createStores } from './createStores';
-export { isPermanentError } from './UploadItem';
+export { getSizeErrorCode, isPermanentError } from './UploadItem';

@@ -20,7 +20,9 @@ export function createFakePlatform() {
     },
     fileSystem: {
       readChunk: jest.fn(async (uri, offset, length) => new Uint8Array(length)),
+      statFile: mockAsync({ sizeBytes: 1000, modifiedAtMs: 1 }),
       deleteFile: mockAsync(),
+      deleteCopiesExcept: mockAsync(),
       downloadFile: jest.fn(async ({ fileName }) => `/downloads/${fileName}`),
       deleteDownload: mockAsync(),
       clearTemporaryFiles: mockAsync(),

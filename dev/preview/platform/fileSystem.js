@@ -6,6 +6,7 @@ import {
   writeLocalFile,
 } from '../localFiles';
 
+export const PICKED_DIRECTORY_NAME = 'picked';
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 
 export const fileSystem = {
@@ -14,7 +15,15 @@ export const fileSystem = {
     return blob.slice(offset, offset + length);
   },
 
+  async statFile(uri) {
+    const { size, lastModified } = await readLocalFile(uri);
+    return { sizeBytes: size, modifiedAtMs: lastModified };
+  },
+
   deleteFile: deleteLocalFile,
+
+  deleteCopiesExcept: keptUris =>
+    deleteLocalDirectory(PICKED_DIRECTORY_NAME, keptUris),
 
   async downloadFile({ url, headers, fileName, onProgress, signal }) {
     const blob = await fetchBlob({ uri: url, headers, signal });

@@ -1,5 +1,6 @@
 import { getSettings } from '../deviceSettings';
 import { importFile } from '../localFiles';
+import { PICKED_DIRECTORY_NAME } from './fileSystem';
 
 function chooseFiles() {
   const input = Object.assign(document.createElement('input'), {
@@ -23,7 +24,7 @@ export const picker = {
     const chosenFiles = await chooseFiles();
     const files = await Promise.all(
       chosenFiles.map(async file => ({
-        ...(await importFile('picked', file)),
+        ...(await importFile(PICKED_DIRECTORY_NAME, file)),
         isTemporaryCopy: true,
       })),
     );

@@ -1,4 +1,6 @@
+import { getSizeErrorCode } from '@/store';
 import { ApiError } from '@/utils/errors';
+import { deleteServerUploads } from './cancelUploads';
 import { createTusClient } from './tusClient';
 
 // Enough to halve the largest chunk down to the smallest.
@@ -12,6 +14,17 @@ const RESUMABLE_ERROR_CODES = [
   'UPLOAD_OFFSET_MISMATCH',
 ];
 
+/** Returns `file` as it is now if it has been edited, and otherwise null. */
+async function findEditedFile({ fileSystem }, file) {
+  if (file.isTemporaryCopy) {
+    return null;
+  }
+  const { sizeBytes, modifiedAtMs } = await fileSystem.statFile(file.uri);
+  const isUnchanged =
+    sizeBytes === file.sizeBytes && modifiedAtMs === file.modifiedAtMs;
+  return isUnchanged ? null : { ...file, sizeBytes, modifiedAtMs };
+}
+
 /**
  * Sends the bytes of `item` that the server lacks, and resolves with the stored
  * photo. Saves `uploadId` and `sentBytes` as they change. Rejects with
@@ -19,7 +32,6 @@ const RESUMABLE_ERROR_CODES = [
  */
 export async function sendItem(context, item, { chunkSizer, signal }) {
   const { api, platform, stores } = context;
-  const { file } = item;
   const client = createTusClient(api, signal);
 
   function saveChanges(changes) {
@@ -39,20 +51,49 @@ export async function sendItem(context, item, { chunkSizer, signal }) {
     }
   }
 
-  /** Adopts the server's offset, or starts over if the upload has expired. */
+  async function createUpload(file) {
+    const errorCode = getSizeErrorCode(file.sizeBytes);
+    if (errorCode) {
+      throw new ApiError(errorCode, `sizeBytes is ${file.sizeBytes}`);
+    }
+    const uploadId = await client.createUpload(file);
+    saveChanges({ file, uploadId, sentBytes: 0 });
+  }
+
+  /**
+   * Adopts the server's offset, or starts over if the upload has expired or the
+   * file has been edited. An upload with every byte no longer needs its file.
+   */
   async function synchronizeOffset() {
     const offset = item.uploadId ? await findOffset() : null;
-    if (offset === null) {
-      saveChanges({ uploadId: await client.createUpload(file), sentBytes: 0 });
+    const hasAllBytes = offset === item.file.sizeBytes;
+    const editedFile =
+      !hasAllBytes && (await findEditedFile(platform, item.file));
+    if (editedFile) {
+      await deleteServerUploads(api, [item]);
+      await createUpload(editedFile);
+    } else if (offset === null) {
+      await createUpload(item.file);
     } else {
       saveChanges({ sentBytes: offset });
     }
   }
 
+  /** Rejects before the last chunk could complete a mix of two versions. */
+  async function readChunk(offset, length) {
+    const { file } = item;
+    const chunk = await platform.fileSystem.readChunk(file.uri, offset, length);
+    const isLastChunk = offset + length === file.sizeBytes;
+    if (isLastChunk && (await findEditedFile(platform, file))) {
+      throw new ApiError('UPLOAD_INCOMPLETE', `${file.uri} has been edited`);
+    }
+    return chunk;
+  }
+
   async function sendNextChunk() {
     const offset = item.sentBytes;
-    const length = Math.min(chunkSizer.sizeBytes, file.sizeBytes - offset);
-    const chunk = await platform.fileSystem.readChunk(file.uri, offset, length);
+    const length = Math.min(chunkSizer.sizeBytes, item.file.sizeBytes - offset);
+    const chunk = await readChunk(offset, length);
     const startTime = Date.now();
     let sentBytes;
     try {
@@ -85,7 +126,7 @@ export async function sendItem(context, item, { chunkSizer, signal }) {
 
   while (true) {
     try {
-      while (item.sentBytes < file.sizeBytes) {
+      while (item.sentBytes < item.file.sizeBytes) {
         await sendNextChunk();
       }
       return await client.completeUpload(item.uploadId, item.albumId);

@@ -139,6 +139,47 @@ describe('resuming', () => {
   });
 });
 
+describe("a file of the phone's library", () => {
+  /** Uploads two chunks, and calls `changeFile(statFile)` at the first `route`. */
+  async function uploadChangingFile(route, changeFile) {
+    const { platform, uploadFiles } = await startTestQueue();
+    const { statFile } = platform.fileSystem;
+    const file = { ...buildTwoChunkFile(), isTemporaryCopy: false };
+    statFile.mockResolvedValue({ sizeBytes: file.sizeBytes, modifiedAtMs: 1 });
+    server.intercept(
+      route,
+      (request, callNumber) => callNumber === 1 && changeFile(statFile),
+    );
+    const [item] = await uploadFiles(file);
+    return item;
+  }
+
+  test('starts over when it is edited during its upload', async () => {
+    await uploadChangingFile(CHUNK_ROUTE, statFile => {
+      statFile.mockResolvedValue({ sizeBytes: 700, modifiedAtMs: 2 });
+    });
+
+    expect([...server.offsetsById]).toEqual([['2', 700]]);
+  });
+
+  test('is too large once an edit takes it over the limit', async () => {
+    const item = await uploadChangingFile(CHUNK_ROUTE, statFile => {
+      statFile.mockResolvedValue({ sizeBytes: 500_000_001, modifiedAtMs: 2 });
+    });
+
+    expect(item.errorCode).toBe('FILE_TOO_LARGE');
+  });
+
+  test('is added when it is deleted after its last byte was sent', async () => {
+    const item = await uploadChangingFile(COMPLETION_ROUTE, statFile => {
+      statFile.mockRejectedValue({ code: 'ENOENT' });
+      return createErrorResponse(409, 'UPLOAD_INCOMPLETE');
+    });
+
+    expect(item.state).toBe('done');
+  });
+});
+
 describe('chunk size', () => {
   test('shrinks until a proxy that discards long requests passes it', async () => {
     server.intercept(

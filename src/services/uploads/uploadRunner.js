@@ -121,6 +121,7 @@ export function startUploadRunner(context) {
     isDrained => isDrained && invalidateAlbumSummaries(queryClient),
   );
   const stopKeepingAwake = keepAwakeWhileSending(context);
+  uploadQueue.deleteOrphanedCopies();
 
   return () => {
     disposeScheduler();

@@ -134,6 +134,18 @@ describe('temporary copies', () => {
     expect(platform.fileSystem.deleteFile).toHaveBeenCalledWith(file.uri);
   });
 
+  test('deletes the copies of no item at the next launch', async () => {
+    const { platform, stores } = await createTestContext();
+    const file = buildLocalFile();
+    stores.uploadQueue.addFiles({ albumId: ALBUM_ID, files: [file] });
+
+    await startTestQueue({ platform: { ...platform } });
+
+    expect(platform.fileSystem.deleteCopiesExcept).toHaveBeenCalledWith([
+      file.uri,
+    ]);
+  });
+
   test('keeps a copy that can be retried', async () => {
     refuseFirstCompletion(507, 'STORAGE_FULL');
     const { platform, uploadFiles } = await startTestQueue();
