@@ -2,8 +2,14 @@ import { ApiError } from '../http/ApiError.js';
 import { getRenditionUrl } from '../photos/photoFormat.js';
 import { buildAlbumVisibilitySql } from './visibility.js';
 
+/** The owner's dates if set, else the range of the photos' dates. */
+export const ALBUM_DATE_COLUMNS = `
+  coalesce(custom_start_date, first_photo_date) AS "startDate",
+  CASE WHEN custom_start_date IS NULL THEN last_photo_date
+    ELSE custom_end_date END AS "endDate"`;
+
 const ALBUM_COLUMNS = `albums.id, title, place_name, place_lat, place_lon,
-  custom_start_date, custom_end_date, first_photo_date, last_photo_date,
+  custom_start_date, first_photo_date, ${ALBUM_DATE_COLUMNS},
   owner_id, audience, to_json(member_ids) AS member_ids, covers, photo_count,
   albums.created_at, updated_at, users.display_name AS owner_name`;
 
@@ -14,7 +20,6 @@ function buildSortKeySql(table) {
 }
 
 function formatAlbum(row, number) {
-  const hasCustomDates = row.custom_start_date !== null;
   return {
     id: row.id,
     number,
@@ -22,9 +27,9 @@ function formatAlbum(row, number) {
     placeName: row.place_name,
     placeLat: row.place_lat,
     placeLon: row.place_lon,
-    startDate: hasCustomDates ? row.custom_start_date : row.first_photo_date,
-    endDate: hasCustomDates ? row.custom_end_date : row.last_photo_date,
-    hasCustomDates,
+    startDate: row.startDate,
+    endDate: row.endDate,
+    hasCustomDates: row.custom_start_date !== null,
     ownerId: row.owner_id,
     ownerName: row.owner_name,
     audience: row.audience,

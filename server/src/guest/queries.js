@@ -1,3 +1,4 @@
+import { ALBUM_DATE_COLUMNS } from '../albums/queries.js';
 import { ApiError } from '../http/ApiError.js';
 import { queryPhotoPage } from '../photos/paging.js';
 import { PHOTO_FILE_COLUMNS } from '../photos/photoFiles.js';
@@ -9,9 +10,7 @@ export async function getSharedAlbum(db, albumId) {
   const { rows } = await db.query(
     `SELECT id, title, place_name AS "placeName", place_lat AS "placeLat",
        place_lon AS "placeLon", photo_count AS "photoCount",
-       coalesce(custom_start_date, first_photo_date) AS "startDate",
-       CASE WHEN custom_start_date IS NULL THEN last_photo_date
-         ELSE custom_end_date END AS "endDate"
+       ${ALBUM_DATE_COLUMNS}
      FROM albums WHERE id = $1`,
     [albumId],
   );
