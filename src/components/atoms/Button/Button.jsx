@@ -21,7 +21,7 @@ function getTextVariant(variant, isCompact) {
 
 /**
  * `isRaised` adds the offset shadow that a primary button always has.
- * `isBusy` shows a spinner and ignores presses.
+ * `isBusy` shows a spinner and ignores presses. `isLabelHidden` leaves only `icon`.
  */
 export function Button({
   label,
@@ -30,6 +30,7 @@ export function Button({
   icon,
   trailingIcon,
   isCompact = false,
+  isLabelHidden = false,
   isRaised = variant === 'primary',
   isBusy = false,
   isDisabled = false,
@@ -40,7 +41,7 @@ export function Button({
   const isLink = variant === 'link';
   const hasShadow = isRaised && !isDisabled;
   const color = isDisabled ? 'disabled' : CONTENT_COLORS[variant];
-  const iconSize = isCompact ? 15 : 18;
+  const iconSize = isCompact && !isLabelHidden ? 15 : 18;
 
   return (
     <Pressable
@@ -67,13 +68,15 @@ export function Button({
             {icon && !isBusy && (
               <Icon icon={icon} size={iconSize} color={color} />
             )}
-            <Text
-              variant={getTextVariant(variant, isCompact)}
-              color={color}
-              style={[styles.label, isLink && styles.linkLabel]}
-            >
-              {label}
-            </Text>
+            {!isLabelHidden && (
+              <Text
+                variant={getTextVariant(variant, isCompact)}
+                color={color}
+                style={[styles.label, isLink && styles.linkLabel]}
+              >
+                {label}
+              </Text>
+            )}
             {trailingIcon && !isBusy && (
               <Icon icon={trailingIcon} size={iconSize} color={color} />
             )}

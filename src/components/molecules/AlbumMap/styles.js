@@ -35,6 +35,7 @@ export const useStyles = createStyleHook(
       position: 'absolute',
       right: spacing.medium,
       bottom: spacing.large,
+      maxWidth: '90%',
     },
     invitation: {
       flexDirection: 'row',
@@ -47,7 +48,7 @@ export const useStyles = createStyleHook(
     invitationTexts: {
       flexShrink: 1,
       alignItems: 'flex-start',
-      gap: spacing.tiny,
+      gap: spacing.small,
     },
     artworkStart: { position: 'absolute', left: 0, bottom: 0 },
     artworkMode: { position: 'absolute', left: 24, top: 17 },

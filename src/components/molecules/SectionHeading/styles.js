@@ -7,6 +7,7 @@ export const useStyles = createStyleHook(
       flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
+      rowGap: spacing.small,
       columnGap: spacing.medium,
     },
     small: {

@@ -17,7 +17,7 @@ export const useStyles = createStyleHook(
     wrappingRow: { flexWrap: 'wrap' },
     // Aligns the glyph, not its touch target, with the content below.
     leading: { marginLeft: -10, marginRight: 2 },
-    title: { flexShrink: 1, marginRight: spacing.small },
+    title: { flexShrink: 1, minWidth: 0, marginRight: spacing.small },
     actions: {
       flexDirection: 'row',
       alignItems: 'center',

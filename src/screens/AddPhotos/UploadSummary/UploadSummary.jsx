@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ProgressBar, Text } from '@/components/atoms';
-import { Notice } from '@/components/molecules/Notice/Notice';
+import { Notice } from '@/components/molecules';
 import { useConfirm } from '@/components/template';
 import { useAlbumsQuery, useCancelUploads } from '@/services';
 import { useIsOffline, usePlatform, useStores } from '@/store';

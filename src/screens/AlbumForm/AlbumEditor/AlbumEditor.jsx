@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,13 +27,17 @@ import { PlaceField } from '../PlaceField/PlaceField';
 import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { useStyles } from './styles';
 
+// The title beside the longest translation of Save, at the default text size.
+const SAVE_LABEL_MIN_WIDTH = 360;
+
 /** Edits `album`, or creates one without it. */
 export function AlbumEditor({ album }) {
   const { t } = useTranslation('albumForm');
   const styles = useStyles();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { hasTwoColumns } = useWindowLayout();
+  const { width, fontScale, hasTwoColumns } = useWindowLayout();
+  const isSaveLabelHidden = width < SAVE_LABEL_MIN_WIDTH * fontScale;
   const scrollRef = useAnimatedRef();
   const isNew = album === undefined;
   const createAlbum = useCreateAlbumMutation();
@@ -77,7 +82,9 @@ export function AlbumEditor({ album }) {
           <Button
             variant="primary"
             isCompact
+            icon={isSaveLabelHidden ? Check : undefined}
             label={t('common:save')}
+            isLabelHidden={isSaveLabelHidden}
             isBusy={mutation.isPending || mutation.isSuccess}
             isDisabled={isOffline}
             onPress={saveAlbum}

@@ -1,6 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '@/components/molecules/Notice/Notice';
+import { Notice } from '@/components/molecules';
 import { useLibraryPermissionQuery } from '@/services';
 import { usePlatform } from '@/store';
 import { useStyles } from './styles';
