@@ -48,62 +48,52 @@ function waitUntilFitted(page, name) {
   );
 }
 
-test('check 5: a pinch zooms, a swipe shows the next photo, and the info sheet shows its date and camera', async t => {
-  const { page, gestures, waitUntilIdle } = await openViewer(t, [
-    createPhoto('08', 'Pixel 6'),
-    createPhoto('09', 'Pixel 7'),
-  ]);
-  const firstPhoto = page.getByRole('img', { name: /8 Aug 2023/ });
-  const { width: fittedWidth } = await firstPhoto.boundingBox();
-
-  await gestures.pinch({
-    center: CENTER,
-    startDistance: 120,
-    endDistance: 220,
-  });
-  await waitForBox(firstPhoto, ({ width }) => width > fittedWidth * 1.3);
-  await waitUntilIdle();
-
-  await gestures.swipe(SWIPE_LEFT);
-  await waitUntilFitted(page, /9 Aug 2023/);
-
-  await gestures.swipe({ from: CENTER, to: { x: 195, y: 120 } });
-  await page.getByRole('heading', { name: /9 August 2023/ }).waitFor();
-  assert.ok(await page.getByText('Google Pixel 7').isVisible());
-});
-
-test('check 11: a portrait phone video plays in portrait, not stretched', async t => {
-  // A phone stores portrait video as landscape frames with a rotation.
-  const { page } = await openViewer(t, [
-    createVideo({ width: 128, height: 72, isRotated: true }),
-  ]);
-  const expectedRatio = 72 / 128;
-  const video = page.locator('video');
-
-  await waitUntil(() => video.evaluate(element => element.currentTime > 0));
-
-  const frameRatio = await video.evaluate(
-    element => element.videoWidth / element.videoHeight,
-  );
-  const { width, height } = await video.boundingBox();
-  assert.equal(frameRatio, expectedRatio);
-  assert.ok(Math.abs(width / height - expectedRatio) < 0.01);
-});
-
-test('Viewer gestures', async t => {
+// Starting a server and the app costs more than all the gestures, so the
+// subtests share one Viewer, and each continues where the last one ended.
+test('Viewer', async t => {
   const { page, gestures, requestedUrls, waitUntilIdle } = await openViewer(t, [
     createPhoto('08', 'Pixel 6'),
+    // Larger than its display rendition.
     createPhoto('09', 'Pixel 7', { width: 2000, height: 1500 }),
+    // A phone stores portrait video as landscape frames with a rotation.
+    createVideo({ width: 128, height: 72, isRotated: true }),
+    createJpeg(),
   ]);
+  const firstPhoto = page.getByRole('img', { name: /8 Aug 2023/ });
   const secondPhoto = page.getByRole('img', { name: /9 Aug 2023/ });
   const details = page.getByRole('heading', { name: /9 August 2023/ });
+  const video = page.locator('video');
   const viewport = page.viewportSize();
   const hasRequestedOriginal = () =>
     requestedUrls.some(url => url.endsWith('/original'));
 
-  await t.test('a swipe moves to the next photo', async () => {
-    await gestures.swipe(SWIPE_LEFT);
-    await waitUntilFitted(page, /9 Aug 2023/);
+  await t.test(
+    'check 5: a pinch zooms, a swipe shows the next photo, and the info sheet shows its date and camera',
+    async () => {
+      const { width: fittedWidth } = await firstPhoto.boundingBox();
+
+      await gestures.pinch({
+        center: CENTER,
+        startDistance: 120,
+        endDistance: 220,
+      });
+      await waitForBox(firstPhoto, ({ width }) => width > fittedWidth * 1.3);
+      await waitUntilIdle();
+
+      await gestures.swipe(SWIPE_LEFT);
+      await waitUntilFitted(page, /9 Aug 2023/);
+
+      await gestures.swipe({ from: CENTER, to: { x: 195, y: 120 } });
+      await details.waitFor();
+      assert.ok(await page.getByText('Google Pixel 7').isVisible());
+      await waitUntilIdle();
+    },
+  );
+
+  await t.test('a swipe down closes the info sheet first', async () => {
+    await gestures.swipe({ from: { x: 195, y: 150 }, to: CENTER });
+    await details.waitFor({ state: 'detached' });
+    assert.ok(await secondPhoto.isVisible());
   });
 
   await t.test('a rotation keeps the current photo', async () => {
@@ -154,24 +144,32 @@ test('Viewer gestures', async t => {
     await waitUntilIdle();
   });
 
-  await t.test('a swipe down closes the info sheet first', async () => {
-    await gestures.swipe({ from: { x: 195, y: 150 }, to: CENTER });
+  await t.test('a tap on the photo closes the info sheet', async () => {
+    await page.touchscreen.tap(CENTER.x, 250);
     await details.waitFor({ state: 'detached' });
-    assert.ok(await secondPhoto.isVisible());
   });
 
-  await t.test('a swipe down closes the Viewer', async () => {
-    await gestures.swipe({ from: CENTER, to: { x: 195, y: 720 } });
-    await page.getByRole('slider').waitFor({ state: 'detached' });
+  await t.test('a swipe moves to the next item', async () => {
+    await gestures.swipe(SWIPE_LEFT);
+    await page.getByText('3 / 4').waitFor();
+    await waitUntilIdle();
   });
-});
 
-test('Viewer gestures on a video', async t => {
-  const { page, gestures, waitUntilIdle } = await openViewer(t, [
-    createVideo({ width: 72, height: 128 }),
-    createJpeg(),
-  ]);
-  const video = page.locator('video');
+  await t.test(
+    'check 11: a portrait phone video plays in portrait, not stretched',
+    async () => {
+      const expectedRatio = 72 / 128;
+
+      await waitUntil(() => video.evaluate(element => element.currentTime > 0));
+
+      const frameRatio = await video.evaluate(
+        element => element.videoWidth / element.videoHeight,
+      );
+      const { width, height } = await video.boundingBox();
+      assert.equal(frameRatio, expectedRatio);
+      assert.ok(Math.abs(width / height - expectedRatio) < 0.01);
+    },
+  );
 
   await t.test('a drag on the seek bar keeps the video', async () => {
     const box = await video.boundingBox();
@@ -184,5 +182,11 @@ test('Viewer gestures on a video', async t => {
   await t.test('a swipe elsewhere stops the video', async () => {
     await gestures.swipe({ from: { x: 340, y: 300 }, to: { x: 40, y: 300 } });
     await video.waitFor({ state: 'detached' });
+    await waitUntilIdle();
+  });
+
+  await t.test('a swipe down closes the Viewer', async () => {
+    await gestures.swipe({ from: CENTER, to: { x: 195, y: 720 } });
+    await page.getByRole('slider').waitFor({ state: 'detached' });
   });
 });

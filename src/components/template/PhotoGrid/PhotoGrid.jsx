@@ -20,6 +20,8 @@ import { useScrollAnchor } from './useScrollAnchor';
 const NO_PHOTOS = [];
 // About three rows beyond each edge, which bounds the number of mounted cells.
 const DRAW_DISTANCE = 300;
+// A fast scroll mounts extra rows ahead, and FlashList would keep all of them.
+const MAX_SPARE_ROW_COUNT = 6;
 const PREFETCH_SCREEN_COUNT = 2;
 
 function getImpliedYear(album) {
@@ -117,6 +119,7 @@ export const PhotoGrid = observer(function PhotoGrid({
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={<GridFooter query={query} />}
         drawDistance={DRAW_DISTANCE}
+        maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
         onScroll={recordAnchor}
         onEndReached={query.loadNextPage}
         onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
