@@ -1,23 +1,23 @@
 import { once } from 'node:events';
 import { createServer, request as createRequest } from 'node:http';
 
+const NO_FAULTS = {
+  maxBodyBytes: Infinity,
+  cutAfterBytes: Infinity,
+  withholdsFirstCompletion: false,
+};
+
 /**
- * Starts a reverse proxy in front of `targetUrl`, with any of these faults:
+ * Starts a reverse proxy in front of `targetUrl`. `setFaults` takes any of:
  * - `maxBodyBytes`: answers 413 to a larger request, as nginx does.
  * - `cutAfterBytes`: closes a connection once that much of a body has passed.
  *   At a constant rate, this is a limit on the duration of a request.
  * - `withholdsFirstCompletion`: never delivers the first completion response.
  *
- * `getFaultCount()` returns how often a fault has applied.
+ * `getFaultCount()` returns how often a fault has applied since `setFaults`.
  */
-export async function startUploadProxy(
-  targetUrl,
-  {
-    maxBodyBytes = Infinity,
-    cutAfterBytes = Infinity,
-    withholdsFirstCompletion = false,
-  },
-) {
+export async function startUploadProxy(targetUrl) {
+  let faults = NO_FAULTS;
   let faultCount = 0;
 
   async function refuseRequest(request, response) {
@@ -32,7 +32,7 @@ export async function startUploadProxy(
   async function cutRequest(request, upstreamRequest) {
     faultCount += 1;
     const body = Buffer.concat(await request.toArray());
-    upstreamRequest.write(body.subarray(0, cutAfterBytes), () =>
+    upstreamRequest.write(body.subarray(0, faults.cutAfterBytes), () =>
       upstreamRequest.socket.end(),
     );
   }
@@ -40,7 +40,7 @@ export async function startUploadProxy(
   function forwardResponse(request, upstreamResponse, response) {
     const isCompletion =
       request.method === 'POST' && request.url.endsWith('/complete');
-    if (withholdsFirstCompletion && isCompletion && faultCount === 0) {
+    if (faults.withholdsFirstCompletion && isCompletion && faultCount === 0) {
       faultCount += 1;
       upstreamResponse.resume();
       return;
@@ -52,13 +52,13 @@ export async function startUploadProxy(
   const proxy = createServer((request, response) => {
     const { method, headers, url } = request;
     const bodyBytes = Number(headers['content-length'] ?? 0);
-    if (bodyBytes > maxBodyBytes) {
+    if (bodyBytes > faults.maxBodyBytes) {
       refuseRequest(request, response);
       return;
     }
     const upstreamRequest = createRequest(targetUrl + url, { method, headers });
     upstreamRequest.on('error', () => response.destroy());
-    if (bodyBytes > cutAfterBytes) {
+    if (bodyBytes > faults.cutAfterBytes) {
       upstreamRequest.on('response', () => response.destroy());
       cutRequest(request, upstreamRequest);
       return;
@@ -75,6 +75,10 @@ export async function startUploadProxy(
   return {
     baseUrl: `http://127.0.0.1:${proxy.address().port}`,
     getFaultCount: () => faultCount,
+    setFaults(newFaults) {
+      faults = { ...NO_FAULTS, ...newFaults };
+      faultCount = 0;
+    },
     async close() {
       proxy.close();
       proxy.closeAllConnections();
