@@ -23,12 +23,20 @@ const IMAGE_TYPES_BY_VARIANT = {
 // A photo's pixels never change. `private` keeps them out of shared caches.
 const CACHE_CONTROL = 'private, max-age=31536000, immutable';
 
+// Each read waits for the thread pool. This size takes a display image in one.
+const READ_CHUNK_BYTES = 512 * 1024;
+
 /** Returns the response to a conditional or range request, or null if the file is missing. */
 async function openFile(request, filePath) {
   const response = await send(
     request.raw,
     encodeURIComponent(path.basename(filePath)),
-    { root: path.dirname(filePath), cacheControl: false, contentType: false },
+    {
+      root: path.dirname(filePath),
+      cacheControl: false,
+      contentType: false,
+      highWaterMark: READ_CHUNK_BYTES,
+    },
   );
   switch (response.statusCode) {
     case 404:
