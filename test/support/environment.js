@@ -4,6 +4,16 @@ import { openApp } from './openApp.js';
 import { trackRequests } from './pageActivity.js';
 import { VARIANTS } from './variants.js';
 
+const DEFAULT_FONT_SIZE = 16;
+
+/** Sets the browser's text size, which the `rem` lengths of a web page follow. */
+async function setFontScale(page, fontScale) {
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Page.setFontSizes', {
+    fontSizes: { standard: DEFAULT_FONT_SIZE * fontScale },
+  });
+}
+
 /**
  * Starts a server on a fresh copy of `library` for one test or scenario. Each
  * app and page that it opens has its own browser profile.
@@ -44,6 +54,7 @@ export async function startEnvironment({
 
     async openPage(url) {
       const page = await createPage();
+      await setFontScale(page, variant.fontScale);
       await page.goto(url);
       return page;
     },

@@ -1,3 +1,6 @@
+import fs from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
+import { mock } from 'node:test';
 import { createSetupToken } from '../../../server/src/admin/setupLink.js';
 import { enqueueJob } from '../../../server/src/jobs/queue.js';
 import { recordIdentity } from '../../../server/src/sso/identities.js';
@@ -45,6 +48,22 @@ async function addFailedJob(db) {
   );
 }
 
+/** Runs `action` while the server in this process sees 900 MB of free space. */
+async function withFullDisk(action) {
+  const statfs = mock.method(fs, 'statfs', async () => ({
+    bavail: 900,
+    blocks: 500_000,
+    bsize: 1_000_000,
+  }));
+  syncBuiltinESMExports();
+  try {
+    await action();
+  } finally {
+    statfs.mock.restore();
+    syncBuiltinESMExports();
+  }
+}
+
 export const scenarios = [
   {
     name: 'setup',
@@ -78,6 +97,8 @@ export const scenarios = [
       await addFailedJob(tools.server.context.db);
       await signIn();
       await capturePage('status');
+      await withFullDisk(() => openPath('/admin'));
+      await capturePage('status-disk-full');
       await followLink('Site');
       await capturePage('site');
       await openPath('/admin/unknown');

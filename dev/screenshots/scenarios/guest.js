@@ -1,3 +1,8 @@
+import { rm } from 'node:fs/promises';
+import { getRenditionPath } from '../../../server/src/media/storage.js';
+import { findPhotoFile } from '../../../server/src/media/queries.js';
+import { waitUntil } from '../../../test/support/waitUntil.js';
+
 const PASSWORD = 'sardines';
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -40,6 +45,46 @@ export const scenarios = [
       await server.callApi('mum', 'DELETE', `/share-links/${id}`);
       await page.goto(url);
       await capture(page, 'guest-gone');
+    },
+  },
+  {
+    name: 'failures',
+    async run(tools) {
+      const { capture, openPage, server } = tools;
+      const { config, db } = server.context;
+      const page = await openSharedAlbum(tools, 'Coast 2023');
+      const videoCell = page.locator('[data-kind=video]').first();
+      const videoUrl = await videoCell.evaluate(cell => cell.href);
+
+      server.faults.set({ kind: 'failed', path: '/display' });
+      await videoCell.click();
+      await page.getByRole('alert').waitFor();
+      await capture(page, 'guest-video-failed');
+      await page.keyboard.press('Escape');
+
+      await page.locator('[data-slideshow-start]').click();
+      await page.getByRole('alert').waitFor();
+      await capture(page, 'guest-slideshow-failed');
+      server.faults.clear();
+
+      const video = await findPhotoFile(db, videoUrl.split('/').at(-2));
+      await rm(getRenditionPath(config, video, 'display'));
+      await page.goto(videoUrl);
+      await capture(page, 'guest-video-pending');
+
+      const { url } = await shareAlbum(server, 'Coast 2023');
+      const lockedPage = await openPage(url);
+      const form = { password: 'not the password' };
+      await waitUntil(
+        async () =>
+          (await lockedPage.request.post(url, { form })).status() === 429,
+      );
+      await submitPassword(lockedPage, PASSWORD);
+      await capture(lockedPage, 'guest-password-throttled');
+
+      await db.query('ALTER TABLE share_links RENAME TO unreadable_links');
+      await lockedPage.goto(url);
+      await capture(lockedPage, 'guest-server-error');
     },
   },
   {

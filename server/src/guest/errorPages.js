@@ -19,6 +19,17 @@ function getErrorKind({ code }, { shareLink }) {
   }
 }
 
+function getAction(key, { params, shareLink }, t) {
+  // After a database error, `shareLink` is null although the link may be valid.
+  if (key === 'unavailable' && params.token) {
+    const token = encodeURIComponent(params.token);
+    return { path: getShareLinkPath({ token }), label: t('tryAgain') };
+  }
+  return (
+    shareLink && { path: getShareLinkPath(shareLink), label: t('openAlbum') }
+  );
+}
+
 /** Returns the data of the error page for `apiError`. */
 export function describeError(apiError, request) {
   const { language, t } = getLocalization(request);
@@ -29,9 +40,6 @@ export function describeError(apiError, request) {
     artworkIcon,
     title: t(`errors.${key}.title`),
     description: t(`errors.${key}.description`),
-    action: request.shareLink && {
-      path: getShareLinkPath(request.shareLink),
-      label: t('openAlbum'),
-    },
+    action: getAction(key, request, t),
   };
 }

@@ -46,10 +46,10 @@ h2.label {
   display: grid;
   flex: none;
   place-items: center;
-  width: 3rem;
-  height: 3rem;
+  width: 48px;
+  height: 48px;
   border: var(--border-regular);
-  font-size: 1.25rem;
+  font-size: 20px;
   letter-spacing: 0;
   rotate: -2deg;
 }
@@ -69,7 +69,7 @@ li:nth-child(even) .avatar {
 .cards {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 19rem), 1fr));
-  gap: var(--spacing-huge);
+  gap: 1.5rem;
 }
 
 .card {
@@ -100,7 +100,7 @@ li:nth-child(even) .avatar {
 }
 .card .tag {
   position: absolute;
-  top: -14px;
+  top: -1.15em;
   right: var(--spacing-medium);
 }
 .card .tag.outlined {
@@ -134,7 +134,7 @@ li:nth-child(even) .avatar {
   gap: var(--spacing-tiny);
 }
 .figures .display {
-  font-size: clamp(1.75rem, 5vw, 2.625rem);
+  font-size: var(--font-size-title);
 }
 .figures .disk {
   grid-column: 1 / -1;
@@ -145,6 +145,7 @@ li:nth-child(even) .avatar {
     sans-serif;
   letter-spacing: 0;
   text-transform: none;
+  white-space: nowrap;
 }
 
 progress {
@@ -155,15 +156,19 @@ progress {
   border-radius: 0;
   appearance: none;
   background: none;
+  color: var(--color-primary);
+}
+.almost-full progress {
+  color: var(--color-danger);
 }
 progress::-webkit-progress-bar {
   background: none;
 }
 progress::-webkit-progress-value {
-  background: var(--color-primary);
+  background: currentColor;
 }
 progress::-moz-progress-bar {
-  background: var(--color-primary);
+  background: currentColor;
 }
 
 .usage {
@@ -173,16 +178,33 @@ progress::-moz-progress-bar {
 }
 
 .job {
+  flex-wrap: wrap;
   align-items: flex-start;
+  row-gap: 0;
+}
+.job .row-text {
+  flex-basis: 10rem;
 }
 .job-state.failed {
   color: var(--color-danger);
   font-weight: 700;
 }
 .job summary {
-  padding-block: var(--spacing-medium);
+  display: flex;
+  align-items: center;
+  gap: var(--spacing-tiny);
+  min-height: var(--touch-target-size);
   font-size: 0.875rem;
   cursor: pointer;
+}
+.job summary::-webkit-details-marker {
+  display: none;
+}
+.job summary .icon {
+  transition: rotate var(--animation-duration);
+}
+.job [open] summary .icon {
+  rotate: 180deg;
 }
 .job pre {
   margin: 0;

@@ -15,13 +15,14 @@ html {
 
 .masthead-content {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: var(--spacing-large);
+  gap: var(--spacing-small) var(--spacing-large);
   padding-block: var(--spacing-medium);
 }
 .masthead-title {
   display: grid;
-  flex: 1;
+  flex: 1 1 8rem;
   gap: 2px;
 }
 .masthead-title > * {
@@ -51,6 +52,8 @@ html {
   align-items: center;
   gap: var(--spacing-tiny);
   padding-block: var(--spacing-small);
+  /* The cap keeps four labels apart on a phone with enlarged text. */
+  font-size: min(0.75rem, 4vw);
   text-decoration: none;
   white-space: nowrap;
   outline-offset: -3px;
@@ -61,7 +64,7 @@ html {
   place-items: center;
   width: 46px;
   height: 32px;
-  font-size: 1.0625rem;
+  font-size: 17px;
 }
 .tab:hover .tab-icon {
   background: var(--color-surface);

@@ -14,13 +14,15 @@ main {
 
 .site-bar {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: var(--spacing-large);
+  gap: var(--spacing-small) var(--spacing-large);
   padding: var(--spacing-medium) var(--page-margin);
   border-bottom: var(--border-heavy);
 }
 .site-bar .display {
+  flex: 1 1 7rem;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -143,7 +145,7 @@ main {
   text-align: center;
 }
 .empty .prints {
-  max-width: 14rem;
+  max-width: 224px;
   margin-block: var(--spacing-huge) var(--spacing-medium);
 }
 .empty p {

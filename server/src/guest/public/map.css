@@ -1,7 +1,7 @@
 .map-slot {
   position: relative;
   height: 37vh;
-  min-height: 14rem;
+  min-height: 224px;
   border-bottom: var(--border-heavy);
 }
 
@@ -44,7 +44,7 @@
 .map-controls .icon-button {
   border: var(--border-regular);
   background: var(--color-background);
-  font-size: 1rem;
+  font-size: 16px;
 }
 .map-controls .icon-button:hover {
   background: var(--color-surface);
@@ -57,10 +57,12 @@
   display: none;
 }
 
+/* Does not follow the text size: mapLayout.js reserves a fixed area for it. */
 .map-summary {
   position: absolute;
   right: var(--spacing-medium);
   bottom: 26px;
+  font-size: 12px;
   pointer-events: none;
 }
 

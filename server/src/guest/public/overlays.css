@@ -25,7 +25,7 @@
   height: var(--touch-target-size);
   background: var(--overlay-control-background);
   color: inherit;
-  font-size: 1.125rem;
+  font-size: 18px;
   opacity: 1;
 }
 .pswp .pswp__button:disabled {
@@ -59,11 +59,19 @@
   padding: var(--spacing-tiny) var(--spacing-small);
   background: var(--overlay-control-background);
   font-size: 0.8125rem;
-  white-space: nowrap;
   transform: translateX(-50%);
+}
+.pswp .viewer-position {
+  white-space: nowrap;
 }
 .pswp .viewer-caption {
   bottom: var(--spacing-large);
+  width: max-content;
+  /* Leaves room for an arrow on each side. */
+  max-width: calc(
+    100% - 2 * (var(--touch-target-size) + var(--spacing-medium))
+  );
+  text-align: center;
 }
 
 .viewer-video {
@@ -76,8 +84,7 @@
   height: 100%;
 }
 
-.pswp .pswp__error-msg,
-.viewer-video p,
+.viewer-failure,
 .slideshow-failure {
   padding: var(--spacing-medium) var(--spacing-large);
   background: var(--color-viewer-background);
@@ -86,14 +93,22 @@
   line-height: 1.4;
   text-align: center;
 }
-.pswp .pswp__error-msg,
-.viewer-video p {
+.viewer-failure {
   position: absolute;
   top: 50%;
   left: 50%;
-  width: 13rem;
+  display: grid;
+  gap: var(--spacing-medium);
+  width: 15rem;
+  max-width: 90vw;
+  padding-block: var(--spacing-large);
   border: var(--border-width-regular) solid;
   transform: translate(-50%, -50%);
+}
+.viewer-failure .button {
+  border-color: currentColor;
+  background: none;
+  color: inherit;
 }
 
 .slideshow,
@@ -139,7 +154,8 @@
 .slideshow-failure {
   position: absolute;
   left: 50%;
-  white-space: nowrap;
+  width: max-content;
+  max-width: 100%;
   transform: translateX(-50%);
   pointer-events: none;
 }

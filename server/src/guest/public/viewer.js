@@ -2,6 +2,7 @@ import PhotoSwipe from '../vendor/photoswipe.js';
 import { cells, grid, loadNextPage } from './grid.js';
 import { reloadIfLinkEnded } from './link.js';
 import { openOverlay } from './overlay.js';
+import { createFailurePanel } from './viewerFailure.js';
 import { addVideoSupport } from './viewerVideo.js';
 
 const ANIMATION_DURATION_MS = 180;
@@ -55,7 +56,6 @@ function createViewer(index) {
     zoomTitle: texts.zoom,
     arrowPrevTitle: texts.previous,
     arrowNextTitle: texts.next,
-    errorMsg: texts.photoFailed,
     closeSVG: getIcon('x'),
     zoomSVG: getIcon('zoom-in') + getIcon('zoom-out'),
     arrowPrevSVG: getIcon('chevron-left'),
@@ -67,6 +67,9 @@ function createViewer(index) {
   );
   // By default, only the first slide shows its thumbnail while it loads.
   viewer.addFilter('placeholderSrc', (source, content) => content.data.msrc);
+  viewer.addFilter('contentErrorElement', (element, content) =>
+    createFailurePanel(viewer, content),
+  );
   return viewer;
 }
 
@@ -105,7 +108,7 @@ export function openViewer(cell) {
     viewer.close();
   });
 
-  addVideoSupport(viewer, texts.videoFailed);
+  addVideoSupport(viewer);
   addText(viewer, {
     name: 'position',
     appendTo: 'bar',

@@ -1,9 +1,11 @@
 import { reloadIfLinkEnded } from './link.js';
+import { createFailurePanel } from './viewerFailure.js';
 
 // A drag that starts this close to a video's bottom edge is for its controls.
 const CONTROLS_HEIGHT = 64;
 
-function createVideoSlide({ src, msrc, alt }, failureText) {
+function createVideoSlide(viewer, content) {
+  const { src, msrc, alt } = content.data;
   const slide = document.createElement('div');
   slide.className = 'viewer-video';
 
@@ -12,11 +14,8 @@ function createVideoSlide({ src, msrc, alt }, failureText) {
   video.setAttribute('playsinline', '');
   video.setAttribute('aria-label', alt);
   video.addEventListener('error', () => {
-    const message = document.createElement('p');
-    message.setAttribute('role', 'alert');
-    message.textContent = failureText;
     video.controls = false;
-    slide.append(message);
+    slide.append(createFailurePanel(viewer, content));
     reloadIfLinkEnded();
   });
 
@@ -33,12 +32,12 @@ function withVideo(callback) {
 }
 
 /** Shows the slides of type 'video' in the browser's own player. */
-export function addVideoSupport(viewer, failureText) {
+export function addVideoSupport(viewer) {
   viewer.on('contentLoad', event => {
     const { content } = event;
     if (content.type === 'video') {
       event.preventDefault();
-      content.element = createVideoSlide(content.data, failureText);
+      content.element = createVideoSlide(viewer, content);
     }
   });
 

@@ -20,6 +20,7 @@
 :root {
   color-scheme: light dark;
   --font-display: Bitter, Georgia, serif;
+  --font-size-title: clamp(1.75rem, 7vw, 2.625rem);
   --border-regular: var(--border-width-regular) solid var(--color-border);
   --border-heavy: var(--border-width-heavy) solid var(--color-border);
   --border-divider: var(--border-width-divider) solid var(--color-divider);
@@ -77,7 +78,7 @@ h2,
 }
 
 h1 {
-  font-size: clamp(1.75rem, 7vw, 2.625rem);
+  font-size: var(--font-size-title);
   line-height: 1.1;
 }
 
@@ -141,6 +142,13 @@ a {
   overflow: hidden;
   clip-path: inset(50%);
   white-space: nowrap;
+}
+
+/* A phone with enlarged text, where a long word of a title would not fit. */
+@media (max-width: 18rem) {
+  :root {
+    --font-size-title: 10vw;
+  }
 }
 
 @media (prefers-reduced-motion: reduce) {

@@ -91,7 +91,7 @@
 /* Leaves room for a form with its error and its button. */
 @media (max-height: 40rem) {
   .prints {
-    max-width: 10rem;
+    max-width: 160px;
   }
 }
 

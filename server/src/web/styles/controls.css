@@ -72,7 +72,7 @@
   border: 0;
   background: none;
   color: inherit;
-  font-size: 1.125rem;
+  font-size: 18px;
   cursor: pointer;
 }
 .icon-button:hover {
@@ -126,7 +126,7 @@
 }
 
 .field .has-accessory {
-  padding-right: 3.25rem;
+  padding-right: calc(var(--touch-target-size) + var(--spacing-small));
 }
 .field-accessory {
   position: absolute;
