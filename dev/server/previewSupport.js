@@ -1,3 +1,4 @@
+import { resolveUrl } from '../../server/src/web/urls.js';
 import { PREVIEW_STATE_PREFIX } from '../ssoState.js';
 
 const APP_REDIRECT_PREFIX = 'org.homeroll.app:';
@@ -33,7 +34,7 @@ function redirectSsoToPopup(app) {
     if (location?.startsWith(APP_REDIRECT_PREFIX)) {
       const { search, searchParams } = new URL(location);
       if (searchParams.get('state')?.startsWith(PREVIEW_STATE_PREFIX)) {
-        reply.header('location', POPUP_PATH + search);
+        reply.header('location', resolveUrl(request, POPUP_PATH) + search);
       }
     }
   });

@@ -78,6 +78,7 @@ export async function startLibraryServer({
     callApi,
     context,
     faults,
+    provider,
     requests,
     signIn,
     users,
