@@ -26,24 +26,26 @@ after(async () => {
   await server.close();
 });
 
-async function openPage(t, options) {
-  const page = await browser.newPage(options);
-  t.after(() => page.close());
-  return page;
-}
-
-async function signIn(page, baseUrl = proxy.baseUrl) {
+/** Signs in by keyboard in a new profile, and returns its page. */
+async function openAdministration(baseUrl, pageOptions) {
+  const page = await browser.newPage(pageOptions);
   await page.goto(`${baseUrl}/`);
   await page.getByLabel('Username').fill('mum');
   await page.keyboard.press('Tab');
   await page.keyboard.type(ADMIN_PASSWORD);
   await page.keyboard.press('Enter');
   await page.waitForURL(`${baseUrl}/admin`);
+  return page;
 }
 
-test('adds a member behind a path prefix without JavaScript', async t => {
-  const page = await openPage(t, { javaScriptEnabled: false });
-  await signIn(page);
+const smallPage = await openAdministration(proxy.baseUrl, {
+  viewport: { width: 320, height: 568 },
+});
+
+test('adds a member behind a path prefix without JavaScript', async () => {
+  const page = await openAdministration(proxy.baseUrl, {
+    javaScriptEnabled: false,
+  });
 
   await page.getByRole('link', { name: 'Members' }).click();
   await page.getByRole('link', { name: 'Add member' }).click();
@@ -56,11 +58,8 @@ test('adds a member behind a path prefix without JavaScript', async t => {
   assert.ok(await page.getByRole('link', { name: 'Grandpa' }).isVisible());
 });
 
-test('scopes the session cookie to the administration behind a path prefix', async t => {
-  const page = await openPage(t);
-  await signIn(page);
-
-  const [{ httpOnly, path, sameSite }] = await page.context().cookies();
+test('scopes the session cookie to the administration behind a path prefix', async () => {
+  const [{ httpOnly, path, sameSite }] = await smallPage.context().cookies();
 
   assert.deepEqual(
     { httpOnly, path, sameSite },
@@ -68,13 +67,12 @@ test('scopes the session cookie to the administration behind a path prefix', asy
   );
 });
 
-for (const [accessMode, baseUrl] of [
-  ['behind a path prefix', proxy.baseUrl],
-  ['without the proxy', directUrl],
+for (const [accessMode, openPage] of [
+  ['behind a path prefix', () => smallPage],
+  ['without the proxy', () => openAdministration(directUrl)],
 ]) {
-  test(`loads the stylesheet and fonts ${accessMode}`, async t => {
-    const page = await openPage(t);
-    await signIn(page, baseUrl);
+  test(`loads the stylesheet and fonts ${accessMode}`, async () => {
+    const page = await openPage();
 
     const fontStatuses = await page.evaluate(async () =>
       [...(await document.fonts.ready)].map(font => font.status),
@@ -84,9 +82,7 @@ for (const [accessMode, baseUrl] of [
   });
 }
 
-test('has no accessibility violation on the administration pages at 320 px', async t => {
-  const page = await openPage(t, { viewport: { width: 320, height: 568 } });
-  await signIn(page);
+test('has no accessibility violation on the administration pages at 320 px', async () => {
   const identityId = await recordIdentity(server.db, {
     issuer: 'https://auth.family.test',
     subject: 'cousin',
@@ -101,8 +97,8 @@ test('has no accessibility violation on the administration pages at 320 px', asy
     `/sso/identities/${identityId}`,
     '/unknown',
   ]) {
-    await page.goto(`${proxy.baseUrl}/admin${path}`);
-    violations.push(...(await findAccessibilityViolations(page)));
+    await smallPage.goto(`${proxy.baseUrl}/admin${path}`);
+    violations.push(...(await findAccessibilityViolations(smallPage)));
   }
 
   assert.deepEqual(violations, []);

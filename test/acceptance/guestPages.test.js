@@ -1,28 +1,31 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startWorker } from '../../server/src/jobs/worker.js';
-import {
-  createTestAlbum,
-  insertTestPhoto,
-} from '../../server/test/support/fixtures.js';
-import {
-  createJpeg,
-  createVideo,
-} from '../../server/test/support/mediaFixtures.js';
 import { startPrefixProxy } from '../../server/test/support/prefixProxy.js';
 import {
   createTestShareLink,
   SHARE_PASSWORD,
 } from '../../server/test/support/shareLinks.js';
 import { createTestServer } from '../../server/test/support/testServer.js';
-import { uploadPhoto } from '../../server/test/support/uploadClient.js';
 import { findAccessibilityViolations } from '../support/accessibility.js';
 import { createProfile, launchBrowser } from '../support/browser.js';
-import { submitGuestPassword } from '../support/guestPage.js';
+import {
+  createAlbumWithoutFiles,
+  createJourneyAlbum,
+  createMediaAlbum,
+} from '../support/guestAlbums.js';
+import {
+  blockPhotos,
+  getCells,
+  getSlide,
+  openViewer,
+  submitGuestPassword,
+} from '../support/guestPage.js';
 import { VARIANTS } from '../support/variants.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 const PAGE_SIZE = 120;
+const LONG_ALBUM_SIZE = 2 * PAGE_SIZE + 1;
 const SLIDE_DURATION_MS = 5000;
 
 // Every test runs behind the path prefix, the stricter of the two setups.
@@ -33,12 +36,12 @@ const server = await createTestServer({
 });
 proxy.setTarget(await server.listen());
 const worker = await startWorker(server.context);
-const { db, owner } = server;
+const { owner } = server;
 
 // A CSP violation is a console error, so it fails the test that caused it.
 const pageErrors = [];
 const profile = await createProfile(browser, {
-  variant: VARIANTS.small,
+  variant: { ...VARIANTS.small, deviceScaleFactor: 1 },
   language: 'en-GB',
   onError: error => pageErrors.push(error),
 });
@@ -50,63 +53,38 @@ after(async () => {
   await server.close();
 });
 
-const album = await createTestAlbum(owner, {
-  journey: {
-    stops: [
-      { name: 'Lisbon', lat: 38.72, lon: -9.14 },
-      { name: 'Porto', lat: 41.15, lon: -8.61 },
-    ],
-    legModes: ['car'],
-  },
-});
-const [firstPhoto, video, lastPhoto] = await Promise.all(
-  [
-    createJpeg({ takenAt: '2023:08:08 10:00:00' }),
-    createVideo({ creationTime: '2023-08-09T10:00:00Z', isRotated: true }),
-    createJpeg({ takenAt: '2023:08:10 10:00:00' }),
-  ].map(async content =>
-    uploadPhoto(server, owner, { albumId: album.id, content: await content }),
-  ),
-);
+const { album, firstPhoto, video, lastPhoto } = await createMediaAlbum(server);
+const journeyAlbum = await createJourneyAlbum(server, firstPhoto);
+const longAlbum = await createAlbumWithoutFiles(server, LONG_ALBUM_SIZE);
+const albumLink = await createTestShareLink(owner, album.id);
+const longAlbumLink = await createTestShareLink(owner, longAlbum.id);
 
-const longAlbum = await createTestAlbum(owner);
-for (let index = 0; index <= PAGE_SIZE; index += 1) {
-  await insertTestPhoto(db, owner, { albumId: longAlbum.id });
-}
-
-async function openLink(t, { albumId = album.id, context = profile } = {}) {
-  const link = await createTestShareLink(owner, albumId);
+async function openLink(t, link, context = profile) {
   const page = await context.newPage();
   t.after(async () => {
     await page.close();
     assert.deepEqual(pageErrors.splice(0), []);
   });
-  if (albumId === longAlbum.id) {
-    // These rows have no files.
-    await page.route('**/s/*/photos/**', route => route.abort());
+  if (link === longAlbumLink) {
+    await blockPhotos(page);
   }
   await page.goto(link.url);
-  return { link, page };
+  return page;
 }
 
-async function openAlbum(t, options) {
-  const { link, page } = await openLink(t, options);
-  await submitGuestPassword(page, SHARE_PASSWORD);
-  return { link, page };
+/** Opens `link` with its password cookie, which spares two page loads. */
+async function openAlbum(t, link = albumLink) {
+  await profile.request.post(link.url, {
+    form: { password: SHARE_PASSWORD },
+    maxRedirects: 0,
+  });
+  return openLink(t, link);
 }
 
-async function openViewer(page, cell) {
-  await cell.press('Enter');
-  // PhotoSwipe adds the adjacent slides when its opening animation has ended.
-  await page.locator('.pswp__item:visible').nth(2).waitFor();
-}
-
-function getCells(page) {
-  return page.getByRole('link', { name: /^(Photo|Video),/ });
-}
-
-function getSlide(page, photo) {
-  return page.getByRole('dialog').locator(`img[src*="${photo.id}"]`);
+/** Scrolls to the end of the first page, and waits for the second. */
+async function scrollToPageEnd(page) {
+  await page.getByRole('contentinfo').evaluate(end => end.scrollIntoView());
+  await getCells(page).nth(PAGE_SIZE).waitFor();
 }
 
 async function startSlideshow(page) {
@@ -116,7 +94,8 @@ async function startSlideshow(page) {
 }
 
 test('draws the journey over tiles from below the link', async t => {
-  const { link, page } = await openAlbum(t);
+  const link = await createTestShareLink(owner, journeyAlbum.id);
+  const page = await openAlbum(t, link);
   const map = page.getByRole('region', { name: 'Map: Lisbon, Porto' });
 
   const tileUrl = await map
@@ -129,7 +108,7 @@ test('draws the journey over tiles from below the link', async t => {
 });
 
 test('moves through the viewer by keyboard and returns focus to the grid', async t => {
-  const { page } = await openAlbum(t);
+  const page = await openAlbum(t);
   await openViewer(page, getCells(page).last());
 
   await page.keyboard.press('ArrowLeft');
@@ -141,7 +120,7 @@ test('moves through the viewer by keyboard and returns focus to the grid', async
 });
 
 test('closes the viewer on Back and stays in the album', async t => {
-  const { page } = await openAlbum(t);
+  const page = await openAlbum(t);
   await openViewer(page, getCells(page).first());
 
   await page.goBack();
@@ -154,7 +133,7 @@ test('plays a portrait video in portrait', async t => {
   await waitUntil(
     async () => (await owner.get(`/photos/${video.id}`)).json().isDisplayReady,
   );
-  const { page } = await openAlbum(t);
+  const page = await openAlbum(t);
   await openViewer(page, getCells(page).nth(1));
 
   await page.waitForFunction(() => document.querySelector('video').currentTime);
@@ -163,9 +142,24 @@ test('plays a portrait video in portrait', async t => {
   assert.ok(height > width);
 });
 
+test('loads a failed photo again on request', async t => {
+  const page = await openAlbum(t);
+  await page.route('**/display', route => route.abort());
+  await openViewer(page, getCells(page).first());
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  await retryButton.waitFor();
+  await page.unroute('**/display');
+
+  await retryButton.tap();
+
+  const slide = page.locator(`img[src$="${firstPhoto.id}/display"]`);
+  await slide.evaluate(image => image.decode());
+  assert.equal(await retryButton.count(), 0);
+});
+
 test('shows the 410 page when a photo is opened after revocation', async t => {
-  const { link, page } = await openAlbum(t);
-  await page.locator('[data-loading=false]').waitFor();
+  const link = await createTestShareLink(owner, album.id);
+  const page = await openAlbum(t, link);
   await owner.delete(`/share-links/${link.id}`);
 
   await getCells(page).first().click();
@@ -175,7 +169,7 @@ test('shows the 410 page when a photo is opened after revocation', async t => {
 });
 
 test('skips the video in the slideshow', async t => {
-  const { page } = await openAlbum(t);
+  const page = await openAlbum(t);
   await startSlideshow(page);
 
   await page.clock.fastForward(SLIDE_DURATION_MS);
@@ -185,7 +179,7 @@ test('skips the video in the slideshow', async t => {
 });
 
 test('keeps the current slide until the next image has loaded', async t => {
-  const { page } = await openAlbum(t);
+  const page = await openAlbum(t);
   const heldRoutes = [];
   await page.route(`**/${lastPhoto.id}/display`, route =>
     heldRoutes.push(route),
@@ -201,7 +195,7 @@ test('keeps the current slide until the next image has loaded', async t => {
 });
 
 test('pauses the slideshow on a tap', async t => {
-  const { page } = await openAlbum(t);
+  const page = await openAlbum(t);
   await startSlideshow(page);
 
   await getSlide(page, firstPhoto).tap();
@@ -212,16 +206,37 @@ test('pauses the slideshow on a tap', async t => {
 });
 
 test('appends the next page when the grid is scrolled to its end', async t => {
-  const { page } = await openAlbum(t, { albumId: longAlbum.id });
+  const page = await openAlbum(t, longAlbumLink);
 
-  await page.getByRole('contentinfo').scrollIntoViewIfNeeded();
-  await getCells(page).nth(PAGE_SIZE).waitFor();
+  await scrollToPageEnd(page);
 
   assert.equal(await page.getByRole('heading', { name: 'Undated' }).count(), 1);
 });
 
+test('keeps the scroll position when it appends a page', async t => {
+  const page = await openAlbum(t, longAlbumLink);
+  // With no cell in view, the browser would anchor the viewport to the footer.
+  const height = 150;
+  await page.setViewportSize({ width: 320, height });
+
+  await scrollToPageEnd(page);
+
+  const { y } = await getCells(page).nth(PAGE_SIZE).boundingBox();
+  assert.ok(y > -height, `The viewport has skipped to y ${-y} of the new page`);
+});
+
+test('keeps appending pages while the end of the grid stays in view', async t => {
+  const page = await openAlbum(t, longAlbumLink);
+
+  await page.setViewportSize({ width: 320, height: 10_000 });
+  await page.locator('[data-pager]').waitFor({ state: 'hidden' });
+
+  assert.equal(await getCells(page).count(), LONG_ALBUM_SIZE);
+});
+
 test('continues into the next page in the viewer', async t => {
-  const { page } = await openAlbum(t, { albumId: longAlbum.id });
+  const page = await openAlbum(t, longAlbumLink);
+  await scrollToPageEnd(page);
   const heldRoutes = [];
   await page.route(/cursor=/, route => heldRoutes.push(route));
   await openViewer(page, getCells(page).last());
@@ -229,22 +244,29 @@ test('continues into the next page in the viewer', async t => {
 
   await page.getByRole('button', { name: 'Next' }).click();
 
-  await page.getByText(`${PAGE_SIZE + 1} / ${PAGE_SIZE + 1}`).waitFor();
+  await page.getByText(`${LONG_ALBUM_SIZE} / ${LONG_ALBUM_SIZE}`).waitFor();
   assert.ok(await page.getByLabel('Next').isDisabled());
 });
 
 test('pages through the photos without JavaScript', async t => {
   const context = await browser.newContext({ javaScriptEnabled: false });
-  const { page } = await openAlbum(t, { albumId: longAlbum.id, context });
+  const page = await openLink(t, longAlbumLink, context);
+  await submitGuestPassword(page, SHARE_PASSWORD);
 
-  await page.getByRole('link', { name: 'Show more photos' }).click();
+  for (let pageIndex = 1; pageIndex <= 2; pageIndex += 1) {
+    await Promise.all([
+      page.waitForEvent('load'),
+      page.getByRole('link', { name: 'Show more photos' }).click(),
+    ]);
+  }
   await page.getByRole('link', { name: 'Back to the start' }).waitFor();
 
   assert.equal(await getCells(page).count(), 1);
 });
 
 test('has no accessibility violation in any view', async t => {
-  const { link, page } = await openLink(t);
+  const link = await createTestShareLink(owner, journeyAlbum.id);
+  const page = await openLink(t, link);
   const violations = [];
 
   for (const showView of [

@@ -10,7 +10,8 @@ import { startHarness } from '../support/harness.js';
 
 const ALBUM_TITLE = 'Coast 2023';
 
-async function createAlbum(server) {
+/** Returns a link, with 3 days left, to a new album of one photo. */
+async function createSharedAlbum(server) {
   const album = await server.callApi('mum', 'POST', '/albums', {
     title: ALBUM_TITLE,
   });
@@ -19,67 +20,66 @@ async function createAlbum(server) {
     albumId: album.id,
     content: await createJpeg(),
   });
-  return album;
-}
-
-async function openShareAlbum(openApp) {
-  const app = await openApp({ username: 'mum' });
-  await app.openAlbum(ALBUM_TITLE);
-  await app.page.getByRole('button', { name: 'Share album' }).tap();
-  return app;
-}
-
-for (const [suffix, hasPathPrefix] of [
-  ['', false],
-  [', behind a path prefix', true],
-]) {
-  test(`check 7: a share link shows the album only with its password${suffix}`, async t => {
-    const { server, openApp, openPage } = await startHarness(t, {
-      hasPathPrefix,
-    });
-    await createAlbum(server);
-    const { page, getDeviceState } = await openShareAlbum(openApp);
-
-    await page.getByLabel('Password', { exact: true }).fill(SHARE_PASSWORD);
-    await page.getByRole('button', { name: '1 day' }).tap();
-    await page.getByRole('button', { name: 'Create link' }).tap();
-    await page.getByRole('button', { name: 'Copy link' }).tap();
-    await page.getByText('Link copied').first().waitFor();
-    const guestPage = await openPage((await getDeviceState()).clipboardText);
-
-    assert.equal(await submitGuestPassword(guestPage, 'anchovies'), 401);
-    assert.doesNotMatch(await guestPage.content(), RegExp(ALBUM_TITLE));
-
-    await submitGuestPassword(guestPage, SHARE_PASSWORD);
-    const thumbnail = guestPage.getByRole('img', { name: /^Photo/ });
-    await thumbnail.evaluate(image => image.decode());
-    assert.ok(guestPage.url().startsWith(`${server.baseUrl}/s/`));
-    assert.ok(
-      await guestPage.getByRole('heading', { name: ALBUM_TITLE }).isVisible(),
-    );
+  return server.callApi('mum', 'POST', `/albums/${album.id}/share-links`, {
+    password: SHARE_PASSWORD,
+    expiresAt: getTimeAhead(72),
   });
+}
 
-  test(`check 8: a revoked link returns 410${suffix}`, async t => {
+for (const [setupName, hasPathPrefix] of [
+  ['at the root', false],
+  ['behind a path prefix', true],
+]) {
+  // The checks use separate links, and share the app, which is slow to start.
+  test(`sharing ${setupName}`, async t => {
     const { server, openApp, openPage } = await startHarness(t, {
       hasPathPrefix,
     });
-    const album = await createAlbum(server);
-    const { url } = await server.callApi(
-      'mum',
-      'POST',
-      `/albums/${album.id}/share-links`,
-      { password: SHARE_PASSWORD, expiresAt: getTimeAhead(24) },
+    const existingLink = await createSharedAlbum(server);
+    const guestPage = await openPage('about:blank');
+    const { page, getDeviceState, openAlbum } = await openApp({
+      username: 'mum',
+    });
+    const getButton = name => page.getByRole('button', { name, exact: true });
+    await openAlbum(ALBUM_TITLE);
+    await getButton('Share album').tap();
+
+    await t.test(
+      'check 7: a share link shows the album only with its password',
+      async () => {
+        await page.getByLabel('Password', { exact: true }).fill(SHARE_PASSWORD);
+        await getButton('1 day').tap();
+        await getButton('Create link').tap();
+        await getButton('Copy link').tap();
+        await page.getByText('Link copied').first().waitFor();
+        await getButton('Close').last().tap();
+        await guestPage.goto((await getDeviceState()).clipboardText);
+
+        assert.equal(await submitGuestPassword(guestPage, 'anchovies'), 401);
+        assert.doesNotMatch(await guestPage.content(), RegExp(ALBUM_TITLE));
+
+        await submitGuestPassword(guestPage, SHARE_PASSWORD);
+        const thumbnail = guestPage.getByRole('img', { name: /^Photo/ });
+        await thumbnail.evaluate(image => image.decode());
+        const heading = guestPage.getByRole('heading', { name: ALBUM_TITLE });
+        assert.ok(guestPage.url().startsWith(`${server.baseUrl}/s/`));
+        assert.ok(await heading.isVisible());
+      },
     );
-    const guestPage = await openPage(url);
-    await submitGuestPassword(guestPage, SHARE_PASSWORD);
-    const { page } = await openShareAlbum(openApp);
 
-    const revokeButton = page.getByRole('button', { name: 'Revoke' });
-    await revokeButton.tap();
-    await page.getByRole('alertdialog').locator(revokeButton).tap();
-    await page.getByText('No links yet').waitFor();
+    await t.test('check 8: a revoked link returns 410', async () => {
+      await guestPage.goto(existingLink.url);
+      await submitGuestPassword(guestPage, SHARE_PASSWORD);
+      const linkCard = page.getByText(/^Ends in \d days/);
+      await linkCard.waitFor();
 
-    assert.equal((await guestPage.reload()).status(), 410);
-    assert.ok(await guestPage.getByText('This link has ended').isVisible());
+      // The list shows the oldest link last.
+      await getButton('Revoke').last().tap();
+      await page.getByRole('alertdialog').locator(getButton('Revoke')).tap();
+      await linkCard.waitFor({ state: 'detached' });
+
+      assert.equal((await guestPage.reload()).status(), 410);
+      assert.ok(await guestPage.getByText('This link has ended').isVisible());
+    });
   });
 }
