@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import { Button, Text } from '@/components/atoms';
 import { TextField } from '@/components/molecules';
 import { WelcomeLayout } from '@/components/template';
@@ -28,6 +28,20 @@ export function ConnectScreen({ navigation }) {
     Keyboard.dismiss();
     mutate(address, { onSuccess: () => navigation.navigate('SignIn') });
   }
+
+  // iOS can fail the first request to a private address while it asks for local
+  // network access. The app becomes active again once that prompt is answered.
+  const retryWhenActive = useEffectEvent(appState => {
+    if (appState === 'active' && error?.code === 'UNREACHABLE') {
+      connectToServer();
+    }
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState =>
+      retryWhenActive(appState),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <WelcomeLayout

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { stubApi } from '../../../test/jest/apiStub';
 import { SERVER } from '../../../test/jest/fixtures';
 import { renderScreen } from '../../../test/jest/render';
@@ -29,6 +30,23 @@ test('shows "Unreachable" with advice when the server does not answer', async ()
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /^Unreachable.*Check/,
+  );
+});
+
+test("tries again once iOS's local network prompt has closed", async () => {
+  const { navigationRef } = await renderScreen(ConnectScreen, {
+    isSignedIn: false,
+  });
+  stubApi().setReachable(false);
+  submitAddress(SERVER.baseUrl);
+  await screen.findByRole('alert');
+  stubApi().setReachable(true);
+
+  const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+  act(() => handleAppState('active'));
+
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute().name).toBe('SignIn'),
   );
 });
 
