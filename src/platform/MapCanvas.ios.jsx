@@ -10,6 +10,7 @@ import {
   toLatLng,
   toRegion,
 } from './mapKitValues';
+import { limitMapTileCache } from './mapTileCache.ios';
 
 const CAMERA_DURATION_MS = 400;
 
@@ -20,6 +21,9 @@ const TILE_CACHE_MAX_AGE_SEC = 3600;
 // maxZoomLevel counts tiles of 512 points, which is one level. The other level
 // is a margin: MapKit draws no tile beyond maximumZ.
 const MAX_ZOOM_OFFSET = 2;
+
+// Measuring walks the whole cache, so only the first map of a launch does it.
+let tileCacheCheck;
 
 export function MapCanvas({
   size,
@@ -34,6 +38,10 @@ export function MapCanvas({
 }) {
   const mapRef = useRef(null);
   const shownCamera = useRef(camera);
+
+  useEffect(() => {
+    tileCacheCheck ??= Promise.allSettled([limitMapTileCache()]);
+  }, []);
 
   useEffect(() => {
     if (camera !== shownCamera.current) {

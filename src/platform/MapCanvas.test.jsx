@@ -23,6 +23,7 @@ function mockComponent(methodName) {
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
+  exists: async () => false,
 }));
 jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: mockComponent(),

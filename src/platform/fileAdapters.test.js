@@ -1,7 +1,13 @@
 import FastImage from '@d11/react-native-fast-image';
 import * as nativeFiles from '@dr.pogodin/react-native-fs';
 import { OfflineManager } from '@maplibre/maplibre-react-native';
-import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  rmSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { dirname } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { launchImageLibrary } from 'react-native-image-picker';
@@ -11,6 +17,7 @@ import { MAP_TILE_DIRECTORY } from './directories';
 import { fileSystem } from './fileSystem';
 import { imageCache } from './imageCache';
 import { clearMapTileCache } from './mapTileCache.android';
+import { limitMapTileCache, MAX_TILE_CACHE_BYTES } from './mapTileCache.ios';
 import { picker as androidPicker } from './picker.android';
 import { picker as iosPicker } from './picker.ios';
 
@@ -258,6 +265,19 @@ describe('image cache', () => {
     await imageCache.clear();
     expect(existsSync(path)).toBe(false);
   });
+
+  test.each([
+    ['keeps', 'at', MAX_TILE_CACHE_BYTES, true],
+    ['deletes', 'above', MAX_TILE_CACHE_BYTES + 1, false],
+  ])(
+    '%s iOS map tiles %s their limit',
+    async (_verb, _relation, sizeBytes, isKept) => {
+      const path = createFile(`${MAP_TILE_DIRECTORY}/0/0/0`);
+      truncateSync(path, sizeBytes);
+      await limitMapTileCache();
+      expect(existsSync(path)).toBe(isKept);
+    },
+  );
 
   test('clears map tiles on Android', async () => {
     await clearMapTileCache();
