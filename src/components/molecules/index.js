@@ -5,6 +5,7 @@ export { ErrorMessage } from './ErrorMessage/ErrorMessage';
 export { ErrorState } from './ErrorState/ErrorState';
 export { Field } from './Field/Field';
 export { ListRow } from './ListRow/ListRow';
+export { ListSkeleton } from './ListSkeleton/ListSkeleton';
 export { Notice } from './Notice/Notice';
 export { PressableField } from './PressableField/PressableField';
 export { usePullToRefresh } from './PullToRefresh/usePullToRefresh';

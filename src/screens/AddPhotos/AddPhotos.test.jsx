@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Header, Screen } from '@/components/template';
 import { createFakePlatform } from '../../../test/fakes/platform';
 import { stubApi } from '../../../test/jest/apiStub';
-import { buildAlbum } from '../../../test/jest/fixtures';
+import { buildAlbum, buildPhoto } from '../../../test/jest/fixtures';
 import { pressButton, pressDialogButton } from '../../../test/jest/press';
 import { renderScreen } from '../../../test/jest/render';
 import { buildLocalFile, stubUploads } from '../../../test/jest/uploadStub';
@@ -47,6 +48,16 @@ describe('the queue', () => {
 
     expect(await screen.findByText('added to Coast 2023')).toBeOnTheScreen();
     expect(screen.getByText('0.7 of 3.1 MB')).toBeOnTheScreen();
+  });
+
+  test('announces the result once nothing is pending', async () => {
+    const { updateItem } = await renderQueue({ files: [buildLocalFile()] });
+
+    await updateItem(0, { state: 'done', photo: buildPhoto() });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      '1 of 1 added',
+    );
   });
 
   test('shows "Too large" without Retry', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { toCalendarDate } from '@/utils/calendarDate';
 import { createErrorResponse, stubApi } from '../../../test/jest/apiStub';
 import { buildAlbum, OTHER_USER, USER } from '../../../test/jest/fixtures';
 import {
@@ -182,6 +183,14 @@ describe('fields', () => {
       startDate: '2023-09-01',
       endDate: null,
     });
+  });
+
+  test("the calendar opens on the first photo's day", async () => {
+    await renderEditForm();
+    await pressButton(/^Dates/);
+    await pressButton(/^First day/);
+    const { value } = screen.getByTestId('date-picker').props;
+    expect(toCalendarDate(value)).toBe(ALBUM.startDate);
   });
 
   test('cleared dates come from the photos again', async () => {

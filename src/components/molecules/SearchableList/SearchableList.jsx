@@ -1,14 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RecyclingList } from '@/components/atoms/RecyclingList/RecyclingList';
-import { Skeleton } from '@/components/atoms/Skeleton/Skeleton';
 import { Text } from '@/components/atoms/Text/Text';
 import { ErrorState } from '../ErrorState/ErrorState';
+import { ListSkeleton } from '../ListSkeleton/ListSkeleton';
 import { TextField } from '../TextField/TextField';
 import { useStyles } from './styles';
-
-const SKELETON_WIDTHS = ['55%', '40%', '65%', '35%', '50%'];
 
 /**
  * The body of a Sheet: a TextField with `fieldProps` over `items`, which the
@@ -22,7 +19,6 @@ export function SearchableList({
   renderRow,
   emptyMessage,
 }) {
-  const { t } = useTranslation('common');
   const styles = useStyles();
 
   function renderList() {
@@ -51,18 +47,7 @@ export function SearchableList({
         />
       );
     }
-    return (
-      <View
-        accessible
-        role="progressbar"
-        aria-label={t('loading')}
-        style={styles.list}
-      >
-        {SKELETON_WIDTHS.map(width => (
-          <Skeleton key={width} style={[styles.rowSkeleton, { width }]} />
-        ))}
-      </View>
-    );
+    return <ListSkeleton style={styles.list} />;
   }
 
   return (

@@ -4,6 +4,5 @@ export const useStyles = createStyleHook(({ spacing }) => ({
   container: { flex: 1, overflow: 'hidden' },
   field: { margin: spacing.large, marginBottom: spacing.tiny },
   list: { paddingHorizontal: spacing.large },
-  rowSkeleton: { height: 18, marginVertical: 19 },
   emptyMessage: { paddingVertical: spacing.huge },
 }));

@@ -1,7 +1,8 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { observer } from 'mobx-react-lite';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { Button, ProgressBar, Text } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
 import { useConfirm } from '@/components/template';
@@ -21,12 +22,21 @@ export const UploadSummary = observer(function UploadSummary() {
   const album =
     items.every(item => item.albumId === albumId) &&
     albums?.find(({ id }) => id === albumId);
+  const doneCount = itemsByState.done.length;
+  const result =
+    pendingCount === 0 && t('result', { doneCount, totalCount: items.length });
+
+  useEffect(() => {
+    if (result) {
+      AccessibilityInfo.announceForAccessibility(result);
+    }
+  }, [result]);
 
   return (
     <View style={styles.summary}>
       <View accessible style={styles.countRow}>
         <Text variant="display" style={styles.count}>
-          {`${formatNumber(itemsByState.done.length)} / ${formatNumber(items.length)}`}
+          {`${formatNumber(doneCount)} / ${formatNumber(items.length)}`}
         </Text>
         <Text color="textMuted" numberOfLines={2} style={styles.destination}>
           {album ? t('addedTo', { title: album.title }) : t('added')}

@@ -107,7 +107,7 @@ export function AlbumEditor({ album }) {
             <>
               <NameField autoFocus={isNew} />
               <PlaceField />
-              <DatesField />
+              <DatesField defaultStartDate={album?.startDate} />
               <AudienceField />
               {hasTwoColumns && <JourneyPreview />}
             </>

@@ -17,7 +17,8 @@ import { useSetFields } from '../useSetFields';
 const MINIMUM_DATE = parseCalendarDate(`${MIN_YEAR}-01-01`);
 const MAXIMUM_DATE = parseCalendarDate(`${MAX_YEAR}-12-31`);
 
-export function DatesField() {
+/** The calendar opens on `defaultStartDate` while no date is set. */
+export function DatesField({ defaultStartDate }) {
   const { t } = useTranslation('albumForm');
   const { formatDateRange } = useFormatters();
   const [startDate, endDate] = useWatch({ name: ['startDate', 'endDate'] });
@@ -66,6 +67,9 @@ export function DatesField() {
               label={t('dates.start')}
               placeholder={t('dates.automatic')}
               value={firstDay}
+              defaultDate={
+                defaultStartDate && parseCalendarDate(defaultStartDate)
+              }
               minimumDate={MINIMUM_DATE}
               maximumDate={MAXIMUM_DATE}
               onChange={setFirstDay}

@@ -1,12 +1,10 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Skeleton, Text } from '@/components/atoms';
-import { ErrorMessage } from '@/components/molecules';
+import { Button, Text } from '@/components/atoms';
+import { ErrorMessage, ListSkeleton } from '@/components/molecules';
 import { getErrorMessage } from '@/utils/errors';
 import { useStyles } from './styles';
-
-const SKELETON_WIDTHS = ['64%', '48%', '56%'];
 
 /** Replaces a sheet's rows with `message`, or the state of a `query` without data. */
 export function ListStatus({ message, query }) {
@@ -36,16 +34,5 @@ export function ListStatus({ message, query }) {
       </View>
     );
   }
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={styles.status}
-    >
-      {SKELETON_WIDTHS.map(width => (
-        <Skeleton key={width} style={[styles.skeleton, { width }]} />
-      ))}
-    </View>
-  );
+  return <ListSkeleton />;
 }

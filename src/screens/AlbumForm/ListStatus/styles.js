@@ -2,5 +2,4 @@ import { createStyleHook } from '@/theme';
 
 export const useStyles = createStyleHook(({ spacing }) => ({
   status: { gap: spacing.large, paddingVertical: spacing.medium },
-  skeleton: { height: 36 },
 }));

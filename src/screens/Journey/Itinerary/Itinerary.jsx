@@ -30,6 +30,7 @@ export function Itinerary({ journey, selectedIndex, onSelect, style }) {
                 role="button"
                 aria-label={t('stop', { number: index + 1, name: stop.name })}
                 accessibilityHint={t('stopHint')}
+                accessibilityState={{ selected: index === selectedIndex }}
                 onPress={() => onSelect(index)}
                 style={({ pressed }) => [
                   styles.stop,
