@@ -9,8 +9,8 @@ import {
   buildTokens,
   OTHER_USER,
 } from '../../test/jest/fixtures';
-import { renderHookWithProviders } from '../../test/jest/render';
-import { useAlbumsQuery, useMediaSource } from './index';
+import { renderHookWithProviders, runMutation } from '../../test/jest/render';
+import { useAlbumsQuery, useClearCacheMutation, useMediaSource } from './index';
 import { queryKeys } from './queryKeys';
 import { startQueryPersistence } from './queryPersistence';
 
@@ -29,6 +29,26 @@ function renderAlbums(options) {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+
+test('clearing the cache keeps only the lists on screen, also after a restart', async () => {
+  stubApi({ 'GET /albums': { albums: ALBUMS } });
+  const { context, platform, result } = await renderHookWithProviders(() => {
+    useAlbumsQuery();
+    return useClearCacheMutation();
+  });
+  addCleanup(startQueryPersistence(context));
+  context.queryClient.setQueryData(queryKeys.album('coast'), buildAlbum());
+  await advanceTime(2000);
+
+  await runMutation(result.current);
+  await advanceTime(2000);
+
+  const { queryClient } = await createTestContext({
+    platform: { ...platform },
+  });
+  expect(queryClient.getQueryData(queryKeys.albums)).toEqual(ALBUMS);
+  expect(queryClient.getQueryData(queryKeys.album('coast'))).toBeUndefined();
+});
 
 describe('persisted cache', () => {
   let context;
