@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { SheetPresence } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
 import { useWindowLayout } from '@/theme';
 import { FilterSheet } from './FilterSheet/FilterSheet';
@@ -54,14 +55,16 @@ export function SearchScreen({ route }) {
       ) : (
         <Suggestions onChoose={chooseValue} onSeeAll={openFilter} />
       )}
-      {openFilterName && (
-        <FilterSheet
-          filterName={openFilterName}
-          filters={filters}
-          onChoose={value => chooseValue(openFilterName, value)}
-          onClose={() => setOpenFilterName(null)}
-        />
-      )}
+      <SheetPresence>
+        {openFilterName && (
+          <FilterSheet
+            filterName={openFilterName}
+            filters={filters}
+            onChoose={value => chooseValue(openFilterName, value)}
+            onClose={() => setOpenFilterName(null)}
+          />
+        )}
+      </SheetPresence>
     </Screen>
   );
 }

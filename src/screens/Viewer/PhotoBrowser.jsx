@@ -4,6 +4,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import { SheetPresence } from '@/components/molecules';
 import { usePhotoActions } from '@/components/template';
 import { useNextPagePrefetch } from '@/services';
 import { DateEditor } from './DateEditor/DateEditor';
@@ -112,9 +113,14 @@ export function PhotoBrowser({
         </InfoSheet>
       </Animated.View>
       {actions.overlay}
-      {editedPhoto && (
-        <DateEditor photo={editedPhoto} onClose={() => setEditedPhoto(null)} />
-      )}
+      <SheetPresence>
+        {editedPhoto && (
+          <DateEditor
+            photo={editedPhoto}
+            onClose={() => setEditedPhoto(null)}
+          />
+        )}
+      </SheetPresence>
     </View>
   );
 }

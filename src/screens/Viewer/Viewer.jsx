@@ -6,7 +6,7 @@ import { PhotoBrowser } from './PhotoBrowser';
 
 export function ViewerScreen({ navigation, route }) {
   const { source, photoId } = route.params;
-  const photosQuery = usePhotosQuery(source);
+  const photosQuery = usePhotosQuery(source, { refetchOnMount: false });
   const { data: album } = useAlbumQuery(source.albumId);
   const { data, error, refetch, isFetching } = photosQuery;
   const isEmpty = data?.photos.length === 0;

@@ -50,7 +50,6 @@ export function AlbumChooser({ photos, onChoose, onClose }) {
 
   return (
     <Sheet
-      isVisible
       isScrollable={false}
       title={t('albumChooser.title', { count: photos.length })}
       onClose={onClose}

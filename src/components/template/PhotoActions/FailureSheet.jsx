@@ -18,7 +18,6 @@ export function FailureSheet({ actionName, succeeded, failed, onClose }) {
 
   return (
     <Sheet
-      isVisible
       title={t(`failed.${actionName}`, { count: failed.length })}
       onClose={onClose}
       footer={<Button label={t('common:done')} onPress={onClose} />}

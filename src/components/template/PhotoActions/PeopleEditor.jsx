@@ -84,7 +84,6 @@ export function PeopleEditor({ photos, isSaving, onSave, onClose, children }) {
 
   return (
     <Sheet
-      isVisible
       isScrollable={false}
       title={t('people.title', { count: photos.length })}
       onClose={closeEditor}

@@ -10,7 +10,6 @@ export function SaveProgressSheet({ photoCount, fraction, onCancel }) {
 
   return (
     <Sheet
-      isVisible
       title={title}
       onClose={onCancel}
       footer={<Button label={t('common:cancel')} onPress={onCancel} />}

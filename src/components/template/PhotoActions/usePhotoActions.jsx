@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SheetPresence } from '@/components/molecules/SheetPresence/SheetPresence';
 import {
   useAddPhotosToAlbumMutation,
   useDeletePhotosMutation,
@@ -104,10 +105,18 @@ export function usePhotoActions({ album, onComplete }) {
     });
   }
 
-  const failureSheet = failureReport && (
-    <FailureSheet {...failureReport} onClose={() => setFailureReport(null)} />
+  const failureSheet = (
+    <SheetPresence>
+      {failureReport && (
+        <FailureSheet
+          {...failureReport}
+          onClose={() => setFailureReport(null)}
+        />
+      )}
+    </SheetPresence>
   );
 
+  // The first two sheets have no SheetPresence: failureSheet can follow at once.
   const overlay = (
     <>
       {progressSheet}
@@ -118,19 +127,20 @@ export function usePhotoActions({ album, onComplete }) {
           onClose={() => setAlbumChooserPhotos(null)}
         />
       )}
-      {peopleEditorPhotos ? (
-        <PeopleEditor
-          photos={peopleEditorPhotos}
-          isSaving={pendingActionName === 'editPeople'}
-          onSave={savePeople}
-          onClose={() => setPeopleEditorPhotos(null)}
-        >
-          {/* iOS presents a second modal only from inside the first. */}
-          {failureSheet}
-        </PeopleEditor>
-      ) : (
-        failureSheet
-      )}
+      <SheetPresence>
+        {peopleEditorPhotos && (
+          <PeopleEditor
+            photos={peopleEditorPhotos}
+            isSaving={pendingActionName === 'editPeople'}
+            onSave={savePeople}
+            onClose={() => setPeopleEditorPhotos(null)}
+          >
+            {/* iOS presents a second modal only from inside the first. */}
+            {failureSheet}
+          </PeopleEditor>
+        )}
+      </SheetPresence>
+      {!peopleEditorPhotos && failureSheet}
     </>
   );
 

@@ -30,7 +30,6 @@ export function FilterSheet({ filterName, filters, onChoose, onClose }) {
 
   return (
     <Sheet
-      isVisible
       isScrollable={false}
       title={t(`filters.${filterName}`)}
       onClose={onClose}

@@ -49,7 +49,6 @@ export function DateEditor({ photo, onClose }) {
 
   return (
     <Sheet
-      isVisible
       title={t('date.title')}
       onClose={closeEditor}
       footer={
