@@ -12,7 +12,7 @@ export const searchFiltersSchema = z
   .object({
     q: filterTextSchema,
     place: filterTextSchema,
-    year: z.coerce.number().int().min(0).max(9999),
+    year: z.coerce.number().int().min(1).max(9999),
     camera: filterTextSchema,
     person: filterTextSchema,
     hasAlbum: z.stringbool(),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import {
+  assertApiError,
   createTestAlbum,
   insertTestPhoto,
   listAllPhotoIds,
@@ -83,6 +84,10 @@ describe('a search', () => {
       assert.deepEqual(await searchNames(member, query), expected);
     });
   }
+
+  test('refuses year 0', async () => {
+    assertApiError(await member.get('/search?year=0'), 400, 'INVALID_INPUT');
+  });
 
   test('pages newest first, then undated photos in upload order', async () => {
     assert.deepEqual(await searchNames(owner, { limit: 1 }), [
