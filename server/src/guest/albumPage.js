@@ -5,9 +5,9 @@ import { getJourney } from '../geo/journeys.js';
 import { getTileSettings } from '../geo/tiles/tileSettings.js';
 import { getSiteName } from '../settings/queries.js';
 import { getShareLinkPath } from '../sharing/shareLinkPath.js';
+import { getLocalization } from '../web/localization.js';
 import { renderPage } from '../web/renderPage.js';
 import { createDateFormatters } from './dateFormatters.js';
-import { getLocalization } from './localization.js';
 import { buildAlbumRoute } from './mapLayout.js';
 import { getSharedAlbum, listSharedPhotos } from './queries.js';
 

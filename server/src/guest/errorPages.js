@@ -1,5 +1,5 @@
 import { getShareLinkPath } from '../sharing/shareLinkPath.js';
-import { getLocalization } from './localization.js';
+import { getErrorTexts, getLocalization } from '../web/localization.js';
 
 function getErrorKind({ code }, { shareLink }) {
   switch (code) {
@@ -19,7 +19,9 @@ function getErrorKind({ code }, { shareLink }) {
   }
 }
 
-function getAction(key, { params, shareLink }, t) {
+function getAction(request, key) {
+  const { params, shareLink } = request;
+  const { t } = getLocalization(request);
   // After a database error, `shareLink` is null although the link may be valid.
   if (key === 'unavailable' && params.token) {
     const token = encodeURIComponent(params.token);
@@ -32,14 +34,11 @@ function getAction(key, { params, shareLink }, t) {
 
 /** Returns the data of the error page for `apiError`. */
 export function describeError(apiError, request) {
-  const { language, t } = getLocalization(request);
   const { key, artworkIcon } = getErrorKind(apiError, request);
 
   return {
-    language,
+    ...getErrorTexts(request, key),
     artworkIcon,
-    title: t(`errors.${key}.title`),
-    description: t(`errors.${key}.description`),
-    action: getAction(key, request, t),
+    action: getAction(request, key),
   };
 }

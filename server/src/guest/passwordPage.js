@@ -1,9 +1,9 @@
 import { getSiteName } from '../settings/queries.js';
 import { getShareLinkPath } from '../sharing/shareLinkPath.js';
+import { getLocalization } from '../web/localization.js';
 import { renderPage } from '../web/renderPage.js';
 import { redirectTo } from '../web/urls.js';
 import { setAccessCookie, verifyGuestPassword } from './access.js';
-import { getLocalization } from './localization.js';
 
 /** `errorKey` selects the message below the field. */
 export async function renderPasswordPage(db, reply, errorKey) {

@@ -4,6 +4,7 @@ import {
   redirectResponseSchema,
   sessionResponseSchema,
 } from '../http/responseSchemas.js';
+import { getErrorTexts } from '../web/localization.js';
 import { renderErrorPage } from '../web/renderPage.js';
 import { getSecurityHeaders } from '../web/securityHeaders.js';
 import { consumeAuthorizationCode } from './authorizationCodes.js';
@@ -34,9 +35,7 @@ const tokenRequestSchema = z.object({
 
 function renderExpiredPage(reply) {
   return renderErrorPage(reply.code(400).headers(getSecurityHeaders()), {
-    title: 'Sign-in expired',
-    description:
-      'Close this page, go back to the Homeroll app and tap SSO again.',
+    ...getErrorTexts(reply.request, 'signInExpired'),
     artworkIcon: 'timer-off',
   });
 }

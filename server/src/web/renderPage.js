@@ -1,3 +1,4 @@
+import { getErrorTexts } from './localization.js';
 import { getSecurityHeaders } from './securityHeaders.js';
 import { resolveUrl } from './urls.js';
 
@@ -26,9 +27,7 @@ export function renderErrorPage(reply, data) {
 /** The page for a path that is outside the API and every group of pages. */
 export function renderNotFoundPage(reply) {
   return renderErrorPage(reply.code(404).headers(getSecurityHeaders()), {
-    title: 'Nothing here',
-    description:
-      'The address may be mistyped. If someone sent you a link, check that you copied all of it.',
+    ...getErrorTexts(reply.request, 'notFound'),
     artworkIcon: 'image-off',
   });
 }

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, describe, test } from 'node:test';
 import sharp from 'sharp';
-import { LANGUAGES } from '../../src/guest/localization.js';
+import { LANGUAGES } from '../../src/web/localization.js';
 import { createTestAlbum, insertTestPhoto } from '../support/fixtures.js';
 import { createJpeg } from '../support/mediaFixtures.js';
 import { createTestShareLink, unlockShareLink } from '../support/shareLinks.js';
@@ -152,6 +152,14 @@ describe('languages', () => {
     });
   }
 
+  test('follow Accept-Language outside a link too', async () => {
+    const headers = { 'accept-language': 'fr' };
+
+    const { body } = await app.inject({ url: '/unknown', headers });
+
+    assert.match(body, /Page introuvable/);
+  });
+
   function listKeys(tree, prefix = '') {
     return Object.entries(tree).flatMap(([key, value]) =>
       typeof value === 'string'
@@ -162,7 +170,7 @@ describe('languages', () => {
 
   async function readKeys(language) {
     const url = new URL(
-      `../../src/guest/translations/${language}.json`,
+      `../../src/web/translations/${language}.json`,
       import.meta.url,
     );
     return listKeys(JSON.parse(await readFile(url)));

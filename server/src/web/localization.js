@@ -41,3 +41,13 @@ export function getLocalization(request) {
   const language = negotiateLocale(request);
   return { language, t: i18n.getFixedT(language) };
 }
+
+/** Returns the `language`, `title` and `description` of the error page `key`. */
+export function getErrorTexts(request, key) {
+  const { language, t } = getLocalization(request);
+  return {
+    language,
+    title: t(`errors.${key}.title`),
+    description: t(`errors.${key}.description`),
+  };
+}
