@@ -16,7 +16,6 @@ export function NewLinkSheet({ album, shareLink, onClose }) {
 
   return (
     <Sheet
-      isVisible
       title={t('ready.title')}
       onClose={onClose}
       footer={
@@ -26,7 +25,7 @@ export function NewLinkSheet({ album, shareLink, onClose }) {
             label={t('copy')}
             accessibilityLabel={t('ready.copy')}
             onPress={() => copyLink(shareLink)}
-            style={styles.sheetAction}
+            style={styles.action}
           />
           <Button
             variant="primary"
@@ -34,7 +33,7 @@ export function NewLinkSheet({ album, shareLink, onClose }) {
             label={t('send')}
             accessibilityLabel={t('ready.send')}
             onPress={() => sendLink(shareLink)}
-            style={styles.sheetAction}
+            style={styles.action}
           />
         </View>
       }

@@ -2,7 +2,12 @@ import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Skeleton, Text } from '@/components/atoms';
-import { ErrorState, SectionHeading } from '@/components/molecules';
+import {
+  Columns,
+  ErrorState,
+  SectionHeading,
+  SheetPresence,
+} from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
 import { useAlbumQuery, useShareLinksQuery } from '@/services';
 import { ActiveLinks } from './ActiveLinks';
@@ -14,6 +19,20 @@ import { useStyles } from './styles';
 // Trans would parse markup in a title that it received as a value.
 function AlbumTitle({ album }) {
   return <Text variant="bodyBold">{album.title}</Text>;
+}
+
+function Introduction({ album }) {
+  const { t } = useTranslation('share');
+
+  return (
+    <Text color="textMuted">
+      <Trans
+        t={t}
+        i18nKey="introduction"
+        components={{ albumTitle: <AlbumTitle album={album} /> }}
+      />
+    </Text>
+  );
 }
 
 export function ShareAlbumScreen({ navigation, route }) {
@@ -35,36 +54,42 @@ export function ShareAlbumScreen({ navigation, route }) {
     );
   }
   if (!album) {
+    const skeleton = <Skeleton style={styles.cardSkeleton} />;
     return (
-      <Screen isScrollable header={header}>
-        <Skeleton style={styles.cardSkeleton} />
-        <Skeleton style={styles.cardSkeleton} />
+      <Screen isScrollable hasColumns header={header}>
+        <Columns left={skeleton} right={skeleton} />
       </Screen>
     );
   }
 
   return (
-    <Screen isScrollable header={header}>
-      <Text color="textMuted">
-        <Trans
-          t={t}
-          i18nKey="introduction"
-          components={{ albumTitle: <AlbumTitle album={album} /> }}
-        />
-      </Text>
-      <ShareLinkForm albumId={album.id} onCreate={setNewLink} />
-      {linksQuery.data && <HomeNetworkNotice url={linksQuery.data.baseUrl} />}
-      <View style={styles.links}>
-        <SectionHeading title={t('activeLinks')} />
-        <ActiveLinks album={album} linksQuery={linksQuery} />
-      </View>
-      {newLink && (
-        <NewLinkSheet
-          album={album}
-          shareLink={newLink}
-          onClose={() => setNewLink(null)}
-        />
-      )}
+    <Screen isScrollable hasColumns header={header}>
+      <Columns
+        left={
+          <>
+            <Introduction album={album} />
+            <ShareLinkForm albumId={album.id} onCreate={setNewLink} />
+            {linksQuery.data && (
+              <HomeNetworkNotice url={linksQuery.data.baseUrl} />
+            )}
+          </>
+        }
+        right={
+          <View style={styles.links}>
+            <SectionHeading title={t('activeLinks')} />
+            <ActiveLinks album={album} linksQuery={linksQuery} />
+          </View>
+        }
+      />
+      <SheetPresence>
+        {newLink && (
+          <NewLinkSheet
+            album={album}
+            shareLink={newLink}
+            onClose={() => setNewLink(null)}
+          />
+        )}
+      </SheetPresence>
     </Screen>
   );
 }

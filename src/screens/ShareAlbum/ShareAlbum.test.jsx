@@ -1,12 +1,7 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, stubApi } from '../../../test/jest/apiStub';
 import { buildAlbum } from '../../../test/jest/fixtures';
+import { pressButton, pressDialogButton } from '../../../test/jest/press';
 import { renderScreen } from '../../../test/jest/render';
 import { ShareAlbumScreen } from './ShareAlbum';
 
@@ -48,19 +43,14 @@ async function renderShareAlbum(shareLinks = [], routes) {
   return { platform, server };
 }
 
-function pressButton(name, container = screen) {
-  fireEvent.press(container.getByRole('button', { name }));
-}
-
-function submitPassword(password) {
+async function submitPassword(password) {
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  pressButton('Create link');
+  await pressButton('Create link');
 }
 
 async function answerRevokeDialog(buttonName) {
-  pressButton('Revoke');
-  const dialog = within(await screen.findByTestId('confirm-dialog'));
-  await act(async () => pressButton(buttonName, dialog));
+  await pressButton('Revoke');
+  await pressDialogButton(buttonName);
 }
 
 test('shows the title of the album as text', async () => {
@@ -72,7 +62,7 @@ test('shows the title of the album as text', async () => {
 test('refuses a password of 7 characters', async () => {
   await renderShareAlbum();
 
-  submitPassword('1234567');
+  await submitPassword('1234567');
 
   expect(await screen.findByText(/^Too short/)).toBeOnTheScreen();
 });
@@ -80,8 +70,8 @@ test('refuses a password of 7 characters', async () => {
 test('sends the password and the end of the preset day', async () => {
   const { server } = await renderShareAlbum();
 
-  pressButton('1 day');
-  submitPassword('sardines');
+  await pressButton('1 day');
+  await submitPassword('sardines');
   await screen.findByText('Link ready');
 
   expect(server.getRequests(CREATE_ROUTE)[0].body).toEqual({
@@ -93,9 +83,9 @@ test('sends the password and the end of the preset day', async () => {
 test('lists a new link', async () => {
   await renderShareAlbum();
 
-  submitPassword('sardines');
+  await submitPassword('sardines');
   await screen.findByText('Link ready');
-  pressButton('Close');
+  await pressButton('Close');
 
   expect(await screen.findByText('Ends in 6 days')).toBeOnTheScreen();
 });
@@ -105,7 +95,7 @@ test('keeps the password when the server fails', async () => {
     [CREATE_ROUTE]: () => createErrorResponse(500, 'INTERNAL_ERROR'),
   });
 
-  submitPassword('sardines');
+  await submitPassword('sardines');
   await screen.findByRole('alert');
 
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('sardines');
@@ -114,7 +104,7 @@ test('keeps the password when the server fails', async () => {
 test('copies a link', async () => {
   const { platform } = await renderShareAlbum([SHARE_LINK]);
 
-  pressButton('Copy');
+  await pressButton('Copy');
   await screen.findByText('Link copied');
 
   expect(platform.clipboard.setString).toHaveBeenCalledWith(SHARE_LINK.url);
@@ -123,7 +113,7 @@ test('copies a link', async () => {
 test('passes a link to the share sheet', async () => {
   const { platform } = await renderShareAlbum([SHARE_LINK]);
 
-  pressButton('Send');
+  await pressButton('Send');
 
   expect(platform.shareSheet.shareLink).toHaveBeenCalledWith({
     url: SHARE_LINK.url,
@@ -171,7 +161,7 @@ test('loads the links again on Retry', async () => {
   });
   stubApi({ [LIST_ROUTE]: { baseUrl: BASE_URL, shareLinks: [SHARE_LINK] } });
 
-  pressButton('Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Ends in 6 days')).toBeOnTheScreen();
 });

@@ -75,12 +75,14 @@ export function ShareLinkCard({ album, shareLink }) {
           icon={Copy}
           label={t('copy')}
           onPress={() => copyLink(shareLink)}
+          style={styles.action}
         />
         <Button
           isCompact
           icon={Send}
           label={t('send')}
           onPress={() => sendLink(shareLink)}
+          style={styles.action}
         />
         <Button
           isCompact
@@ -89,7 +91,7 @@ export function ShareLinkCard({ album, shareLink }) {
           isBusy={revocation.isPending}
           isDisabled={isOffline}
           onPress={revokeLink}
-          style={styles.revoke}
+          style={styles.action}
         />
       </View>
     </View>

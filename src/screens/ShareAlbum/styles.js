@@ -8,9 +8,9 @@ export const useStyles = createStyleHook(
     presets: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      columnGap: spacing.small,
+      gap: spacing.small,
     },
-    links: { gap: spacing.medium, marginTop: spacing.small },
+    links: { gap: spacing.medium },
     card: {
       gap: spacing.small,
       padding: spacing.medium,
@@ -21,9 +21,9 @@ export const useStyles = createStyleHook(
     actions: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      columnGap: spacing.small,
+      gap: spacing.small,
     },
-    revoke: { marginLeft: 'auto' },
+    action: { flexGrow: 1 },
     placeholder: {
       padding: spacing.huge,
       borderWidth: borderWidths.regular,
@@ -42,6 +42,5 @@ export const useStyles = createStyleHook(
       flexWrap: 'wrap',
       gap: spacing.medium,
     },
-    sheetAction: { flexGrow: 1 },
   }),
 );
