@@ -39,7 +39,7 @@ z.globalRegistry
 
 async function listApiRoutes() {
   // Registering routes opens no database connection.
-  const config = parseConfig({ DATABASE_URL: 'postgresql://unused' });
+  const config = parseConfig({ DATABASE_URL: 'postgresql://unused/unused' });
   const app = buildApp(createContext(config));
   const routes = [];
   app.addHook('onRoute', route => routes.push({ ...route }));
