@@ -14,9 +14,13 @@ const RENDITION_POLL_INTERVAL_MS = 3000;
 
 /**
  * Pages the photos of `source`, which is `{ albumId }` or `{ filters }`. `data`
- * is `{ photos, totalCount }`; only a search has a `totalCount`.
+ * is `{ photos, totalCount }`; only a search has a `totalCount`. A caller that
+ * shares the list of a mounted grid passes `refetchOnMount: false`.
  */
-export function usePhotosQuery(source, { enabled = true } = {}) {
+export function usePhotosQuery(
+  source,
+  { enabled = true, refetchOnMount = true } = {},
+) {
   const api = useApi();
   const { queryKey, path, filters } = describeSource(source);
   const query = useInfiniteQuery({
@@ -32,8 +36,7 @@ export function usePhotosQuery(source, { enabled = true } = {}) {
       }),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
-    // The Viewer shares the list of the grid below it, and must not reload it.
-    refetchOnMount: cachedQuery => cachedQuery.getObserversCount() <= 1,
+    refetchOnMount,
     enabled,
   });
 

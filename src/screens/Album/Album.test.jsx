@@ -24,6 +24,20 @@ test('heads a day with its date and place', async () => {
   expect(await screen.findByText('Tue 8 Aug · Lisbon')).toBeOnTheScreen();
 });
 
+test('reloads stale photos when a cached album is opened again', async () => {
+  const { album, context, navigationRef } = await renderAlbum();
+  await screen.findByText('No photos yet');
+  act(() => navigationRef.goBack());
+  stubApi({
+    'GET /albums/:id/photos': { photos: [buildPhoto()], nextCursor: null },
+  });
+  await context.queryClient.invalidateQueries();
+
+  act(() => navigationRef.navigate('ScreenUnderTest', { albumId: album.id }));
+
+  expect(await screen.findByTestId('photo-cell')).toBeOnTheScreen();
+});
+
 test('opens the Viewer on the pressed photo', async () => {
   const photos = [buildPhoto(), buildPhoto()];
   const { navigationRef, album } = await renderAlbum({ photos });

@@ -11,7 +11,7 @@ export function SlideshowScreen({ navigation, route }) {
   const { t } = useTranslation('viewer');
   const { albumId } = route.params;
   const { data: album } = useAlbumQuery(albumId);
-  const photosQuery = usePhotosQuery({ albumId });
+  const photosQuery = usePhotosQuery({ albumId }, { refetchOnMount: false });
   const { data, error, refetch, isFetching, hasNextPage } = photosQuery;
 
   function closeSlideshow() {

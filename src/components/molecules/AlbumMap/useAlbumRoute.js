@@ -23,7 +23,10 @@ export function useAlbumRoute(album) {
   const { id, stops, legs, placeName, placeLat, placeLon } = album;
   const needsPhotos =
     stops?.length === 0 && placeLat === null && album.photoCount > 0;
-  const photosQuery = usePhotosQuery({ albumId: id }, { enabled: needsPhotos });
+  const photosQuery = usePhotosQuery(
+    { albumId: id },
+    { enabled: needsPhotos, refetchOnMount: false },
+  );
   const photos = needsPhotos ? photosQuery.data?.photos : undefined;
 
   const route = useMemo(() => {
