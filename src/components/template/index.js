@@ -12,6 +12,7 @@ export { usePhotoActions } from './PhotoActions/usePhotoActions';
 export { PhotoGrid } from './PhotoGrid/PhotoGrid';
 export { Screen } from './Screen/Screen';
 export { useBottomInset } from './Screen/useBottomInset';
+export { CountRow } from './Selection/CountRow';
 export { SelectionBar } from './Selection/SelectionBar';
 export { SelectionHeader } from './Selection/SelectionHeader';
 export { StartSelectionButton } from './Selection/StartSelectionButton';

@@ -60,7 +60,7 @@ export function Sheet({
             <Text
               role="heading"
               variant="heading"
-              numberOfLines={2}
+              numberOfLines={3}
               style={styles.title}
             >
               {title}

@@ -22,7 +22,7 @@ export const useStyles = createStyleHook(
       borderBottomWidth: borderWidths.regular,
       borderColor: colors.border,
     },
-    title: { flex: 1, paddingVertical: spacing.small },
+    title: { flex: 1, marginVertical: spacing.small },
     scrollContent: { gap: spacing.large, padding: spacing.large },
     body: { flex: 1 },
     footer: {

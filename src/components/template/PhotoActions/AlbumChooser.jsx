@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { HighlightedText } from '@/components/atoms/HighlightedText/HighlightedText';
 import { Print } from '@/components/atoms/Print/Print';
 import { RemoteImage } from '@/components/atoms/RemoteImage/RemoteImage';
+import { DetailList } from '@/components/molecules/DetailList/DetailList';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { SearchableList } from '@/components/molecules/SearchableList/SearchableList';
 import { Sheet } from '@/components/molecules/Sheet/Sheet';
@@ -22,15 +23,15 @@ export function AlbumChooser({ photos, onChoose, onClose }) {
     const hasAllPhotos = photos.every(photo =>
       photo.albumIds.includes(album.id),
     );
-    const photoCount = t('common:photoCount', { count: album.photoCount });
+    const details = hasAllPhotos
+      ? [t('albumChooser.alreadyAdded')]
+      : [
+          t('common:photoCount', { count: album.photoCount }),
+          t(`album:audience.${album.audience}`),
+        ];
     return (
       <ListRow
         title={<HighlightedText text={album.title} query={text} />}
-        subtitle={
-          hasAllPhotos
-            ? t('albumChooser.alreadyAdded')
-            : `${photoCount} · ${t(`album:audience.${album.audience}`)}`
-        }
         leading={
           <Print tiltDegrees={-2} style={styles.cover}>
             {cover && (
@@ -44,7 +45,9 @@ export function AlbumChooser({ photos, onChoose, onClose }) {
         }
         isDisabled={hasAllPhotos}
         onPress={() => onChoose(album)}
-      />
+      >
+        <DetailList details={details} />
+      </ListRow>
     );
   }
 

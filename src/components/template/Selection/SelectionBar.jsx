@@ -3,7 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/atoms/IconButton/IconButton';
-import { Text } from '@/components/atoms/Text/Text';
+import { CountRow } from './CountRow';
 import { SelectAllButton } from './SelectAllButton';
 import { useStyles } from './styles';
 
@@ -26,18 +26,14 @@ export const SelectionBar = observer(function SelectionBar({
         accessibilityLabel={t('end')}
         onPress={selection.endSelection}
       />
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="subheading"
-        style={styles.count}
-      >
-        {t('selectedCount', {
+      <CountRow
+        label={t('selectedCount', {
           selectedCount: selectedPhotos.length,
           totalCount,
         })}
-      </Text>
-      <SelectAllButton selection={selection} query={query} />
+      >
+        <SelectAllButton selection={selection} query={query} />
+      </CountRow>
     </View>
   );
 });

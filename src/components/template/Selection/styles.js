@@ -11,10 +11,18 @@ export const useStyles = createStyleHook(
     bar: {
       flexDirection: 'row',
       alignItems: 'center',
+      gap: 2,
       paddingLeft: 6,
       paddingRight: spacing.large,
     },
-    count: { flex: 1, marginLeft: 2, marginRight: spacing.small },
+    countRow: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.small,
+    },
+    count: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.tiny },
     actionLayer: {
       position: 'absolute',
       left: 0,

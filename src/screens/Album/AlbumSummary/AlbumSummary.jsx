@@ -4,11 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AlbumNumber, Button, Text } from '@/components/atoms';
+import { DetailList } from '@/components/molecules/DetailList/DetailList';
 import { useAddPhotos } from '@/components/template/AddPhotos/useAddPhotos';
 import { useIsOffline, useStores } from '@/store';
 import { useWindowLayout } from '@/theme';
 import { useFormatters } from '@/utils/useFormatters';
-import { DetailList } from './DetailList';
 import { useStyles } from './styles';
 
 // A longer title takes the smaller type, so that it does not fill the screen.

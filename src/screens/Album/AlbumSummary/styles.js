@@ -1,8 +1,5 @@
 import { createStyleHook } from '@/theme';
 
-const DETAIL_FONT_SIZE = 14;
-const SEPARATOR_WIDTH = 12;
-
 export const useStyles = createStyleHook(({ spacing }) => ({
   // The buttons share the title's row where both fit, as on a tablet.
   summary: {
@@ -17,15 +14,6 @@ export const useStyles = createStyleHook(({ spacing }) => ({
   texts: { flexGrow: 100, flexShrink: 1, flexBasis: 340 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
   title: { flex: 1, paddingTop: 9, paddingBottom: spacing.tiny },
-  detailFrame: { overflow: 'hidden' },
-  detailList: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginLeft: -SEPARATOR_WIDTH,
-  },
-  detail: { flexDirection: 'row', maxWidth: '100%' },
-  separator: { width: SEPARATOR_WIDTH, fontSize: DETAIL_FONT_SIZE },
-  detailText: { flexShrink: 1, fontSize: DETAIL_FONT_SIZE },
   buttons: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Skeleton, Text } from '@/components/atoms';
-import { SelectionBar } from '@/components/template';
+import { Button, Skeleton } from '@/components/atoms';
+import { CountRow, SelectionBar } from '@/components/template';
 import { useStyles } from './styles';
 
 /** Counts the results, or in selection mode the selected ones. */
@@ -32,19 +32,13 @@ export const ResultsBar = observer(function ResultsBar({ query, selection }) {
   }
   return (
     <View style={styles.bar}>
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="subheading"
-        style={styles.count}
-      >
-        {t('common:photoCount', { count: totalCount })}
-      </Text>
-      <Button
-        variant="link"
-        label={t('select')}
-        onPress={selection.startSelection}
-      />
+      <CountRow label={t('common:photoCount', { count: totalCount })}>
+        <Button
+          variant="link"
+          label={t('select')}
+          onPress={selection.startSelection}
+        />
+      </CountRow>
     </View>
   );
 });

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { Text } from '@/components/atoms/Text/Text';
+import { useWindowLayout } from '@/theme';
+import { useStyles } from './styles';
+
+// With less room than this, in text units, the button moves to its own line.
+const MIN_LABEL_WIDTH = 100;
+
+/** A count that screen readers announce, beside `children`, a link button. */
+export function CountRow({ label, children }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowLayout();
+
+  return (
+    <View style={styles.countRow}>
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="subheading"
+        style={[styles.count, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+      >
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
