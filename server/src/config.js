@@ -5,6 +5,9 @@ import { SetupError } from './SetupError.js';
 
 const ENV_FILE = '.env';
 
+// An unencoded #, / or ? in the password would make a part of it the host name.
+const DATABASE_URL_PATTERN = /^\w+:\/\/[^/?#]*\/[^/?#@]+(\?[^#]*)?$/;
+
 const proxyAddressSchema = z.union([
   z.ipv4(),
   z.ipv6(),
@@ -25,8 +28,15 @@ const proxyAddressListSchema = z
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string('is required, for example postgresql://user:password@host/homeroll')
-    .regex(/^postgres(ql)?:\/\//, 'must begin with postgresql://'),
-  DATA_DIR: z.string().default('data'),
+    .regex(/^postgres(ql)?:\/\//, 'must begin with postgresql://')
+    .regex(
+      DATABASE_URL_PATTERN,
+      'must be postgresql://user:password@host/database, with # / ? % in the password written as %23 %2F %3F %25',
+    ),
+  DATA_DIR: z
+    .string()
+    .regex(/^[^~]/, 'must spell out the home directory instead of ~')
+    .default('data'),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce
     .number('must be a port number')

@@ -7,12 +7,28 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 
+// Since PostgreSQL 15, only a database's owner may create tables by default.
+async function assertCanCreateTables(client) {
+  const { rows } = await client.query(
+    `SELECT quote_ident(current_user) AS role,
+       quote_ident(current_database()) AS database
+     WHERE NOT has_schema_privilege(current_schema(), 'CREATE')`,
+  );
+  if (rows.length > 0) {
+    const [{ role, database }] = rows;
+    throw new SetupError(
+      `The role ${role} may not create tables in the database ${database}. In psql as postgres, run: ALTER DATABASE ${database} OWNER TO ${role};`,
+    );
+  }
+}
+
 /** Applies all pending migrations or none. Concurrent callers take turns. */
 export function migrateDatabase(db) {
   return withTransaction(db, async client => {
     await client.query(
       "SELECT pg_advisory_xact_lock(hashtext('homeroll.migrations'))",
     );
+    await assertCanCreateTables(client);
     const postgrator = new Postgrator({
       driver: 'pg',
       migrationPattern: `${MIGRATIONS_DIRECTORY}/*.sql`,

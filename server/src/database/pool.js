@@ -1,8 +1,10 @@
 import pg from 'pg';
 import { SetupError } from '../SetupError.js';
+import { isDatabaseUnavailable } from './errors.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 60_000;
+const UNKNOWN_DATABASE_SQLSTATE = '3D000';
 
 const SESSION_SETTINGS = [
   // The type parsers below read this format.
@@ -44,12 +46,21 @@ export function createPool(databaseUrl, logger) {
   return pool;
 }
 
+function getConnectionAdvice(error) {
+  if (isDatabaseUnavailable(error)) {
+    return 'Start PostgreSQL, and check the host and port in DATABASE_URL';
+  }
+  return error.code === UNKNOWN_DATABASE_SQLSTATE
+    ? 'Create it with createdb --owner, or correct DATABASE_URL'
+    : 'Check the user and password in DATABASE_URL';
+}
+
 export async function assertDatabaseReachable(db) {
   try {
     await db.query('SELECT 1');
   } catch (error) {
     throw new SetupError(
-      `Cannot connect to PostgreSQL (${error.message || error.code}). Start PostgreSQL, create the database with createdb, and check DATABASE_URL.`,
+      `Cannot connect to PostgreSQL (${error.message || error.code}). ${getConnectionAdvice(error)}.`,
     );
   }
 }

@@ -5,8 +5,10 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import pg from 'pg';
 import { parseConfig } from '../../src/config.js';
 import { closeContext, openContext } from '../../src/context.js';
+import { migrateDatabase } from '../../src/database/migrations.js';
 import { assertProgramsInstalled } from '../../src/requiredPrograms.js';
 import { getDatabaseUrl } from '../support/databases.js';
 import { createTestLibrary } from '../support/testServer.js';
@@ -27,6 +29,25 @@ async function createLibrary(t) {
 describe('settings', () => {
   test('require DATABASE_URL', () => {
     assert.throws(() => parseConfig({}), /DATABASE_URL is required/);
+  });
+
+  for (const password of ['a#b', 'a/b', 'a?b', 'a@b/c']) {
+    test(`say how to encode the database password ${password}`, () => {
+      assert.throws(
+        () =>
+          parseConfig({
+            DATABASE_URL: `postgresql://mum:${password}@localhost/homeroll`,
+          }),
+        /%23 %2F %3F/,
+      );
+    });
+  }
+
+  test('refuse an unexpanded ~ in DATA_DIR', () => {
+    assert.throws(
+      () => parseConfig({ DATABASE_URL, DATA_DIR: '~/photos' }),
+      /DATA_DIR must spell out/,
+    );
   });
 
   test('name an invalid variable', () => {
@@ -87,10 +108,24 @@ describe('start-up', () => {
     );
   });
 
-  test('says what to do when the database cannot be reached', async () => {
+  test('says what to do when the database does not exist', async () => {
     await assert.rejects(
       openAndClose({ DATABASE_URL: getDatabaseUrl('homeroll_absent') }),
-      /^SetupError: Cannot connect to PostgreSQL .* check DATABASE_URL\.$/,
+      /^SetupError: Cannot connect to PostgreSQL .* Create it with createdb/,
+    );
+  });
+
+  test('says what to do when the role may not create tables', async t => {
+    const { DATABASE_URL: connectionString } = await createLibrary(t);
+    const db = new pg.Pool({ connectionString, max: 1 });
+    // Unlike the test's own role, pg_database_owner is never a superuser.
+    await db.query(
+      `REVOKE CREATE ON SCHEMA public FROM PUBLIC, pg_database_owner;
+       SET ROLE pg_database_owner`,
+    );
+    await assert.rejects(
+      migrateDatabase(db).finally(() => db.end()),
+      /ALTER DATABASE \w+ OWNER TO/,
     );
   });
 
