@@ -7,7 +7,7 @@ import {
   ignoreMissingFile,
   moveDurably,
 } from '../media/storage.js';
-import { isSystemName } from './systemNames.js';
+import { isSystemName } from './fileNames.js';
 
 const PARTIAL_SUFFIX = '.partial';
 

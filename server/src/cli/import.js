@@ -4,6 +4,7 @@ import { waitForShutdownSignal } from '../lifecycle.js';
 import { assertProgramsInstalled } from '../requiredPrograms.js';
 import { SetupError } from '../SetupError.js';
 import { formatCount, printList, withProgressBar } from './output.js';
+import { assertSystemUser } from './systemUser.js';
 
 const INTERRUPTED_EXIT_CODE = 130;
 
@@ -33,6 +34,7 @@ export default async function runImport(context, directory, options) {
   }
   await assertProgramsInstalled();
   if (!isDryRun) {
+    await assertSystemUser(context.config);
     await ensurePlaceData(context);
   }
   const controller = new AbortController();

@@ -1,10 +1,17 @@
 import assert from 'node:assert/strict';
-import { rename, symlink, writeFile } from 'node:fs/promises';
+import {
+  readdir,
+  readFile,
+  rename,
+  symlink,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import {
   createTree,
   importAs,
+  importTree,
   listAlbumContents,
   listChecksums,
   listOwnAlbums,
@@ -17,20 +24,12 @@ const server = await createTestServer();
 after(() => server.close());
 await seedPlaces(server.db);
 
-/** Imports `files` for a new user. */
-async function importTree(files, options) {
-  const user = await server.addUser();
-  const directory = await createTree(files);
-  const report = await importAs(server, user, directory, options);
-  return { user, directory, report };
-}
-
 function listSkippedPaths(report) {
   return report.skipped.map(file => file.path).sort();
 }
 
 test('makes an album of each nested directory that has photos', async () => {
-  const { user } = await importTree({
+  const { user } = await importTree(server, {
     '2019/Coast/a.JPG': createJpeg(),
     '2019/Coast/Beach/b.jpeg': createJpeg(),
     '2019/07/c.jpg': createJpeg(),
@@ -44,7 +43,7 @@ test('makes an album of each nested directory that has photos', async () => {
 });
 
 test('orders undated photos by the numbers in their names', async () => {
-  const { user } = await importTree({
+  const { user } = await importTree(server, {
     'Scans/10.jpg': createJpeg(),
     'Scans/2.jpg': createJpeg(),
     'Scans/1.jpg': createJpeg({ width: 800, height: 600 }),
@@ -55,19 +54,20 @@ test('orders undated photos by the numbers in their names', async () => {
 });
 
 test('stores names from macOS in NFC', async () => {
-  const { user } = await importTree({
+  const { user } = await importTree(server, {
     ['Été/journée.jpg'.normalize('NFD')]: createJpeg(),
   });
   assert.deepEqual(await listAlbumContents(user), [['Été', ['journée.jpg']]]);
 });
 
 test('makes albums private by default', async () => {
-  const { user } = await importTree({ 'Coast/a.jpg': createJpeg() });
+  const { user } = await importTree(server, { 'Coast/a.jpg': createJpeg() });
   assert.equal((await listOwnAlbums(user))[0].audience, 'private');
 });
 
 test('shares albums with the named members', async () => {
   const { user } = await importTree(
+    server,
     { 'Coast/a.jpg': createJpeg() },
     { audience: 'members', memberUsernames: ['Member'] },
   );
@@ -77,12 +77,23 @@ test('shares albums with the named members', async () => {
 });
 
 test('writes no events', async () => {
-  await importTree({ 'Coast/a.jpg': createJpeg() }, { audience: 'everyone' });
+  await importTree(
+    server,
+    { 'Coast/a.jpg': createJpeg() },
+    { audience: 'everyone' },
+  );
   assert.equal((await server.db.query('SELECT FROM events')).rowCount, 0);
 });
 
+test('leaves the source unchanged', async () => {
+  const content = await createJpeg();
+  const { directory } = await importTree(server, { 'a.jpg': content });
+  assert.deepEqual(await readdir(directory), ['a.jpg']);
+  assert.deepEqual(await readFile(path.join(directory, 'a.jpg')), content);
+});
+
 test('suggests a journey from the coordinates', async () => {
-  const { user } = await importTree({
+  const { user } = await importTree(server, {
     'Spain/a.jpg': createJpeg({
       takenAt: '2019:05:03 10:00:00',
       lat: 41.39,
@@ -93,16 +104,21 @@ test('suggests a journey from the coordinates', async () => {
       lat: 40.42,
       lon: -3.7,
     }),
+    'Spain/c.jpg': createJpeg({
+      takenAt: '2019:05:05 10:00:00',
+      lat: 48.86,
+      lon: 2.35,
+    }),
   });
   const [{ stops, placeName }] = await listOwnAlbums(user);
   assert.deepEqual(
     [placeName, ...stops.map(stop => stop.name)],
-    ['Spain', 'Madrid', 'Barcelona'],
+    ['Spain', 'Madrid', 'Barcelona', 'Paris'],
   );
 });
 
 test('skips system files and directories', async () => {
-  const { report } = await importTree({
+  const { report } = await importTree(server, {
     'Coast/.DS_Store': 'index',
     'Coast/._a.jpg': 'resource fork',
     'Coast/Thumbs.db': 'cache',
@@ -117,7 +133,7 @@ test('skips system files and directories', async () => {
 });
 
 test('names each unusable file with its reason, and imports the others', async () => {
-  const { report } = await importTree({
+  const { report } = await importTree(server, {
     'cut.jpg': (await createJpeg()).subarray(0, 200),
     'empty.jpg': '',
     'intact.jpg': createJpeg(),
@@ -159,7 +175,9 @@ test('follows a link to a directory outside the source', async () => {
 });
 
 test('adds only the new file on a second run, after a move and a rename', async () => {
-  const { user, directory } = await importTree({ 'Coast/a.jpg': createJpeg() });
+  const { user, directory } = await importTree(server, {
+    'Coast/a.jpg': createJpeg(),
+  });
   const [album] = await listOwnAlbums(user);
   await user.patch(`/albums/${album.id}`, { title: 'Summer' });
   await writeFile(path.join(directory, 'Coast/b.jpg'), await createJpeg());
@@ -170,9 +188,24 @@ test('adds only the new file on a second run, after a move and a rename', async 
   ]);
 });
 
+test('stores each file once when a directory is imported twice', async () => {
+  const { user, directory } = await importTree(server, {
+    'Coast/a.jpg': createJpeg(),
+  });
+  const { addedCount, duplicateCount, albums } = await importAs(
+    server,
+    user,
+    directory,
+  );
+  assert.deepEqual(
+    [addedCount, duplicateCount, albums],
+    [0, 1, [{ title: 'Coast', isNew: false }]],
+  );
+});
+
 test('keeps directories of one name apart although they share a photo', async () => {
   const logo = await createJpeg();
-  const { user } = await importTree({
+  const { user } = await importTree(server, {
     'Party/a.jpg': createJpeg(),
     'Party/logo.jpg': logo,
   });
@@ -191,6 +224,7 @@ test('continues an interrupted import without duplicates', async () => {
     increment: (fileCount = 1) => fileCount > 0 && controller.abort(),
   };
   const { user, directory } = await importTree(
+    server,
     { 'Coast/a.jpg': createJpeg(), 'Coast/b.jpg': createJpeg() },
     { progress, signal: controller.signal },
   );
@@ -204,6 +238,7 @@ test('continues an interrupted import without duplicates', async () => {
 test('reports a dry run without storing anything', async () => {
   const content = await createJpeg();
   const { user, report } = await importTree(
+    server,
     { 'Coast/a.jpg': content, 'Coast/b.jpg': content },
     { isDryRun: true },
   );

@@ -8,6 +8,7 @@ import { readXmpSidecar } from '../../src/archive/import/xmpSidecar.js';
 import {
   createTree,
   importAs,
+  importTree,
   listAlbumContents,
   listChecksums,
   listOwnAlbums,
@@ -37,12 +38,6 @@ const LIGHTROOM_XMP = `<x:xmpmeta xmlns:x="adobe:ns:meta/">
 const server = await createTestServer();
 after(() => server.close());
 
-async function importTree(files, options) {
-  const user = await server.addUser();
-  const report = await importAs(server, user, await createTree(files), options);
-  return { user, report };
-}
-
 async function getFirstPhotoMetadata(user) {
   const [{ takenAt, lat, lon, people }] = (await listOwnAlbums(user))[0].photos;
   return { takenAt, lat, lon, people };
@@ -51,6 +46,7 @@ async function getFirstPhotoMetadata(user) {
 /** Imports one JPEG with `sidecar` as its Takeout JSON, and returns its metadata. */
 async function importWithSidecar(sidecar, { exif, ...options } = {}) {
   const { user } = await importTree(
+    server,
     { 'a.jpg': createJpeg(exif), 'a.jpg.supplemental-metadata.json': sidecar },
     options,
   );
@@ -101,7 +97,7 @@ for (const [name, content, expectedReason] of [
   ['a.xmp', LIGHTROOM_XMP.slice(0, 200), /Not valid XMP/],
 ]) {
   test(`imports the photo and names its damaged sidecar ${name}`, async () => {
-    const { report } = await importTree({
+    const { report } = await importTree(server, {
       'a.jpg': createJpeg(),
       [name]: content,
     });
@@ -111,7 +107,7 @@ for (const [name, content, expectedReason] of [
 }
 
 test('titles an album from translated metadata', async () => {
-  const { user } = await importTree({
+  const { user } = await importTree(server, {
     'Ben_s party/a.jpg': createJpeg(),
     'Ben_s party/métadonnées.json': { title: "Ben's party" },
   });
@@ -120,7 +116,7 @@ test('titles an album from translated metadata', async () => {
 
 test('stores a year directory without an album or a second copy', async () => {
   const content = await createJpeg();
-  const { user } = await importTree({
+  const { user } = await importTree(server, {
     'Fotos von 2019/a.jpg': content,
     'Fotos von 2019/a.jpg.json': SIDECAR,
     'Fotos von 2019/b.jpg': createJpeg(),
@@ -131,7 +127,9 @@ test('stores a year directory without an album or a second copy', async () => {
 });
 
 test('makes an album of a directory that is only named like a year directory', async () => {
-  const { user } = await importTree({ 'Photos from 2019/a.jpg': createJpeg() });
+  const { user } = await importTree(server, {
+    'Photos from 2019/a.jpg': createJpeg(),
+  });
   assert.deepEqual(await listAlbumContents(user), [
     ['Photos from 2019', ['a.jpg']],
   ]);
@@ -139,7 +137,7 @@ test('makes an album of a directory that is only named like a year directory', a
 
 test('completes a photo from the sidecar of a later copy', async () => {
   const content = await createJpeg();
-  const { user } = await importTree({ 'Coast/a.jpg': content });
+  const { user } = await importTree(server, { 'Coast/a.jpg': content });
   await importAs(
     server,
     user,
@@ -155,7 +153,7 @@ test('completes a photo from the sidecar of a later copy', async () => {
 });
 
 test("skips a photo in Google's trash", async () => {
-  const { user } = await importTree({
+  const { user } = await importTree(server, {
     'Bin/a.jpg': createJpeg(),
     'Bin/a.jpg.json': { ...SIDECAR, trashed: true },
   });
@@ -164,7 +162,9 @@ test("skips a photo in Google's trash", async () => {
 
 test('keeps a locked photo out of every album', async () => {
   const { report } = await importTree(
+    server,
     {
+      'Locked/metadata.json': { title: 'Locked' },
       'Locked/a.jpg': createJpeg(),
       'Locked/a.jpg.json': { ...SIDECAR, inLockedFolder: true },
     },
@@ -173,9 +173,28 @@ test('keeps a locked photo out of every album', async () => {
   assert.deepEqual([report.addedCount, report.albums], [1, []]);
 });
 
+for (const flag of ['archived', 'inLockedFolder', 'trashed']) {
+  test(`makes no album of a directory whose sidecars are all ${flag}`, async () => {
+    const { report } = await importTree(server, {
+      'Hidden/a.jpg.json': { ...SIDECAR, [flag]: true },
+      'Hidden/without sidecar.jpg': createJpeg(),
+    });
+    assert.deepEqual([report.addedCount, report.albums], [1, []]);
+  });
+}
+
+test('keeps an archived photo in its album', async () => {
+  const { report } = await importTree(server, {
+    'Coast/metadata.json': { title: 'Coast' },
+    'Coast/a.jpg': createJpeg(),
+    'Coast/a.jpg.json': { ...SIDECAR, archived: true },
+  });
+  assert.deepEqual(report.albums, [{ title: 'Coast', isNew: true }]);
+});
+
 for (const xmpName of ['a.jpg.xmp', 'A.XMP']) {
   test(`takes the date, position and people from ${xmpName}`, async () => {
-    const { user } = await importTree({
+    const { user } = await importTree(server, {
       'a.jpg': createJpeg(),
       [xmpName]: LIGHTROOM_XMP,
     });

@@ -14,7 +14,7 @@ import {
   foldName,
   isSidecarName,
   isSystemName,
-} from '../../src/archive/systemNames.js';
+} from '../../src/archive/fileNames.js';
 
 const PROPERTY_OPTIONS = { seed: 8, numRuns: 200 };
 const LONG_STEM = 'Screenshot_20190926-163800_Some_Long_App_Names';
@@ -42,6 +42,9 @@ for (const [mediaName, sidecarName] of [
   ['IMG-edited.jpg', 'IMG.jpg.json'],
   ['IMG-edited(1).jpg', 'IMG.jpg(1).json'],
   ['IMG-modifié.jpg'.normalize('NFD'), 'IMG.jpg.json'],
+  ['PXL.PORTRAIT-modifié.jpg', 'PXL.PORTRAIT.jpg.json'],
+  ['IMG~2.jpg', 'IMG~2.jpg.supplemental-metadata.json'],
+  ['03.03.13 - 1', '03.03.13 - 1.supplemental-metadata.json'],
   ['Straße.jpg', 'Straße.jpg.json'],
   [`${LONG_STEM}X.jpg`, `${LONG_STEM}.json`],
   [`${LONG_STEM}X(1).jpg`, `${LONG_STEM}(1).json`],
@@ -72,6 +75,13 @@ test("gives a Live Photo's video the sidecar of its photo", () => {
   assert.equal(
     matchNames(['IMG.HEIC', 'IMG.MP4'], { 'IMG.HEIC.json': '' })[1],
     'IMG.HEIC.json',
+  );
+});
+
+test("gives a Pixel motion photo's video the sidecar of its photo", () => {
+  assert.equal(
+    matchNames(['PXL.MP.jpg', 'PXL.MP'], { 'PXL.MP.jpg.json': '' })[1],
+    'PXL.MP.jpg.json',
   );
 });
 

@@ -36,6 +36,14 @@ export async function importAs(server, user, directory, options) {
   return report;
 }
 
+/** Imports `files`, as createTree takes them, for a new user of `server`. */
+export async function importTree(server, files, options) {
+  const user = await server.addUser();
+  const directory = await createTree(files);
+  const report = await importAs(server, user, directory, options);
+  return { user, directory, report };
+}
+
 /** Returns the albums that `user` owns, by title, each with its `photos`. */
 export async function listOwnAlbums(user) {
   const { albums } = (await user.get('/albums')).json();

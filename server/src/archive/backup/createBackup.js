@@ -31,7 +31,7 @@ import {
   ORIGINALS_DIRECTORY,
   reportMissingFile,
 } from '../originals.js';
-import { foldName } from '../systemNames.js';
+import { foldName } from '../fileNames.js';
 import {
   formatChecksumLine,
   getSnapshotPaths,

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { foldName, isSidecarName, isSystemName } from '../systemNames.js';
+import { foldName, isSidecarName, isSystemName } from '../fileNames.js';
 
 // Leaves room in a 255-byte name for a counter, an extension and ".xmp".
 const MAX_STEM_BYTES = 200;

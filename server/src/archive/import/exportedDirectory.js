@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { EXPORT_MANIFEST_FILE, readExportManifest } from '../exportManifest.js';
-import { foldName } from '../systemNames.js';
+import { foldName } from '../fileNames.js';
 import { findExportedAlbumId, listAlbumChecksums } from './queries.js';
 import { getSkipReason } from './skipReason.js';
 

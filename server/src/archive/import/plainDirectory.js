@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { readJsonFile } from '../files.js';
-import { foldName } from '../systemNames.js';
+import { foldName } from '../fileNames.js';
 import { getAlbumTitle } from './albumTitle.js';
 import { getSkipReason } from './skipReason.js';
 import { parseTakeoutJson } from './takeoutJson.js';
@@ -35,13 +35,20 @@ function findXmpName(xmpNamesByKey, mediaName) {
     .find(Boolean);
 }
 
-// A year directory holds every photo of its year, whether in an album or not.
-function isYearDirectory(directory, albumFile, sidecars) {
-  const isTitled = albumFile && !/^Photos from \d{4}$/.test(albumFile.title);
+/**
+ * True for a directory that Takeout made and that is no album: a year, which
+ * repeats all its photos, or the Archive, Trash or Locked Folder, which the user
+ * hid. The names of those three are translated, so their sidecars identify them.
+ */
+function isTakeoutSystemDirectory(directory, albumFile, sidecars) {
+  const title = albumFile?.title;
+  const hasAlbumTitle = title && !/^Photos from \d{4}$/.test(title);
+  if (sidecars.length === 0 || hasAlbumTitle) {
+    return false;
+  }
   return (
-    sidecars.length > 0 &&
-    !isTitled &&
-    isYearDirectoryName(path.basename(directory))
+    isYearDirectoryName(path.basename(directory)) ||
+    sidecars.every(file => file.isArchived || file.isTrashed || file.isLocked)
   );
 }
 
@@ -80,7 +87,7 @@ export async function planPlainDirectory(run, directory, names) {
     run.skip(path.join(directory, name), UNMATCHED_REASON);
   }
 
-  const album = isYearDirectory(directory, albumFile, sidecars)
+  const album = isTakeoutSystemDirectory(directory, albumFile, sidecars)
     ? null
     : { title: getAlbumTitle(run.root, directory, albumFile?.title) };
   return { album, files };

@@ -5,7 +5,7 @@ import { getVisibleAlbum } from '../../albums/queries.js';
 import { withLibraryLock } from '../../database/transaction.js';
 import { suggestJourney } from '../../geo/suggestion/suggestJourney.js';
 import { findPhotoFile } from '../../media/queries.js';
-import { foldName } from '../systemNames.js';
+import { foldName } from '../fileNames.js';
 import {
   findDirectoryAlbumId,
   findExportedAlbumId,
@@ -54,7 +54,7 @@ async function restoreCovers(client, { coverFiles }, photos) {
 }
 
 async function suggestJourneyAndPlace(client, albumId) {
-  const journey = await suggestJourney(client, albumId);
+  const journey = await suggestJourney(client, albumId, { concurrency: 1 });
   if (journey.stops.length === 1) {
     const [{ name, lat, lon }] = journey.stops;
     return { journey, placeName: name, placeLat: lat, placeLon: lon };

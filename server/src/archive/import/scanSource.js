@@ -2,17 +2,11 @@ import { readdir, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { SetupError } from '../../SetupError.js';
 import { isInside } from '../files.js';
-import { isSidecarName, isSystemName } from '../systemNames.js';
+import { isSidecarName, isSystemName } from '../fileNames.js';
+import { describeReadError } from './skipReason.js';
 
 // Puts scan2.jpg before scan10.jpg.
 const { compare: compareNames } = new Intl.Collator('en', { numeric: true });
-
-export function describeReadError({ code, path: filePath }) {
-  // Node replaces the bytes of a name that is not UTF-8, and then cannot open it.
-  return code === 'ENOENT' && filePath?.includes('\uFFFD')
-    ? 'The name is not UTF-8. Rename it, for example with convmv'
-    : `Cannot be read (${code})`;
-}
 
 /**
  * Returns the sorted `{ mediaNames, sidecarNames, directoryNames }` of

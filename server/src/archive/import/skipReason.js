@@ -1,7 +1,13 @@
 import { isDatabaseUnavailable } from '../../database/errors.js';
 import { ApiError } from '../../http/ApiError.js';
 import { isInside } from '../files.js';
-import { describeReadError } from './scanSource.js';
+
+export function describeReadError({ code, path: filePath }) {
+  // Node replaces the bytes of a name that is not UTF-8, and then cannot open it.
+  return code === 'ENOENT' && filePath?.includes('\uFFFD')
+    ? 'The name is not UTF-8. Rename it, for example with convmv'
+    : `Cannot be read (${code})`;
+}
 
 function isSourceError(error, { dataDirectory }) {
   // An error of copyFile names both files, and that of a read names none.

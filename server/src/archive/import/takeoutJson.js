@@ -45,6 +45,7 @@ const photoSchema = z.object({
   geoDataExif: positionSchema,
   people: z.array(z.object({ name: z.string().nullish() })).nullish(),
   trashed: z.boolean().nullish(),
+  archived: z.boolean().nullish(),
   inLockedFolder: z.boolean().nullish(),
 });
 
@@ -65,6 +66,7 @@ function parsePhoto(document) {
     kind: 'photo',
     title: photo.title ?? '',
     isTrashed: Boolean(photo.trashed),
+    isArchived: Boolean(photo.archived),
     isLocked: Boolean(photo.inLockedFolder),
     metadata: {
       takenAtUtc: timestampSec ? new Date(timestampSec * 1000) : null,
@@ -77,8 +79,8 @@ function parsePhoto(document) {
 
 /**
  * Returns `{ kind: 'album', title }`, `{ kind: 'photo', title, isTrashed,
- * isLocked, metadata }`, or null for other JSON. Throws INVALID_INPUT for a
- * photo's sidecar with an invalid value.
+ * isArchived, isLocked, metadata }`, or null for other JSON. Throws INVALID_INPUT
+ * for a photo's sidecar with an invalid value.
  */
 export function parseTakeoutJson(fileName, document) {
   const keys = Object.keys(document ?? {});

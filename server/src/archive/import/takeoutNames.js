@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { foldName } from '../systemNames.js';
+import { foldName } from '../fileNames.js';
 
 // Takeout cuts a sidecar's name to this length, then adds "(1)" and ".json".
 const TRUNCATED_STEM_LENGTH = 46;
@@ -16,11 +16,17 @@ const EDITED_SUFFIXES = [
   '-ha editado',
   '-modificato',
   '-modifié',
+  '-muokattu',
   '-redigerad',
+  '-redigeret',
+  '-upravené',
+  '-відредаговано',
+  '-отредактировано',
   '-изменено',
   '-измененный',
   '-編集済み',
   '-편집됨',
+  '-编辑',
   '-已編輯',
   '-已编辑',
 ].map(foldName);

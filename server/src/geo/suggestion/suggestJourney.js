@@ -42,14 +42,14 @@ async function listPhotoVisits(db, albumId) {
   }));
 }
 
-async function moveVisitsToTowns(db, visits) {
+async function moveVisitsToTowns(db, visits, concurrency) {
   const townVisits = await pMap(
     keepLargestVisits(visits, MAX_TOWN_LOOKUPS),
     async visit => {
       const town = await findPlaceAt(db, visit);
       return town ? { ...visit, ...town } : pMapSkip;
     },
-    { concurrency: TOWN_LOOKUP_CONCURRENCY },
+    { concurrency },
   );
   return mergeNearbyVisits(townVisits, 0);
 }
@@ -69,14 +69,19 @@ function selectStops(visits) {
 /**
  * Proposes `{ stops, legModes }` from an album's dated, geotagged photos. Stops
  * are town centres: guests see a journey, and must not learn where a home is.
+ * `concurrency` must be 1 if `db` is a client, which runs one query at a time.
  */
-export async function suggestJourney(db, albumId) {
+export async function suggestJourney(
+  db,
+  albumId,
+  { concurrency = TOWN_LOOKUP_CONCURRENCY } = {},
+) {
   const spots = mergeNearbyVisits(
     await listPhotoVisits(db, albumId),
     SAME_SPOT_KM,
   );
   const stops = selectStops(
-    removeStrayVisits(await moveVisitsToTowns(db, spots)),
+    removeStrayVisits(await moveVisitsToTowns(db, spots, concurrency)),
   );
   const legModes = [];
   for (const [index, to] of stops.slice(1).entries()) {

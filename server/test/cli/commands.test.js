@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { chown } from 'node:fs/promises';
 import { after, test } from 'node:test';
+import { assertSystemUser } from '../../src/cli/systemUser.js';
 import { createTree } from '../support/archiveFixtures.js';
 import { runCli } from '../support/cli.js';
 import { insertTestPhoto } from '../support/fixtures.js';
@@ -12,6 +14,41 @@ const server = await createTestServer();
 after(() => server.close());
 const { environment } = server;
 await seedPlaces(server.db, { minPopulation: 10_000_000 });
+
+async function getLoginStatus(username, password) {
+  const response = await server.anonymous.post('/auth/login', {
+    username,
+    password,
+  });
+  return response.statusCode;
+}
+
+test('create-user adds a member who can sign in', async () => {
+  await runCli(
+    environment,
+    ['create-user', '--username', 'Mum', '--display-name', 'Mum'],
+    { input: 'long password\r\n' },
+  );
+  assert.equal(await getLoginStatus('mum', 'long password'), 200);
+});
+
+test('create-user fails with one line for a username that is taken', async () => {
+  await assert.rejects(
+    runCli(
+      environment,
+      ['create-user', '--username', 'OWNER', '--display-name', 'O'],
+      { input: 'long password' },
+    ),
+    { code: 1, stderr: 'username "owner" is taken\n' },
+  );
+});
+
+test('reset-password sets the password', async () => {
+  await runCli(environment, ['reset-password', '--username', 'member'], {
+    input: 'new password',
+  });
+  assert.equal(await getLoginStatus('member', 'new password'), 200);
+});
 
 test('import reads a directory relative to where npm ran, and prints a summary', async () => {
   const INIT_CWD = await createTree({
@@ -51,4 +88,11 @@ test('run-worker runs until SIGTERM, then exits with 0', async () => {
   await once(execution.child.stdout, 'data');
   execution.child.kill('SIGTERM');
   assert.match((await execution).stdout, /Running jobs/);
+});
+
+test("refuses root in another user's DATA_DIR", async t => {
+  const dataDirectory = await createTree();
+  await chown(dataDirectory, process.getuid() || 1000, -1);
+  t.mock.method(process, 'getuid', () => 0);
+  await assert.rejects(assertSystemUser({ dataDirectory }), /sudo -u '#\d+'/);
 });
