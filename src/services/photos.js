@@ -5,6 +5,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { isProcessing } from '@/utils/isProcessing';
 import { replacePhotosInCache } from './photoCache';
 import { queryKeys } from './queryKeys';
 import { normalizeFilters } from './search';
@@ -71,7 +72,7 @@ export function usePhotosQuery(
   return { ...query, data, loadNextPage, loadAllPhotos };
 }
 
-/** Polls the video `photoId`, and updates the lists once its rendition is ready. */
+/** Polls the video `photoId`, and updates the lists once its conversion ends. */
 export function useRenditionPolling(photoId, { enabled }) {
   const api = useApi();
   const queryClient = useQueryClient();
@@ -79,10 +80,10 @@ export function useRenditionPolling(photoId, { enabled }) {
     queryKey: queryKeys.renditionStatus(photoId),
     queryFn: async ({ signal }) => {
       const photo = await api.request('GET', `/photos/${photoId}`, { signal });
-      if (photo.isDisplayReady) {
+      if (!isProcessing(photo)) {
         replacePhotosInCache(queryClient, [photo]);
       }
-      return photo.isDisplayReady;
+      return photo;
     },
     refetchInterval: ({ state }) =>
       state.error?.status !== 404 && RENDITION_POLL_INTERVAL_MS,

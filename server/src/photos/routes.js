@@ -1,5 +1,6 @@
 import { idParamsSchema } from '@homeroll/common/schemas/fields';
 import { photoChangesSchema } from '@homeroll/common/schemas/photo';
+import { z } from 'zod';
 import { withLibraryLock } from '../database/transaction.js';
 import {
   emptyResponseSchema,
@@ -9,6 +10,7 @@ import {
   deletePhotoFiles,
   scheduleFileDeletion,
 } from '../media/deletePhotoFiles.js';
+import { getDisplayJobState } from '../media/displayJobs.js';
 import {
   assertUploader,
   deletePhotoRow,
@@ -25,10 +27,18 @@ export default async function photoRoutes(app, { context }) {
       schema: {
         summary: 'Get a photo',
         params: idParamsSchema,
-        response: { 200: photoResponseSchema },
+        response: {
+          200: photoResponseSchema.extend({ hasRenditionFailed: z.boolean() }),
+        },
       },
     },
-    ({ params, user }) => getVisiblePhoto(db, user.id, params.id),
+    async ({ params, user }) => {
+      const photo = await getVisiblePhoto(db, user.id, params.id);
+      const hasRenditionFailed =
+        !photo.isDisplayReady &&
+        (await getDisplayJobState(db, photo)) === 'failed';
+      return { ...photo, hasRenditionFailed };
+    },
   );
 
   app.patch(

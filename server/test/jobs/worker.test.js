@@ -134,6 +134,18 @@ it('answers RENDITION_FAILED for a video whose job has failed', async () => {
   );
 });
 
+it('sets hasRenditionFailed for a video whose job has failed', async () => {
+  const { id } = await insertFailedVideo();
+  const response = await owner.get(`/photos/${id}`);
+  assert.equal(response.json().hasRenditionFailed, true);
+});
+
+it('leaves hasRenditionFailed false while the job is pending', async () => {
+  const { id } = await insertPendingVideo();
+  const response = await owner.get(`/photos/${id}`);
+  assert.equal(response.json().hasRenditionFailed, false);
+});
+
 it('makes a failed job pending on retry', async () => {
   const photo = await insertFailedVideo();
   await retryJob(db, (await findJob(photo.id)).id);

@@ -214,11 +214,11 @@ describe('video', () => {
   });
 
   describe('without a rendition', () => {
-    async function renderPendingVideo() {
+    async function renderPendingVideo({ hasRenditionFailed = false } = {}) {
       const video = buildVideo({ isDisplayReady: false });
       await renderViewer({
         photos: [video],
-        routes: { 'GET /photos/:id': video },
+        routes: { 'GET /photos/:id': { ...video, hasRenditionFailed } },
       });
     }
 
@@ -234,6 +234,14 @@ describe('video', () => {
       fireEvent(getPlayer(), 'error');
 
       expect(await screen.findByText(/still being processed/)).toBeVisible();
+    });
+
+    test('says so if the server could not convert it either', async () => {
+      await renderPendingVideo({ hasRenditionFailed: true });
+
+      fireEvent(getPlayer(), 'error');
+
+      expect(await screen.findByText(/couldn’t be prepared/)).toBeVisible();
     });
   });
 });

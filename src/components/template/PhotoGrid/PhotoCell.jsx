@@ -5,15 +5,12 @@ import { Pressable } from 'react-native';
 import { DurationBadge } from '@/components/atoms/DurationBadge/DurationBadge';
 import { RemoteImage } from '@/components/atoms/RemoteImage/RemoteImage';
 import { SelectionMark } from '@/components/atoms/SelectionMark/SelectionMark';
+import { isProcessing } from '@/utils/isProcessing';
 import { useFormatters } from '@/utils/useFormatters';
 import { ProcessingMark } from './ProcessingMark';
 import { useStyles } from './styles';
 
 const LONG_PRESS_DELAY_MS = 350;
-
-function isProcessing(photo) {
-  return photo.kind === 'video' && !photo.isDisplayReady;
-}
 
 function describePhoto(t, { formatDayWithYear, formatTime }, photo) {
   return [

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMediaSource, useRenditionPolling } from '@/services';
 import { useIsOffline } from '@/store';
+import { isProcessing } from '@/utils/isProcessing';
 import { MediaNotice } from '../MediaNotice/MediaNotice';
 import { Player } from './Player';
 import { useStyles } from './styles';
@@ -20,13 +21,21 @@ export function Playback({ photo, size }) {
   const path = photo.isDisplayReady ? photo.displayUrl : photo.originalUrl;
   const media = useMediaSource(path);
   const positionSecRef = useRef(0);
-  useRenditionPolling(photo.id, { enabled: !photo.isDisplayReady });
+  useRenditionPolling(photo.id, { enabled: isProcessing(photo) });
 
   function renderFailure() {
     if (isOffline) {
       return <MediaNotice icon={CloudOff} message={t('video.offline')} />;
     }
-    if (!photo.isDisplayReady) {
+    if (photo.hasRenditionFailed) {
+      return (
+        <MediaNotice
+          icon={VideoOff}
+          message={t('errors:messages.RENDITION_FAILED')}
+        />
+      );
+    }
+    if (isProcessing(photo)) {
       return <MediaNotice message={t('video.processing')} />;
     }
     return (
