@@ -7,6 +7,8 @@ export const useStyles = createStyleHook(
       top: 0,
       left: 0,
       right: 0,
+      // The footer overlaps the content, such as the Viewer's side panel.
+      zIndex: 1,
       backgroundColor: colors.viewerScrim,
     },
     hidden: { pointerEvents: 'none' },
