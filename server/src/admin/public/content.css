@@ -228,7 +228,8 @@ progress::-moz-progress-bar {
   .figures .disk {
     grid-column: span 2;
   }
-  .figures dt {
+  .figures dt,
+  .figures > :not(.disk) dd {
     white-space: nowrap;
   }
 }

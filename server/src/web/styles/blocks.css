@@ -106,3 +106,21 @@
     max-width: none;
   }
 }
+
+/* A phone on its side, where one column would push the button out of view. */
+@media (min-width: 35rem) and (max-height: 30rem) {
+  .splash {
+    --font-size-title: 1.75rem;
+    grid-template-columns: 2fr 3fr;
+    align-items: center;
+    gap: 2.5rem;
+    max-width: 48rem;
+    padding-block: var(--spacing-large);
+  }
+  .splash-content {
+    gap: var(--spacing-large);
+  }
+  .splash .prints {
+    max-width: none;
+  }
+}
