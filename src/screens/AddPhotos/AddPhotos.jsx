@@ -8,8 +8,11 @@ import { EmptyState } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
 import { useAddPhotos } from '@/components/template/AddPhotos/useAddPhotos';
 import { useIsOffline, useStores } from '@/store';
+import { useWindowLayout } from '@/theme';
 import { useStyles } from './styles';
+import { UploadColumns } from './UploadColumns/UploadColumns';
 import { UploadList } from './UploadList/UploadList';
+import { UploadSummary } from './UploadSummary/UploadSummary';
 
 /** Shows the whole queue. Without `albumId`, more go to its latest album. */
 export const AddPhotosScreen = observer(function AddPhotosScreen({
@@ -20,6 +23,7 @@ export const AddPhotosScreen = observer(function AddPhotosScreen({
   const styles = useStyles();
   const { items, pendingCount } = useStores().uploadQueue;
   const isOffline = useIsOffline();
+  const { hasTwoColumns } = useWindowLayout();
   const albumId = route.params?.albumId ?? items.at(-1)?.albumId;
   const { addPhotos, isPicking } = useAddPhotos(albumId);
   const isEmpty = items.length === 0;
@@ -33,7 +37,7 @@ export const AddPhotosScreen = observer(function AddPhotosScreen({
     onPress: addPhotos,
   };
 
-  const footer = (
+  const actions = (
     <View style={styles.actions}>
       <Button
         {...chooseAction}
@@ -51,22 +55,33 @@ export const AddPhotosScreen = observer(function AddPhotosScreen({
     </View>
   );
 
-  return (
-    <Screen
-      header={<Header title={t('title')} onBack={navigation.goBack} />}
-      footer={!isEmpty && footer}
-      hasUploadIndicator={false}
-    >
-      {isEmpty ? (
+  function renderContent() {
+    if (isEmpty) {
+      return (
         <EmptyState
           icon={ImagePlus}
           title={t('empty.title')}
           message={t('empty.message')}
           action={albumId && chooseAction}
         />
-      ) : (
-        <UploadList />
-      )}
+      );
+    }
+    return hasTwoColumns ? (
+      <UploadColumns actions={actions} />
+    ) : (
+      <View style={styles.column}>
+        <UploadList header={<UploadSummary />} />
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('title')} onBack={navigation.goBack} />}
+      footer={!isEmpty && !hasTwoColumns && actions}
+      hasUploadIndicator={false}
+    >
+      {renderContent()}
     </Screen>
   );
 });

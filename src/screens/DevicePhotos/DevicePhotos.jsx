@@ -7,11 +7,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
 import { EmptyState } from '@/components/molecules';
-import { Header, Screen } from '@/components/template';
+import { Header, Screen, useBottomInset } from '@/components/template';
 import { GridSkeleton } from '@/components/template/PhotoGrid/GridSkeleton';
 import { useDeviceAssetsQuery } from '@/services';
 import { useStores } from '@/store';
 import { SelectionStore } from '@/store/SelectionStore';
+import { useWindowLayout } from '@/theme';
 import { AssetGrid } from './AssetGrid/AssetGrid';
 import { LimitedAccessNotice } from './LimitedAccessNotice/LimitedAccessNotice';
 
@@ -22,6 +23,8 @@ export function DevicePhotosScreen({ navigation, route }) {
   const { uploadQueue } = useStores();
   const query = useDeviceAssetsQuery();
   const [selection] = useState(() => new SelectionStore());
+  const { isLandscape } = useWindowLayout();
+  const bottomInset = useBottomInset();
   const { assets } = query;
 
   function addAssets(selectedAssets) {
@@ -35,7 +38,14 @@ export function DevicePhotosScreen({ navigation, route }) {
   function renderContent() {
     const notice = <LimitedAccessNotice onAccessChange={query.refetch} />;
     if (assets?.length > 0) {
-      return <AssetGrid query={query} selection={selection} header={notice} />;
+      return (
+        <AssetGrid
+          query={query}
+          selection={selection}
+          header={notice}
+          bottomInset={isLandscape ? bottomInset : 0}
+        />
+      );
     }
     if (assets) {
       return (
@@ -67,14 +77,24 @@ export function DevicePhotosScreen({ navigation, route }) {
     return <GridSkeleton hasDayHeader />;
   }
 
+  // In landscape, a footer would take the height of a row of photos.
+  const addButton = assets?.length > 0 && (
+    <AddButton
+      assets={assets}
+      selection={selection}
+      isCompact={isLandscape}
+      onAdd={addAssets}
+    />
+  );
+
   return (
     <Screen
-      header={<Header title={t('library.title')} onClose={navigation.goBack} />}
-      footer={
-        assets?.length > 0 && (
-          <AddButton assets={assets} selection={selection} onAdd={addAssets} />
-        )
+      header={
+        <Header title={t('library.title')} onClose={navigation.goBack}>
+          {isLandscape && addButton}
+        </Header>
       }
+      footer={!isLandscape && addButton}
       hasUploadIndicator={false}
     >
       {renderContent()}
@@ -82,7 +102,12 @@ export function DevicePhotosScreen({ navigation, route }) {
   );
 }
 
-const AddButton = observer(function AddButton({ assets, selection, onAdd }) {
+const AddButton = observer(function AddButton({
+  assets,
+  selection,
+  isCompact,
+  onAdd,
+}) {
   const { t } = useTranslation('uploads');
   const selectedAssets = selection.filterSelected(assets);
   const count = selectedAssets.length;
@@ -90,6 +115,7 @@ const AddButton = observer(function AddButton({ assets, selection, onAdd }) {
   return (
     <Button
       variant="primary"
+      isCompact={isCompact}
       icon={Plus}
       label={count > 0 ? t('library.add', { count }) : t('library.addNone')}
       isDisabled={count === 0}

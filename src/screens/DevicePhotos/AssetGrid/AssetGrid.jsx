@@ -12,7 +12,7 @@ import { buildAssetRows, listDayAssets } from '../assetRows';
 const PREFETCH_SCREEN_COUNT = 2;
 
 /** `query` is `useDeviceAssetsQuery()`, with at least one asset. */
-export function AssetGrid({ query, selection, header }) {
+export function AssetGrid({ query, selection, header, bottomInset }) {
   const { t } = useTranslation('uploads');
   const showToast = useToast();
   const { columnCount } = useGridLayout();
@@ -75,6 +75,7 @@ export function AssetGrid({ query, selection, header }) {
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
       ListHeaderComponent={header}
       ListFooterComponent={<GridFooter query={query} />}
       onEndReached={query.loadNextPage}
