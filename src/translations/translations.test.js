@@ -49,6 +49,14 @@ describe.each(Object.keys(resources))('language %s', language => {
   });
 });
 
+test('French punctuation cannot wrap away from its word', () => {
+  const breakableEntries = listEntries(resources.fr).filter(([, text]) =>
+    /« | [?!:;»]/.test(text),
+  );
+
+  expect(breakableEntries).toEqual([]);
+});
+
 describe('createI18n', () => {
   test('selects the first supported language and keeps its region', () => {
     const i18n = createI18n(['de-DE', 'fr-CA', 'en-US']);
