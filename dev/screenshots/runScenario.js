@@ -54,6 +54,7 @@ export async function runScenario(
       previewUrl,
       variantName,
       language,
+      colorScheme: schemes[0],
       library: scenario.library ?? 'demo',
       hasSso: scenario.hasSso,
     });

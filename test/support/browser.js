@@ -62,6 +62,8 @@ export async function createProfile(browser, { variant, language, onError }) {
     viewport: variant.viewport,
     deviceScaleFactor: variant.deviceScaleFactor,
     hasTouch: true,
+    // Stands in for a private CA that the phone trusts.
+    ignoreHTTPSErrors: true,
     isMobile: true,
     locale: language,
     permissions: ['clipboard-write'],

@@ -23,6 +23,7 @@ export async function startEnvironment({
   previewUrl,
   variantName,
   language,
+  colorScheme,
   library,
   hasSso,
   hasPathPrefix,
@@ -36,6 +37,7 @@ export async function startEnvironment({
     const profile = await createProfile(browser, {
       variant,
       language,
+      colorScheme,
       onError: error => pageErrors.push(error),
     });
     profile.on('page', trackRequests);
