@@ -1,18 +1,28 @@
 import { DISPLAY_BOUNDS, fitSize } from '@homeroll/common/renditionSizes';
 import { limitDecodes } from '../decodeLimit.js';
-import { assertPixelCount, throwUnreadableError } from '../mediaErrors.js';
+import {
+  assertPixelCount,
+  createUnsupportedTypeError,
+  throwUnreadableError,
+} from '../mediaErrors.js';
 import { decodeHeic } from './decodeHeic.js';
 import { encodeDisplayImage, encodeThumbnail } from './encoders.js';
 import { attachIccProfile, findHeicProfile } from './heicProfile.js';
 import { openImage } from './openImage.js';
 
 const MAX_KEPT_PROFILE_BYTES = 8192;
+const RASTER_FORMATS = ['gif', 'heif', 'jpeg', 'png', 'tiff', 'webp'];
 const RGB_SPACES = ['srgb', 'rgb16'];
 
 async function readHeader(filePath) {
   const header = await openImage(filePath)
     .metadata()
     .catch(throwUnreadableError);
+  // sharp detects the format again, and would draw an SVG that has another
+  // format's signature, together with the files that it references.
+  if (!RASTER_FORMATS.includes(header.format)) {
+    throw createUnsupportedTypeError(header.format);
+  }
   assertPixelCount(header);
   return header;
 }
