@@ -38,7 +38,7 @@ export class FakeXMLHttpRequest {
       this.responseURL = response.url || this.url;
       this.responseText = await response.text();
     } catch (error) {
-      this.responseText = error.message;
+      this.responseText = (error.cause ?? error).message;
       handlerName = 'onerror';
     }
     if (!signal.aborted) {
