@@ -169,7 +169,8 @@ export const scenarios = [
       await app.openAlbum('Coast 2023');
       await getButton(page, t('album:slideshow')).tap();
       await slides.waitFor();
-      await capture(page, 'slideshow-first');
+      // Waiting for requests can outlast the first slide.
+      await capture(page, 'slideshow-first', { isLoading: true });
 
       await slides.nth(1).waitFor();
       await capture(page, 'slideshow-playing');
