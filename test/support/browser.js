@@ -57,7 +57,10 @@ export function launchBrowser() {
 }
 
 /** Creates an empty profile whose uncaught and logged errors go to `onError`. */
-export async function createProfile(browser, { variant, language, onError }) {
+export async function createProfile(
+  browser,
+  { variant, language, colorScheme, onError },
+) {
   const profile = await browser.newContext({
     viewport: variant.viewport,
     deviceScaleFactor: variant.deviceScaleFactor,
@@ -66,6 +69,7 @@ export async function createProfile(browser, { variant, language, onError }) {
     ignoreHTTPSErrors: true,
     isMobile: true,
     locale: language,
+    colorScheme,
     permissions: ['clipboard-write'],
   });
   profile.setDefaultTimeout(DEFAULT_TIMEOUT_MS);
