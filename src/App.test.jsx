@@ -55,8 +55,8 @@ test('a saved session opens Albums', async () => {
 });
 
 test('a refused refresh opens Sign In', async () => {
-  const refuse = () => createErrorResponse(401, 'UNAUTHENTICATED');
-  stubApi({ 'GET /me': refuse, 'POST /auth/refresh': refuse });
+  const refuseRequest = () => createErrorResponse(401, 'UNAUTHENTICATED');
+  stubApi({ 'GET /me': refuseRequest, 'POST /auth/refresh': refuseRequest });
 
   await renderApp();
 

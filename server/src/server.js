@@ -10,7 +10,7 @@ import { SetupError } from './SetupError.js';
 const SHUTDOWN_TIMEOUT_MS = 8000;
 const PLACE_IMPORT_RETRY_MS = 30_000;
 
-async function listen(app, { host, port }) {
+async function startListening(app, { host, port }) {
   await app.ready();
   try {
     return await app.listen({ host, port });
@@ -75,7 +75,7 @@ export async function startServer(config, { configureApp, logger } = {}) {
 
   try {
     await configureApp?.(app, context);
-    const address = await listen(app, config);
+    const address = await startListening(app, config);
     backgroundTasks.push(startWorker(context), startPlaceImport(context));
     await printSetupLink(context, address);
     return { app, context, address, close };

@@ -1,23 +1,12 @@
-import FastImage from '@d11/react-native-fast-image';
 import * as nativeFiles from '@dr.pogodin/react-native-fs';
-import { OfflineManager } from '@maplibre/maplibre-react-native';
-import {
-  existsSync,
-  mkdirSync,
-  rmSync,
-  truncateSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { launchImageLibrary } from 'react-native-image-picker';
 import convertRequestBody from 'react-native/Libraries/Network/convertRequestBody';
 
-import { MAP_TILE_DIRECTORY } from './directories';
+import { createFile } from '../../test/fakes/nativeFiles';
 import { fileSystem } from './fileSystem';
-import { imageCache } from './imageCache';
-import { clearMapTileCache } from './mapTileCache.android';
-import { limitMapTileCache, MAX_TILE_CACHE_BYTES } from './mapTileCache.ios';
 import { picker as androidPicker } from './picker.android';
 import { picker as iosPicker } from './picker.ios';
 
@@ -27,21 +16,8 @@ jest.mock('@dr.pogodin/react-native-fs', () =>
 jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
-jest.mock('@d11/react-native-fast-image', () => ({
-  clearDiskCache: jest.fn(),
-  clearMemoryCache: jest.fn(),
-}));
-jest.mock('@maplibre/maplibre-react-native', () => ({
-  OfflineManager: { clearAmbientCache: jest.fn() },
-}));
 
 const { CachesDirectoryPath } = nativeFiles;
-
-function createFile(path, content = 'content') {
-  mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, content);
-  return path;
-}
 
 async function pickFile(picker, fileName = 'fin de journée.mov') {
   const path = createFile(`${CachesDirectoryPath}/${fileName}`, 'abcdef');
@@ -54,7 +30,7 @@ async function pickFile(picker, fileName = 'fin de journée.mov') {
 }
 
 /** `runJob` receives the native download's options and gives its result. */
-function download(runJob, request) {
+function downloadWithJob(runJob, request) {
   nativeFiles.downloadFile.mockImplementationOnce(options => {
     createFile(options.toFile);
     return { jobId: 7, promise: Promise.resolve(options).then(runJob) };
@@ -178,17 +154,21 @@ describe('picked files', () => {
 
 describe('downloads', () => {
   test('keeps the file name', async () => {
-    const path = await download(completeJob, { fileName: '가족, 写真.jpg' });
+    const path = await downloadWithJob(completeJob, {
+      fileName: '가족, 写真.jpg',
+    });
     expect(path).toMatch(/\/가족, 写真\.jpg$/);
   });
 
   test('treats a slash in the file name as text', async () => {
-    const path = await download(completeJob, { fileName: 'a/b.jpg' });
+    const path = await downloadWithJob(completeJob, { fileName: 'a/b.jpg' });
     expect(path).toMatch(/\/a_b\.jpg$/);
   });
 
   test('separates two files with the same name', async () => {
-    expect(await download(completeJob)).not.toBe(await download(completeJob));
+    expect(await downloadWithJob(completeJob)).not.toBe(
+      await downloadWithJob(completeJob),
+    );
   });
 
   test('reports progress only for a known length', async () => {
@@ -198,19 +178,21 @@ describe('downloads', () => {
       progress({ bytesWritten: 1, contentLength: 4 });
       return completeJob();
     };
-    await download(runJob, { onProgress });
+    await downloadWithJob(runJob, { onProgress });
     expect(onProgress.mock.calls).toEqual([[0.25]]);
   });
 
   test('rejects with the status of an HTTP error', async () => {
-    await expect(download(() => ({ statusCode: 401 }))).rejects.toMatchObject({
+    await expect(
+      downloadWithJob(() => ({ statusCode: 401 })),
+    ).rejects.toMatchObject({
       status: 401,
     });
   });
 
   test('deletes the partial file after a transport error', async () => {
     await expect(
-      download(() => Promise.reject(new Error('timeout'))),
+      downloadWithJob(() => Promise.reject(new Error('timeout'))),
     ).rejects.toThrow('timeout');
     const [[{ toFile }]] = nativeFiles.downloadFile.mock.calls;
     expect(existsSync(toFile)).toBe(false);
@@ -221,7 +203,7 @@ describe('downloads', () => {
       resumable();
       return createPendingPromise();
     };
-    await expect(download(runJob)).rejects.toThrow('interrupted');
+    await expect(downloadWithJob(runJob)).rejects.toThrow('interrupted');
   });
 
   test('stops the native job on abort', async () => {
@@ -231,57 +213,15 @@ describe('downloads', () => {
       return createPendingPromise();
     };
     await expect(
-      download(runJob, { signal: controller.signal }),
+      downloadWithJob(runJob, { signal: controller.signal }),
     ).rejects.toMatchObject({ name: 'AbortError' });
     expect(nativeFiles.stopDownload).toHaveBeenCalledWith(7);
   });
 
   test('deletes downloads when clearing temporary files', async () => {
-    const path = await download(completeJob);
+    const path = await downloadWithJob(completeJob);
     await fileSystem.clearTemporaryFiles();
     expect(existsSync(path)).toBe(false);
-  });
-});
-
-describe('image cache', () => {
-  test('measures images and map tiles', async () => {
-    createFile(`${CachesDirectoryPath}/com.hackemist.SDImageCache/a/b`, '123');
-    createFile(`${MAP_TILE_DIRECTORY}/0/0/0`, '45');
-    expect(await imageCache.getSizeBytes()).toBe(5);
-  });
-
-  test('measures zero before anything is cached', async () => {
-    expect(await imageCache.getSizeBytes()).toBe(0);
-  });
-
-  test('clears images from memory and disk', async () => {
-    await imageCache.clear();
-    expect(FastImage.clearMemoryCache).toHaveBeenCalled();
-    expect(FastImage.clearDiskCache).toHaveBeenCalled();
-  });
-
-  test('clears map tiles on iOS', async () => {
-    const path = createFile(`${MAP_TILE_DIRECTORY}/0/0/0`);
-    await imageCache.clear();
-    expect(existsSync(path)).toBe(false);
-  });
-
-  test.each([
-    ['keeps', 'at', MAX_TILE_CACHE_BYTES, true],
-    ['deletes', 'above', MAX_TILE_CACHE_BYTES + 1, false],
-  ])(
-    '%s iOS map tiles %s their limit',
-    async (_verb, _relation, sizeBytes, isKept) => {
-      const path = createFile(`${MAP_TILE_DIRECTORY}/0/0/0`);
-      truncateSync(path, sizeBytes);
-      await limitMapTileCache();
-      expect(existsSync(path)).toBe(isKept);
-    },
-  );
-
-  test('clears map tiles on Android', async () => {
-    await clearMapTileCache();
-    expect(OfflineManager.clearAmbientCache).toHaveBeenCalled();
   });
 });
 

@@ -54,7 +54,7 @@ function getPersistOptions({ platform, queryClient, stores }) {
     persister: createAsyncStoragePersister({
       storage,
       key: STORAGE_KEY,
-      serialize,
+      serialize: serializeClient,
       deserialize: parseJson,
     }),
   };
@@ -70,7 +70,7 @@ function shouldDehydrateQuery(query) {
   );
 }
 
-function serialize({ clientState, ...persistedClient }) {
+function serializeClient({ clientState, ...persistedClient }) {
   const queries = limitQueries(clientState.queries).map(query => ({
     ...query,
     state: {

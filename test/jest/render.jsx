@@ -52,11 +52,11 @@ global.requestAnimationFrame = callback =>
   });
 
 export function renderWithProviders(element, options) {
-  return mount(wrapper => render(element, { wrapper }), options);
+  return mountInProviders(wrapper => render(element, { wrapper }), options);
 }
 
 export function renderHookWithProviders(hook, options) {
-  return mount(wrapper => renderHook(hook, { wrapper }), options);
+  return mountInProviders(wrapper => renderHook(hook, { wrapper }), options);
 }
 
 /**
@@ -99,7 +99,7 @@ export async function runMutation(mutation, variables) {
   return outcome;
 }
 
-async function mount(renderInWrapper, options) {
+async function mountInProviders(renderInWrapper, options) {
   const context = await createTestContext(options);
   addCleanup(startConnectivityMonitor(context));
   const result = renderInWrapper(({ children }) => (

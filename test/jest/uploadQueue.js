@@ -39,7 +39,7 @@ export async function startTestQueue(options) {
 /** Leaves call `heldCallNumber` of `route` unanswered; resolves on its arrival. */
 export function holdRequest(server, route, heldCallNumber) {
   const arrival = createDeferred();
-  server.intercept(route, (request, callNumber) => {
+  server.interceptRoute(route, (request, callNumber) => {
     if (callNumber === heldCallNumber) {
       arrival.resolve();
       return createDeferred().promise;

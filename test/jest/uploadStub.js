@@ -22,7 +22,7 @@ function createOffsetResponse(offset) {
 }
 
 /**
- * Stubs the upload routes. `intercept(route, interceptor)` awaits
+ * Stubs the upload routes. `interceptRoute(route, interceptor)` awaits
  * `interceptor(request, callNumber)` before each request to `route`; a value
  * that it returns replaces the response, and an error drops the connection.
  */
@@ -63,7 +63,7 @@ export function stubUploads() {
   };
   const server = stubApi(handlers);
 
-  function intercept(route, interceptor) {
+  function interceptRoute(route, interceptor) {
     let callNumber = 0;
     server.addRoutes({
       [route]: async request => {
@@ -76,7 +76,7 @@ export function stubUploads() {
 
   return {
     ...server,
-    intercept,
+    interceptRoute,
     offsetsById,
     /** The `Upload-Offset` of each chunk request so far. */
     getChunkOffsets: () =>

@@ -22,17 +22,17 @@ function waitForRedirect(popup) {
   return new Promise(resolve => {
     const timer = setInterval(() => {
       if (popup.closed) {
-        settle(null);
+        finishAuthorization(null);
       }
     }, POLL_INTERVAL_MS);
 
     function handleMessage({ source, data }) {
       if (source === popup) {
-        settle(new URL(data).searchParams);
+        finishAuthorization(new URL(data).searchParams);
       }
     }
 
-    function settle(parameters) {
+    function finishAuthorization(parameters) {
       clearInterval(timer);
       window.removeEventListener('message', handleMessage);
       popup.close();

@@ -5,7 +5,7 @@ function tapButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().tap();
 }
 
-async function selectPhotos(app, t) {
+async function selectCells(app, t) {
   await tapButton(app.page, t('selection:start'));
   const cells = app.page.getByTestId('photo-cell');
   await app.scrollTo(cells.nth(SELECTED_CELL_INDEXES.at(-1)));
@@ -23,7 +23,7 @@ async function openSelection({ server, openApp, t }, deviceSettings) {
   );
   const app = await openApp({ username: 'mum', deviceSettings });
   await app.openAlbum(album.title);
-  await selectPhotos(app, t);
+  await selectCells(app, t);
   return app;
 }
 

@@ -22,7 +22,7 @@ function logIn(username, password, remoteAddress, headers) {
   );
 }
 
-function refresh({ refreshToken }) {
+function refreshSession({ refreshToken }) {
   return anonymous.post('/auth/refresh', { refreshToken });
 }
 
@@ -106,33 +106,33 @@ describe('after 10 failed logins', async () => {
 describe('refresh', () => {
   test('returns a working access token', async () => {
     const { session } = await addUser();
-    const nextSession = (await refresh(session)).json();
+    const nextSession = (await refreshSession(session)).json();
     assert.equal((await getCurrentUser(nextSession)).statusCode, 200);
   });
 
   test('succeeds again when its response was lost', async () => {
     const { session } = await addUser();
-    await refresh(session);
-    assert.equal((await refresh(session)).statusCode, 200);
+    await refreshSession(session);
+    assert.equal((await refreshSession(session)).statusCode, 200);
   });
 
   test('keeps the earlier of two responses to one token valid', async () => {
     const { session } = await addUser();
-    const earlierSession = (await refresh(session)).json();
-    await refresh(session);
-    assert.equal((await refresh(earlierSession)).statusCode, 200);
+    const earlierSession = (await refreshSession(session)).json();
+    await refreshSession(session);
+    assert.equal((await refreshSession(earlierSession)).statusCode, 200);
   });
 
   test('refuses a token whose successor was used', async () => {
     const { session } = await addUser();
-    await refresh((await refresh(session)).json());
-    assertApiError(await refresh(session), 401, 'UNAUTHENTICATED');
+    await refreshSession((await refreshSession(session)).json());
+    assertApiError(await refreshSession(session), 401, 'UNAUTHENTICATED');
   });
 
   test('keeps the tile URL', async () => {
     const { session } = await addUser();
     const expected = (await getCurrentUser(session)).json().tileUrlTemplate;
-    const nextSession = (await refresh(session)).json();
+    const nextSession = (await refreshSession(session)).json();
     const { tileUrlTemplate } = (await getCurrentUser(nextSession)).json();
     assert.equal(tileUrlTemplate, expected);
   });
@@ -162,7 +162,7 @@ describe('a session', () => {
   test('loses its refresh token on logout', async () => {
     const user = await addUser();
     await user.post('/auth/logout');
-    assertApiError(await refresh(user.session), 401, 'UNAUTHENTICATED');
+    assertApiError(await refreshSession(user.session), 401, 'UNAUTHENTICATED');
   });
 
   test('stops working when its user is deactivated', async () => {
@@ -189,7 +189,7 @@ describe('a password change', async () => {
   });
 
   test('ends the other sessions', async () => {
-    assertApiError(await refresh(otherSession), 401, 'UNAUTHENTICATED');
+    assertApiError(await refreshSession(otherSession), 401, 'UNAUTHENTICATED');
   });
 
   test('needs the current password', async () => {

@@ -32,12 +32,12 @@ async function uploadImage(contentPromise, fileName) {
   return uploadPhoto(server, server.owner, { content, fileName });
 }
 
-async function download(url) {
+async function downloadBytes(url) {
   return (await server.owner.get(url)).rawPayload;
 }
 
 async function readSize(url) {
-  const { width, height } = await sharp(await download(url)).metadata();
+  const { width, height } = await sharp(await downloadBytes(url)).metadata();
   return [width, height];
 }
 
@@ -130,7 +130,7 @@ describe('orientation', () => {
       assert.deepEqual([photo.width, photo.height], expectedSize);
       assert.deepEqual(await readSize(photo.thumbUrl), expectedSize);
       assert.equal(
-        await findRedQuadrant(await download(photo.thumbUrl)),
+        await findRedQuadrant(await downloadBytes(photo.thumbUrl)),
         expectedQuadrant,
       );
     });
@@ -140,7 +140,7 @@ describe('orientation', () => {
     const photo = await uploadImage(readHeicFixture());
     assert.deepEqual([photo.width, photo.height], [64, 128]);
     assert.equal(
-      await findRedQuadrant(await download(photo.thumbUrl)),
+      await findRedQuadrant(await downloadBytes(photo.thumbUrl)),
       'top-right',
     );
   });
@@ -173,7 +173,9 @@ describe('colour', () => {
   for (const [title, createContent] of cases) {
     it(`keeps the colours of a Display P3 ${title}`, async () => {
       const photo = await uploadImage(createContent());
-      const colors = await readQuadrantColors(await download(photo.thumbUrl));
+      const colors = await readQuadrantColors(
+        await downloadBytes(photo.thumbUrl),
+      );
       assertColorNear(colors[3], BLUE, 10);
     });
   }
@@ -184,7 +186,9 @@ describe('colour', () => {
       .toColourspace('cmyk')
       .withIccProfile('cmyk');
     const photo = await uploadImage(image.jpeg().toBuffer());
-    const colors = await readQuadrantColors(await download(photo.thumbUrl));
+    const colors = await readQuadrantColors(
+      await downloadBytes(photo.thumbUrl),
+    );
     assertColorNear(colors[3], [96, 144, 112], 10);
   });
 
@@ -193,7 +197,9 @@ describe('colour', () => {
       create: { width: 8, height: 8, channels: 4, background: '#00000000' },
     }).png();
     const photo = await uploadImage(content.toBuffer());
-    const [color] = await readQuadrantColors(await download(photo.thumbUrl));
+    const [color] = await readQuadrantColors(
+      await downloadBytes(photo.thumbUrl),
+    );
     assertColorNear(color, [255, 255, 255], 2);
   });
 });
@@ -216,7 +222,7 @@ describe('renditions', () => {
   it('carry no EXIF or XMP', async () => {
     const photo = await uploadImage(createJpeg({ ...LIMA, people: ['Anna'] }));
     for (const url of [photo.thumbUrl, photo.displayUrl]) {
-      const { exif, xmp } = await sharp(await download(url)).metadata();
+      const { exif, xmp } = await sharp(await downloadBytes(url)).metadata();
       assert.deepEqual([exif, xmp], [undefined, undefined]);
     }
   });

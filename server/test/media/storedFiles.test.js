@@ -33,7 +33,7 @@ function listOriginals(user) {
   return listStoredFiles(context, `originals/${user.username}`);
 }
 
-async function download(url) {
+async function downloadBytes(url) {
   return (await owner.get(url)).rawPayload;
 }
 
@@ -70,8 +70,14 @@ describe('originals', () => {
     const first = await uploadJpeg({ fileName: 'DSC_0001.JPG' });
     const second = await uploadJpeg({ fileName: 'DSC_0001.JPG' });
 
-    assert.deepEqual(await download(first.photo.originalUrl), first.content);
-    assert.deepEqual(await download(second.photo.originalUrl), second.content);
+    assert.deepEqual(
+      await downloadBytes(first.photo.originalUrl),
+      first.content,
+    );
+    assert.deepEqual(
+      await downloadBytes(second.photo.originalUrl),
+      second.content,
+    );
   });
 
   it('leave storage with their renditions when the photo is deleted', async () => {
@@ -128,7 +134,7 @@ describe('duplicates', () => {
 
     await uploadPhoto(server, owner, { content });
 
-    assert.deepEqual(await download(photo.originalUrl), content);
+    assert.deepEqual(await downloadBytes(photo.originalUrl), content);
   });
 
   it('become a new photo if the first is deleted during their upload', async () => {
@@ -149,7 +155,7 @@ describe('duplicates', () => {
     const oldFilePaths = await listPhotoFiles(photo);
     await Promise.all(oldFilePaths.map(filePath => rm(filePath)));
 
-    assert.deepEqual(await download((await upload).originalUrl), content);
+    assert.deepEqual(await downloadBytes((await upload).originalUrl), content);
   });
 });
 
@@ -233,7 +239,7 @@ for (const urlField of ['thumbUrl', 'displayUrl', 'originalUrl']) {
 
     it('answers a range with those bytes', async () => {
       const { photo } = await uploadJpeg();
-      const content = await download(photo[urlField]);
+      const content = await downloadBytes(photo[urlField]);
       const response = await owner.get(photo[urlField], {
         headers: { range: 'bytes=10-19' },
       });
@@ -254,11 +260,11 @@ it('answers 416 for a range past the end', async () => {
 for (const urlField of ['thumbUrl', 'displayUrl']) {
   it(`regenerates the missing file of ${urlField}`, async () => {
     const { photo } = await uploadJpeg();
-    const expectedContent = await download(photo[urlField]);
+    const expectedContent = await downloadBytes(photo[urlField]);
     const filePaths = await listPhotoFiles(photo, 'renditions');
     await Promise.all(filePaths.map(filePath => rm(filePath)));
 
-    assert.deepEqual(await download(photo[urlField]), expectedContent);
+    assert.deepEqual(await downloadBytes(photo[urlField]), expectedContent);
   });
 }
 

@@ -41,7 +41,7 @@ test('sends a file name as UTF-8', async () => {
 
 describe('resuming', () => {
   test("continues at the server's offset after a dropped connection", async () => {
-    server.intercept(CHUNK_ROUTE, ({ params }, callNumber) => {
+    server.interceptRoute(CHUNK_ROUTE, ({ params }, callNumber) => {
       if (callNumber === 1) {
         server.offsetsById.set(params.id, 300);
         dropConnection();
@@ -58,7 +58,7 @@ describe('resuming', () => {
     server.addRoutes({
       'POST /auth/refresh': buildTokens({ accessToken: 'access-2' }),
     });
-    server.intercept(
+    server.interceptRoute(
       CHUNK_ROUTE,
       ({ headers }, callNumber) =>
         callNumber > 1 &&
@@ -126,7 +126,7 @@ describe('resuming', () => {
   });
 
   test('starts over when the server has expired the upload', async () => {
-    server.intercept(CHUNK_ROUTE, (request, callNumber) => {
+    server.interceptRoute(CHUNK_ROUTE, (request, callNumber) => {
       if (callNumber === 2) {
         server.offsetsById.clear();
       }
@@ -146,7 +146,7 @@ describe("a file of the phone's library", () => {
     const { statFile } = platform.fileSystem;
     const file = { ...buildTwoChunkFile(), isTemporaryCopy: false };
     statFile.mockResolvedValue({ sizeBytes: file.sizeBytes, modifiedAtMs: 1 });
-    server.intercept(
+    server.interceptRoute(
       route,
       (request, callNumber) => callNumber === 1 && changeFile(statFile),
     );
@@ -182,7 +182,7 @@ describe("a file of the phone's library", () => {
 
 describe('chunk size', () => {
   test('shrinks until a proxy that discards long requests passes it', async () => {
-    server.intercept(
+    server.interceptRoute(
       CHUNK_ROUTE,
       ({ body }) => body.length > 100_000 && dropConnection(),
     );
@@ -195,7 +195,7 @@ describe('chunk size', () => {
 
   test("stays below a proxy's body limit once it is known", async () => {
     const maxBodyBytes = 200_000;
-    server.intercept(
+    server.interceptRoute(
       CHUNK_ROUTE,
       ({ body }) =>
         body.length > maxBodyBytes && new Response('<html>', { status: 413 }),
@@ -245,7 +245,7 @@ describe('failures', () => {
   });
 
   test('fails when a proxy refuses even the smallest chunk', async () => {
-    server.intercept(CHUNK_ROUTE, () => new Response('', { status: 413 }));
+    server.interceptRoute(CHUNK_ROUTE, () => new Response('', { status: 413 }));
     const { uploadFiles } = await startTestQueue();
 
     const [item] = await uploadFiles(buildLocalFile());
@@ -254,7 +254,7 @@ describe('failures', () => {
   });
 
   test('fails when the server is reachable but completion never answers', async () => {
-    server.intercept(COMPLETION_ROUTE, dropConnection);
+    server.interceptRoute(COMPLETION_ROUTE, dropConnection);
     const { addFiles, stores } = await startTestQueue();
     const [item] = addFiles(buildLocalFile());
 

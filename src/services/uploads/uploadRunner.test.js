@@ -23,7 +23,7 @@ function buildFiles(fileCount) {
 }
 
 function refuseFirstCompletion(status, code) {
-  server.intercept(
+  server.interceptRoute(
     COMPLETION_ROUTE,
     (request, callNumber) =>
       callNumber === 1 && createErrorResponse(status, code),
