@@ -110,6 +110,16 @@ test('media over HTTPS with a private certificate', async t => {
     );
   });
 
+  await t.test('an upload completes', async () => {
+    await page.getByRole('button', { name: 'Close' }).tap();
+
+    await app.pickFiles(page.getByRole('button', { name: 'Add photos' }), [
+      { name: 'new.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() },
+    ]);
+
+    await page.getByText('Added', { exact: true }).waitFor();
+  });
+
   await t.test('every request keeps the scheme, host and path prefix', () => {
     assert.deepEqual(
       requestedUrls.filter(url => !url.startsWith(`${proxy.baseUrl}/api/v1/`)),
