@@ -98,10 +98,21 @@ export function parseConfig(environment) {
   };
 }
 
+function loadEnvironmentFile() {
+  try {
+    process.loadEnvFile(ENV_FILE);
+  } catch {
+    // loadEnvFile reports ENOENT for a file that exists but is not readable.
+    throw new SetupError(
+      `Cannot read ${path.resolve(ENV_FILE)}. Run this as the user who owns that file.`,
+    );
+  }
+}
+
 /** Reads the environment, then `.env` for the variables that it lacks. */
 export function loadConfig() {
   if (existsSync(ENV_FILE)) {
-    process.loadEnvFile(ENV_FILE);
+    loadEnvironmentFile();
   }
   return parseConfig(process.env);
 }

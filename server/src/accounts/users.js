@@ -44,7 +44,10 @@ export async function getUserByUsername(db, username) {
     [parseInput(usernameSchema, username)],
   );
   if (rows.length === 0) {
-    throw new ApiError('NOT_FOUND', `No user has username "${username}"`);
+    throw new ApiError(
+      'NOT_FOUND',
+      `No user has username "${username}". Use one from the Members page of /admin.`,
+    );
   }
   return rows[0];
 }

@@ -8,8 +8,8 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(
 );
 
 // Since PostgreSQL 15, only a database's owner may create tables by default.
-async function assertCanCreateTables(client) {
-  const { rows } = await client.query(
+export async function assertCanCreateTables(db) {
+  const { rows } = await db.query(
     `SELECT quote_ident(current_user) AS role,
        quote_ident(current_database()) AS database
      WHERE NOT has_schema_privilege(current_schema(), 'CREATE')`,

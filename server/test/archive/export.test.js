@@ -216,6 +216,19 @@ test("adds nothing in the exporting library, not even another member's photos", 
   );
 });
 
+test('gives the exported people to a photo that the member already has', async () => {
+  const { user, photo } = await createUserWithAlbum();
+  const targetUser = await target.addUser();
+  await uploadFile(target.app, targetUser.headers, {
+    content: (await user.get(photo.originalUrl)).rawPayload,
+    fileName: 'a.jpg',
+  });
+  await user.patch(`/photos/${photo.id}`, { people: ['Zoë'] });
+  await importAs(target, targetUser, await exportAs(user));
+  const [album] = await listOwnAlbums(targetUser);
+  assert.deepEqual(album.photos[0].people, ['Zoë']);
+});
+
 test('imports an export twice as one album', async () => {
   const directory = await exportAs((await createUserWithAlbum()).user);
   const targetUser = await target.addUser();

@@ -1,7 +1,10 @@
 import { realpath } from 'node:fs/promises';
 import path from 'node:path';
 import pMap from 'p-map';
-import { migrateDatabase } from '../../database/migrations.js';
+import {
+  assertCanCreateTables,
+  migrateDatabase,
+} from '../../database/migrations.js';
 import { assertDatabaseReachable } from '../../database/pool.js';
 import { withLibraryLock } from '../../database/transaction.js';
 import { installJobSchema } from '../../jobs/queue.js';
@@ -42,7 +45,6 @@ async function assertSnapshotFile(filePath, sha256Hex) {
 }
 
 async function assertDatabaseEmpty(db) {
-  await assertDatabaseReachable(db);
   const { rowCount } = await db.query(
     `SELECT FROM pg_tables
      WHERE schemaname NOT IN ('pg_catalog', 'information_schema')`,
@@ -121,7 +123,9 @@ export async function restoreBackup(context, { directory, progress }) {
   await assertPostgresToolInstalled('pg_restore');
   await assertSnapshotFile(dumpPath, manifest.dumpSha256);
   await assertSnapshotFile(checksumsPath, manifest.checksumsSha256);
+  await assertDatabaseReachable(db);
   await assertDatabaseEmpty(db);
+  await assertCanCreateTables(db);
   const originals = await readChecksums(checksumsPath);
   await prepareDataDirectory(config, directory, manifest.libraryId);
 

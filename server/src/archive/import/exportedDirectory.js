@@ -36,21 +36,15 @@ export async function planExportedDirectory(run, directory, { mediaNames }) {
   const namesByKey = new Map(mediaNames.map(name => [foldName(name), name]));
   const unlistedNames = new Set(mediaNames);
   const files = [];
-  for (const {
-    file,
-    fileName,
-    sha256,
-    takenAt,
-    lat,
-    lon,
-    people,
-  } of manifest.photos) {
+  for (const photo of manifest.photos) {
+    const { file, fileName, sha256, takenAt, lat, lon, people } = photo;
     const name = namesByKey.get(foldName(file));
     if (unlistedNames.delete(name)) {
       files.push({
         name,
         fileName,
-        fallback: { lat, lon },
+        // A photo that the member already has takes only `fallback`.
+        fallback: { takenAt, lat, lon, people },
         overrides: { takenAt, people },
         isInAlbum: presentChecksums.has(sha256),
       });
