@@ -5,7 +5,8 @@ import { buildSearchKey } from './searchKey.js';
 const ISLAND_WEIGHT = 40_000;
 
 // Well-known islands that the generated data has neither as a town nor as a
-// region. Each row is [name, lat, lon, ...alternateNames].
+// region. Each row is [name, lat, lon, ...alternateNames]. The rows are
+// model-labelled, and their coordinates are approximate.
 const ISLANDS_BY_COUNTRY = {
   Canada: [['Vancouver Island', 49.65, -125.45]],
   Croatia: [['Brač', 43.32, 16.64]],
