@@ -38,7 +38,7 @@ export async function deleteLocalDirectory(directoryName, keptUris = []) {
   );
 }
 
-/** Stores a browser File, and returns the platform contract's LocalFile. */
+/** Stores a browser File, and describes it as the native picker does. */
 export async function importFile(directoryName, file) {
   return {
     uri: await writeLocalFile(directoryName, file.name, file),

@@ -4,7 +4,7 @@
  */
 export function createSingleFlight() {
   const promisesByKey = new Map();
-  return function run(key, operation) {
+  return function runOperation(key, operation) {
     if (!promisesByKey.has(key)) {
       promisesByKey.set(
         key,

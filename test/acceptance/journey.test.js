@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getCenter } from '../support/gestures.js';
 import { startHarness } from '../support/harness.js';
 
 async function addStop(page, name) {
@@ -9,12 +10,6 @@ async function addStop(page, name) {
     .getByRole('button', { name: new RegExp(`^${name} \\S+, Portugal`) })
     .first()
     .tap();
-}
-
-async function getCenter(locator) {
-  await locator.tap({ trial: true });
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 test('check 3: a new album with 2 stops and a car leg is #1, with its route drawn', async t => {

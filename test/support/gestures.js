@@ -11,7 +11,7 @@ function interpolatePoint(from, to, fraction) {
   };
 }
 
-async function getCenter(locator) {
+export async function getCenter(locator) {
   // A trial tap waits until the element is stable and receives events.
   await locator.tap({ trial: true });
   const { x, y, width, height } = await locator.boundingBox();

@@ -11,27 +11,27 @@ import { TEST_PASSWORD } from '../../demo/members.js';
 async function openAdministration({ server, openPage, capture }) {
   const page = await openPage(`${server.baseUrl}/admin`);
 
-  async function activate(role, name) {
+  async function clickAndWaitForLoad(role, name) {
     await Promise.all([
       page.waitForEvent('load'),
       page.getByRole(role, { name }).first().click(),
     ]);
   }
 
-  async function submit(buttonName, valuesByLabel = {}) {
+  async function submitForm(buttonName, valuesByLabel = {}) {
     for (const [label, value] of Object.entries(valuesByLabel)) {
       await page.getByLabel(label, { exact: true }).fill(value);
     }
-    await activate('button', buttonName);
+    await clickAndWaitForLoad('button', buttonName);
   }
 
   return {
-    submit,
+    submitForm,
     capturePage: name => capture(page, `admin-${name}`, { fullPage: true }),
-    followLink: name => activate('link', name),
+    followLink: name => clickAndWaitForLoad('link', name),
     openPath: path => page.goto(server.baseUrl + path),
     signIn: (password = TEST_PASSWORD) =>
-      submit('Sign in', { Username: 'mum', Password: password }),
+      submitForm('Sign in', { Username: 'mum', Password: password }),
   };
 }
 
@@ -69,7 +69,8 @@ export const scenarios = [
     name: 'setup',
     library: 'new',
     async run(tools) {
-      const { capturePage, openPath, submit } = await openAdministration(tools);
+      const { capturePage, openPath, submitForm } =
+        await openAdministration(tools);
       await capturePage('not-set-up');
       await openPath('/admin/setup');
       await capturePage('setup-link-invalid');
@@ -77,7 +78,7 @@ export const scenarios = [
         `/admin/setup?token=${await createSetupToken(tools.server.context.db)}`,
       );
       await capturePage('setup');
-      await submit('Create library', {
+      await submitForm('Create library', {
         'Library name': 'Our Photos',
         'Your name': 'Mum',
         Username: 'mum',
@@ -109,31 +110,31 @@ export const scenarios = [
     name: 'members',
     library: 'empty',
     async run(tools) {
-      const { capturePage, followLink, signIn, submit } =
+      const { capturePage, followLink, signIn, submitForm } =
         await openAdministration(tools);
       await signIn();
       await followLink('Members');
       await followLink('Add member');
       await capturePage('new-member');
-      await submit('Add member', {
+      await submitForm('Add member', {
         Name: 'Great-aunt Wilhelmina Featherstonehaugh-Cholmondeley',
         Username: 'wilhelmina',
         Password: 'short',
       });
       await capturePage('new-member-invalid');
-      await submit('Add member', { Password: TEST_PASSWORD });
+      await submitForm('Add member', { Password: TEST_PASSWORD });
       await followLink('Leo');
       await capturePage('member');
       await followLink('Deactivate');
       await capturePage('deactivate-member');
-      await submit('Deactivate');
+      await submitForm('Deactivate');
       await capturePage('members');
       await followLink('Leo');
       await capturePage('member-deactivated');
       await followLink('Members');
       await followLink('Mum');
       await followLink('Deactivate');
-      await submit('Deactivate');
+      await submitForm('Deactivate');
       await capturePage('last-administrator');
     },
   },
@@ -152,17 +153,17 @@ export const scenarios = [
         email: 'lea@family.test',
       });
 
-      const { capturePage, followLink, openPath, signIn, submit } =
+      const { capturePage, followLink, openPath, signIn, submitForm } =
         await openAdministration(tools);
       await signIn();
       await followLink('SSO');
       await capturePage('sso');
-      await submit('Test connection');
+      await submitForm('Test connection');
       await capturePage('sso-connected');
       await followLink('Cousin Léa');
       await capturePage('sso-identity');
-      await submit('Reject');
-      await submit('Test connection', { 'Client secret': 'wrong' });
+      await submitForm('Reject');
+      await submitForm('Test connection', { 'Client secret': 'wrong' });
       await capturePage('sso-refused');
       await openPath('/api/v1/auth/sso/callback');
       await capturePage('sso-expired');

@@ -26,7 +26,7 @@ async function captureSetupPath(t) {
   return log.mock.calls[0]?.arguments[0].split(SERVER_URL)[1].trim();
 }
 
-function post(setupPath, changes) {
+function submitSetupForm(setupPath, changes) {
   return createPageClient(server.app).post(setupPath, {
     ...FIELDS,
     ...changes,
@@ -48,37 +48,43 @@ for (const setupPath of ['/admin/setup', '/admin/setup?token=guess']) {
   test(`refuses ${setupPath}`, async t => {
     await captureSetupPath(t);
 
-    assert.equal((await post(setupPath)).statusCode, 404);
+    assert.equal((await submitSetupForm(setupPath)).statusCode, 404);
   });
 }
 
 test('refuses a link that was used', async t => {
   const setupPath = await captureSetupPath(t);
-  await post(setupPath);
+  await submitSetupForm(setupPath);
 
-  assert.equal((await post(setupPath, { username: 'dad' })).statusCode, 404);
+  assert.equal(
+    (await submitSetupForm(setupPath, { username: 'dad' })).statusCode,
+    404,
+  );
 });
 
 test('refuses a link once an administrator was created another way', async t => {
   const setupPath = await captureSetupPath(t);
   await server.addUser({ isAdmin: true, password: ADMIN_PASSWORD });
 
-  assert.equal((await post(setupPath)).statusCode, 404);
+  assert.equal((await submitSetupForm(setupPath)).statusCode, 404);
 });
 
 test('creates one administrator from concurrent submissions', async t => {
   const setupPath = await captureSetupPath(t);
 
-  await Promise.all([post(setupPath), post(setupPath, { username: 'dad' })]);
+  await Promise.all([
+    submitSetupForm(setupPath),
+    submitSetupForm(setupPath, { username: 'dad' }),
+  ]);
 
   assert.equal((await server.db.query('SELECT FROM users')).rowCount, 1);
 });
 
 test('keeps the link valid after an invalid submission', async t => {
   const setupPath = await captureSetupPath(t);
-  await post(setupPath, { password: 'short' });
+  await submitSetupForm(setupPath, { password: 'short' });
 
-  assert.equal((await post(setupPath)).statusCode, 303);
+  assert.equal((await submitSetupForm(setupPath)).statusCode, 303);
 });
 
 test('prints no link when an administrator exists', async t => {

@@ -14,9 +14,9 @@ export function openOverlay(onClose) {
   const opener = document.activeElement;
   let isOpen = true;
 
-  function finish() {
+  function finishClosing() {
     isOpen = false;
-    window.removeEventListener('popstate', finish);
+    window.removeEventListener('popstate', finishClosing);
     document.removeEventListener('keydown', handleKeyDown);
     setBackgroundInert(false);
     onClose();
@@ -25,7 +25,7 @@ export function openOverlay(onClose) {
 
   function close() {
     if (isOpen) {
-      finish();
+      finishClosing();
       history.back();
     }
   }
@@ -37,7 +37,7 @@ export function openOverlay(onClose) {
   }
 
   history.pushState(null, '');
-  window.addEventListener('popstate', finish);
+  window.addEventListener('popstate', finishClosing);
   document.addEventListener('keydown', handleKeyDown);
   setBackgroundInert(true);
   return close;
