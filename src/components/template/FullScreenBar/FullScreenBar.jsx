@@ -61,7 +61,7 @@ export function FullScreenBar({
           </View>
           <OfflineBanner />
         </View>
-        <View style={sideInsetStyle}>{footer}</View>
+        <View style={[styles.footer, sideInsetStyle]}>{footer}</View>
       </Animated.View>
     </ThemeProvider>
   );

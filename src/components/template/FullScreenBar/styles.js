@@ -11,6 +11,7 @@ export const useStyles = createStyleHook(
       zIndex: 1,
       backgroundColor: colors.viewerScrim,
     },
+    footer: { backgroundColor: colors.viewerBackground },
     hidden: { pointerEvents: 'none' },
     row: {
       minHeight: 56,
