@@ -73,7 +73,6 @@ export function AudienceField() {
         <MembersField onPress={() => setIsPicking(true)} />
       )}
       <SheetPresence>
-        {' '}
         {isPicking && (
           <MemberSheet
             memberIds={memberIds}

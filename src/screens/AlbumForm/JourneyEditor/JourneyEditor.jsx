@@ -94,7 +94,6 @@ export function JourneyEditor({ album, scrollRef }) {
         </Text>
       )}
       <SheetPresence>
-        {' '}
         {isSearching && (
           <PlaceSearchSheet
             title={t('journey.addStop')}

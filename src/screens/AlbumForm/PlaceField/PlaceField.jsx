@@ -38,7 +38,6 @@ export function PlaceField() {
         onClear={() => setPlace({ name: '' })}
       />
       <SheetPresence>
-        {' '}
         {isSearching && (
           <PlaceSearchSheet
             title={t('place.label')}
