@@ -36,8 +36,8 @@ const ROUTE_NAMES = [
 const Stack = createStackNavigator();
 
 setUpTests();
-// The default of 1 s is too short for a findBy query on a busy machine.
-configure({ asyncUtilTimeout: 10_000 });
+// With an empty cache, modules may be transformed while a findBy query waits.
+configure({ asyncUtilTimeout: 30_000 });
 // React Query notifies components from a timer, outside any act() of the test.
 notifyManager.setNotifyFunction(notify => {
   act(notify);

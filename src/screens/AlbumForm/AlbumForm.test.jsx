@@ -69,7 +69,9 @@ async function pickDate(label, date) {
 async function saveAlbum(route = 'PATCH /albums/:id') {
   await pressButton('Save');
   await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
-  await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen(),
+  );
   return server.getRequests(route)[0].body;
 }
 

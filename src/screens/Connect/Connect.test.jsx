@@ -57,7 +57,9 @@ test('removes the error when the address is edited', async () => {
 
   fireEvent.changeText(screen.getByLabelText('Server address'), 'p');
 
-  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen(),
+  );
 });
 
 test('starts with the address of the previous server', async () => {

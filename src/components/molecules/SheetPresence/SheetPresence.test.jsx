@@ -32,5 +32,5 @@ test('unmounts a sheet only after its exit animation', async () => {
   await closeSheet();
 
   expect(queryTitle()).toBeTruthy();
-  await waitFor(() => expect(queryTitle()).toBeNull());
+  await waitFor(() => expect(queryTitle()).not.toBeOnTheScreen());
 });

@@ -126,7 +126,9 @@ describe('savePhotos', () => {
 
     test('stops on Cancel without reporting a failure', async () => {
       await pressButton('Cancel');
-      await waitFor(() => expect(screen.queryByText(/^Saving/)).toBeNull());
+      await waitFor(() =>
+        expect(screen.queryByText(/^Saving/)).not.toBeOnTheScreen(),
+      );
 
       expect(screen.queryByText(/^Couldn’t/)).toBeNull();
     });
