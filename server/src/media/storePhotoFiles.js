@@ -61,6 +61,18 @@ async function describePhoto(db, copyPath, source, request) {
   };
 }
 
+async function writePhotoFiles(context, photo, copyPath, renditions) {
+  const { config, db } = context;
+  await scheduleFileDeletion(db, photo, UNCOMMITTED_FILE_LIFETIME_SEC);
+  try {
+    await writeRenditions(config, photo, renditions);
+    await moveDurably(copyPath, getOriginalPath(config, photo));
+  } catch (error) {
+    await deletePhotoFiles(context, photo);
+    throw error;
+  }
+}
+
 /**
  * Decodes `source`, stores its original and renditions, and returns the fields
  * for insertPhoto. The files are deleted later unless the caller commits the
@@ -77,15 +89,8 @@ export function storePhotoFiles(context, source, request) {
     ]);
     const [thumbHash] = await Promise.all([
       createThumbHash(renditions.thumbnail),
-      scheduleFileDeletion(db, photo, UNCOMMITTED_FILE_LIFETIME_SEC),
+      writePhotoFiles(context, photo, copyPath, renditions),
     ]);
-    try {
-      await writeRenditions(config, photo, renditions);
-      await moveDurably(copyPath, getOriginalPath(config, photo));
-    } catch (error) {
-      await deletePhotoFiles(context, photo);
-      throw error;
-    }
     const hasDisplayFile = 'display' in renditions;
     return { ...photo, ...dimensions, thumbHash, hasDisplayFile };
   });
