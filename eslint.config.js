@@ -142,6 +142,19 @@ export default [
     rules: { 'no-restricted-imports': ['error', ...NATIVE_ONLY_LIBRARIES] },
   },
   {
+    files: ['src/**/*.jsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'React Native accepts a string child only inside Text.',
+        },
+      ],
+    },
+  },
+  {
     files: JEST_FILES,
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },

@@ -15,6 +15,15 @@ async function submitCredentials(page, t, password) {
   await page.getByRole('button', { name: t('connect:signIn.submit') }).tap();
 }
 
+// A browser hides why a request failed; Android puts the reason in responseText.
+function simulateCertificateError(page) {
+  return page.evaluate(() => {
+    Object.defineProperty(XMLHttpRequest.prototype, 'responseText', {
+      value: 'Trust anchor for certification path not found.',
+    });
+  });
+}
+
 export const scenarios = [
   {
     name: 'address',
@@ -32,6 +41,24 @@ export const scenarios = [
       server.faults.set({ kind: 'slow', delayMs: 10_000 });
       await submitAddress(page, t, server.baseUrl);
       await capture(page, 'connect-busy', { isLoading: true });
+    },
+  },
+  {
+    name: 'refused-address',
+    library: 'empty',
+    async run({ server, openApp, capture, t }) {
+      const { page } = await openApp();
+      await submitAddress(page, t, `${server.baseUrl}/blog`);
+      await page.getByText(t('errors:messages.NOT_A_PHOTO_LIBRARY')).waitFor();
+      await capture(page, 'connect-not-a-library');
+
+      server.faults.set({ kind: 'dropped' });
+      await simulateCertificateError(page);
+      await submitAddress(page, t, server.baseUrl);
+      await page
+        .getByText(t('errors:messages.CERTIFICATE_NOT_TRUSTED'))
+        .waitFor();
+      await capture(page, 'connect-certificate');
     },
   },
   {
