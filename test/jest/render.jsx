@@ -15,6 +15,7 @@ import { AppProviders } from '@/AppProviders';
 import { startConnectivityMonitor } from '@/services/connectivity';
 import { addCleanup } from './cleanup';
 import { createTestContext } from './context';
+import { wrapSchedulerInAct } from './timers';
 
 const ROUTE_NAMES = [
   'Tabs',
@@ -42,14 +43,8 @@ configure({ asyncUtilTimeout: 30_000 });
 notifyManager.setNotifyFunction(notify => {
   act(notify);
 });
-// FlashList sets its state from an animation frame in the same way.
-const requestFrame = global.requestAnimationFrame;
-global.requestAnimationFrame = callback =>
-  requestFrame(timestamp => {
-    act(() => {
-      callback(timestamp);
-    });
-  });
+wrapSchedulerInAct('requestAnimationFrame');
+wrapSchedulerInAct('setTimeout');
 
 export function renderWithProviders(element, options) {
   return mountInProviders(wrapper => render(element, { wrapper }), options);

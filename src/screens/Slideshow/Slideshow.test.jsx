@@ -3,13 +3,14 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { stubApi } from '../../../test/jest/apiStub';
 import { buildAlbum, buildPhoto } from '../../../test/jest/fixtures';
 import { renderScreen } from '../../../test/jest/render';
+import { installAdvancingTimers } from '../../../test/jest/timers';
 import { SlideshowScreen } from './Slideshow';
 
 const SLIDE_DURATION_MS = 5000;
 const CROSSFADE_DURATION_MS = 800;
 const FRAME_DURATION_MS = 16;
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+beforeEach(() => installAdvancingTimers());
 afterEach(() => jest.useRealTimers());
 
 async function renderSlideshow(...pages) {

@@ -7,9 +7,10 @@ import {
   OTHER_USER,
 } from '../../../../test/jest/fixtures';
 import { pressButton } from '../../../../test/jest/press';
+import { installAdvancingTimers } from '../../../../test/jest/timers';
 import { renderViewer } from '../../../../test/jest/viewer';
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+beforeEach(() => installAdvancingTimers());
 afterEach(() => jest.useRealTimers());
 
 // The sheet's animation sets state, so it must end within the same act call.
