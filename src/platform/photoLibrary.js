@@ -1,4 +1,5 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import { Platform } from 'react-native';
 
 import { createError } from './createError';
 import { convertPathToUri, getMediaKind } from './files';
@@ -7,10 +8,19 @@ import { convertPathToUri, getMediaKind } from './files';
 // exception for an unknown type, which terminates the app.
 const SUPPORTED_EXTENSION_PATTERN =
   /\.(3gp|avif|dng|gif|heic|heif|jpe?g|m4v|mov|mp4|png|tiff?|webp)$/i;
+const AVIF_EXTENSION_PATTERN = /\.avif$/i;
+const AVIF_API_LEVEL = 31;
 
 // PHPhotosErrorInvalidResource. React Native exposes the number of an NSError
 // only inside its localized message.
 const INVALID_RESOURCE_PATTERN = /PHPhotosErrorDomain\D+3302/;
+
+function isFormatSupported(path) {
+  if (Platform.OS === 'android' && AVIF_EXTENSION_PATTERN.test(path)) {
+    return Platform.Version >= AVIF_API_LEVEL;
+  }
+  return SUPPORTED_EXTENSION_PATTERN.test(path);
+}
 
 function createUnsupportedFormatError(path) {
   return createError(`The photo library does not accept ${path}`, {
@@ -46,7 +56,7 @@ export const photoLibrary = {
   },
 
   async saveFile({ path, kind }) {
-    if (!SUPPORTED_EXTENSION_PATTERN.test(path)) {
+    if (!isFormatSupported(path)) {
       throw createUnsupportedFormatError(path);
     }
     try {
