@@ -89,13 +89,14 @@ async function uploadPhotoAndVideo({ page, pickFiles }) {
 }
 
 async function viewAndSaveMedia({ page, getDeviceState }) {
-  await page.getByTestId('photo-cell').first().tap();
+  // The list recycles cells, so their DOM order follows the upload order.
+  await tapButton(page, /^Photo, /);
   await tapButton(page, 'Save original');
   await waitUntil(async () => (await getDeviceState()).savedFiles.length > 0);
   await tapButton(page, 'Close');
 
   await page.getByRole('slider').waitFor({ state: 'detached' });
-  await page.getByTestId('photo-cell').last().tap();
+  await tapButton(page, /^Video, /);
   const video = page.locator('video');
   await waitUntil(() => video.evaluate(element => element.currentTime > 0));
   await tapButton(page, 'Close');
