@@ -111,7 +111,10 @@ test('media over HTTPS with a private certificate', async t => {
   });
 
   await t.test('an upload completes', async () => {
-    await page.getByRole('button', { name: 'Close' }).tap();
+    // The progress sheet has its own Close button until its exit animation ends.
+    const closeButton = page.getByRole('button', { name: 'Close' });
+    await waitUntil(async () => (await closeButton.count()) === 1);
+    await closeButton.tap();
 
     await app.pickFiles(page.getByRole('button', { name: 'Add photos' }), [
       { name: 'new.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() },
