@@ -9,7 +9,9 @@ export function Checkbox({ isChecked, style }) {
 
   return (
     <View style={[styles.box, isChecked && styles.checked, style]}>
-      {isChecked && <Icon icon={Check} size={18} color="onPrimary" />}
+      {isChecked && (
+        <Icon icon={Check} size={18} maxFontScale={1} color="onPrimary" />
+      )}
     </View>
   );
 }

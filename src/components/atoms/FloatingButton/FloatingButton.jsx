@@ -34,6 +34,7 @@ export function FloatingButton({
             <Icon
               icon={icon}
               size={28}
+              maxFontScale={1}
               color={isDisabled ? 'disabled' : 'onPrimary'}
             />
           </View>

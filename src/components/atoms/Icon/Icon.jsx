@@ -1,16 +1,28 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '@/theme';
 
 const STROKE_WIDTH = 2.4;
+const DEFAULT_MAX_FONT_SCALE = 1.5;
 
-/** Draws a Lucide `icon`. It is decorative: its control carries the label. */
-export function Icon({ icon: LucideIcon, size = 20, color = 'text', style }) {
+/**
+ * Draws a Lucide `icon`. It is decorative: its control carries the label.
+ * `size` grows with the system text size, up to `maxFontScale` times.
+ */
+export function Icon({
+  icon: LucideIcon,
+  size = 20,
+  maxFontScale = DEFAULT_MAX_FONT_SCALE,
+  color = 'text',
+  style,
+}) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), maxFontScale);
 
   return (
     <View aria-hidden style={style}>
       <LucideIcon
-        size={size}
+        size={Math.round(size * scale)}
         color={colors[color]}
         strokeWidth={STROKE_WIDTH}
       />

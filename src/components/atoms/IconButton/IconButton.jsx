@@ -3,6 +3,9 @@ import { Icon } from '../Icon/Icon';
 import { Spinner } from '../Spinner/Spinner';
 import { useStyles } from './styles';
 
+// At this scale, an icon of size 24 still fits the 38 px outline.
+const MAX_FONT_SCALE = 1.2;
+
 export function IconButton({
   icon,
   accessibilityLabel,
@@ -38,6 +41,7 @@ export function IconButton({
             <Icon
               icon={icon}
               size={size}
+              maxFontScale={MAX_FONT_SCALE}
               color={isDisabled ? 'disabled' : 'text'}
             />
           )}

@@ -33,7 +33,9 @@ export function EmptyState({
     >
       <PrintFan
         left={<Hatching />}
-        center={<Icon icon={icon} size={44} color={iconColor} />}
+        center={
+          <Icon icon={icon} size={44} maxFontScale={1} color={iconColor} />
+        }
         right={<Hatching />}
         style={
           height < LARGE_ARTWORK_MIN_HEIGHT

@@ -27,7 +27,12 @@ export function OfflineBanner() {
       style={[styles.banner, sideInsetStyle]}
     >
       <View style={styles.row}>
-        <Icon icon={CloudOff} size={18} color="background" />
+        <Icon
+          icon={CloudOff}
+          size={18}
+          maxFontScale={MAX_FONT_SCALE}
+          color="background"
+        />
         <Text
           variant="label"
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -3,7 +3,7 @@ import { Icon } from '@/components/atoms/Icon/Icon';
 import { Text } from '@/components/atoms/Text/Text';
 import { useStyles } from './styles';
 
-const MAX_LABEL_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.4;
 
 /**
  * `options` is a list of `{ value, label, icon }`. An option with an icon shows
@@ -51,13 +51,17 @@ export function SegmentedControl({
                 ]}
               >
                 {option.icon ? (
-                  <Icon icon={option.icon} color={color} />
+                  <Icon
+                    icon={option.icon}
+                    maxFontScale={MAX_FONT_SCALE}
+                    color={color}
+                  />
                 ) : (
                   <Text
                     variant="label"
                     color={color}
                     isCentered
-                    maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                   >
                     {option.label}
                   </Text>

@@ -60,7 +60,12 @@ const QueueButton = observer(function QueueButton({ uploadQueue }) {
       ]}
     >
       <View style={styles.row}>
-        <Icon icon={icon} size={18} color={color} />
+        <Icon
+          icon={icon}
+          size={18}
+          maxFontScale={MAX_FONT_SCALE}
+          color={color}
+        />
         <Text
           variant="label"
           color={color}
@@ -76,7 +81,7 @@ const QueueButton = observer(function QueueButton({ uploadQueue }) {
         <Text variant="buttonCompact" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {`${formatNumber(doneCount)} / ${formatNumber(totalCount)}`}
         </Text>
-        <Icon icon={ChevronRight} size={18} />
+        <Icon icon={ChevronRight} size={18} maxFontScale={MAX_FONT_SCALE} />
       </View>
     </Pressable>
   );

@@ -14,7 +14,7 @@ const TABS_BY_ROUTE_NAME = {
   Settings: { icon: Settings, labelKey: 'tabs.settings' },
 };
 
-const MAX_LABEL_FONT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.2;
 
 /** Takes the props that React Navigation passes to `tabBar`. */
 export function TabBar({ state, navigation, insets }) {
@@ -68,13 +68,14 @@ export function TabBar({ state, navigation, insets }) {
                 <Icon
                   icon={icon}
                   size={21}
+                  maxFontScale={MAX_FONT_SCALE}
                   color={isSelected ? 'onPrimary' : 'text'}
                 />
               </View>
               <Text
                 variant="label"
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.label}
               >
                 {t(labelKey)}
