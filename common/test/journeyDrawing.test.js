@@ -154,6 +154,23 @@ describe('fitRoute', () => {
     assert.deepEqual(getTexts(markers, 'label'), ['Lisbon', 'Madrid', 'Porto']);
   });
 
+  describe('with a long name', () => {
+    const route = createRoute([{ ...LISBON, name: 'Saint-Rémy-de-Provence' }]);
+
+    function getLabelWidth(size) {
+      const { markers } = fitRoute(route, size);
+      return markers.find(marker => marker.kind === 'label').width;
+    }
+
+    test('widens the label where there is room', () => {
+      assert.ok(getLabelWidth(SIZE) > 200);
+    });
+
+    test('truncates the label in a narrow view', () => {
+      assert.equal(getLabelWidth({ ...SIZE, width: 200 }), 156);
+    });
+  });
+
   test('keeps markers clear of an obstacle', () => {
     const obstacle = { x: 290, y: 280, width: 180, height: 40 };
     const view = fitRoute(createRoute([PORTO, LISBON], 'car'), {

@@ -2,7 +2,9 @@ import { isCrossedByLine } from './boxes.js';
 
 const LABEL_HEIGHT = 22;
 const LABEL_PADDING = 8;
-const MAX_LABEL_WIDTH = 156;
+
+// A name is truncated to the second width when no side has room for the first.
+const MAX_LABEL_WIDTHS = [296, 156];
 
 // On the right, a label also covers the basemap's own name of the town.
 const RIGHT_SIDE_QUALITY = 1;
@@ -23,7 +25,7 @@ function estimateLabelWidth(text) {
       CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character)),
     )
     .reduce((sum, [, width]) => sum + width, 0);
-  return Math.min(Math.ceil(textWidth) + 2 * LABEL_PADDING, MAX_LABEL_WIDTH);
+  return Math.ceil(textWidth) + 2 * LABEL_PADDING;
 }
 
 /** Lists the boxes that touch `pin`, in order of preference. */
@@ -65,9 +67,13 @@ function getTextBox(box) {
  * if there is one. Returns undefined when `isFree` rejects every side.
  */
 export function findLabelBox(pin, { lines, isFree }) {
-  const freeBoxes = listCandidates(pin, estimateLabelWidth(pin.name)).filter(
-    isFree,
+  const fullWidth = estimateLabelWidth(pin.name);
+  const widths = new Set(
+    MAX_LABEL_WIDTHS.map(maxWidth => Math.min(fullWidth, maxWidth)),
   );
+  const freeBoxes = [...widths]
+    .flatMap(width => listCandidates(pin, width))
+    .filter(isFree);
   const clearBox = freeBoxes.find(
     box => !lines.some(line => isCrossedByLine(getTextBox(box), line)),
   );
