@@ -3,6 +3,9 @@ import { test } from 'node:test';
 import { getCenter } from '../support/gestures.js';
 import { startHarness } from '../support/harness.js';
 
+const LISBON = { name: 'Lisbon', lat: 38.72, lon: -9.14 };
+const PORTO = { name: 'Porto', lat: 41.15, lon: -8.61 };
+
 async function addStop(page, name) {
   await page.getByRole('button', { name: 'Add stop' }).tap();
   await page.getByRole('textbox', { name: 'Search places' }).fill(name);
@@ -34,13 +37,9 @@ test('check 3: a new album with 2 stops and a car leg is #1, with its route draw
 
 test('dragging a stop by its handle reorders the journey', async t => {
   const { server, openApp } = await startHarness(t);
-  const stops = [
-    { name: 'Lisbon', lat: 38.72, lon: -9.14 },
-    { name: 'Porto', lat: 41.15, lon: -8.61 },
-  ];
   await server.callApi('mum', 'POST', '/albums', {
     title: 'Coast 2023',
-    journey: { stops, legModes: ['train'] },
+    journey: { stops: [LISBON, PORTO], legModes: ['train'] },
   });
   const { page, gestures, openAlbum } = await openApp({ username: 'mum' });
   await openAlbum('Coast 2023');
@@ -54,4 +53,21 @@ test('dragging a stop by its handle reorders the journey', async t => {
   await page
     .getByRole('button', { name: /^Journey map: Porto, Lisbon/ })
     .waitFor();
+});
+
+test('the map loads its tiles behind a path prefix', async t => {
+  const { server, openApp } = await startHarness(t, { hasPathPrefix: true });
+  await server.callApi('mum', 'POST', '/albums', {
+    title: 'Coast 2023',
+    journey: { stops: [LISBON], legModes: [] },
+  });
+  const { page, openAlbum } = await openApp({ username: 'mum' });
+
+  const [response] = await Promise.all([
+    page.waitForResponse(/\/tiles\//),
+    openAlbum('Coast 2023'),
+  ]);
+
+  assert.match(new URL(response.url()).pathname, /^\/photos\/api\/v1\/tiles\//);
+  assert.equal(await response.headerValue('content-type'), 'image/png');
 });
