@@ -5,6 +5,7 @@ export { Header } from './Header/Header';
 export {
   OverlayProvider,
   useConfirm,
+  useErrorToast,
   useToast,
 } from './OverlayProvider/OverlayProvider';
 export { useConfirmedClose } from './PhotoActions/useConfirmedClose';

@@ -1,10 +1,12 @@
 import { useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import {
   OverlayActionsContext,
   OverlayStateContext,
 } from '@/components/molecules/OverlayHost/overlayContexts';
 import { OverlayHost } from '@/components/molecules/OverlayHost/OverlayHost';
+import { getErrorMessage } from '@/utils/errors';
 
 const TOAST_DURATION_MS = 3000;
 const ERROR_TOAST_DURATION_MS = 6000;
@@ -81,4 +83,11 @@ export function useConfirm() {
 /** Returns `showToast(message, { isError })`. */
 export function useToast() {
   return useContext(OverlayActionsContext).showToast;
+}
+
+/** Returns `showErrorToast(error)`, which shows the user's text for its code. */
+export function useErrorToast() {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  return error => showToast(getErrorMessage(t, error), { isError: true });
 }
