@@ -1,17 +1,9 @@
-import { View } from 'react-native';
+import { CellRow } from '@/components/atoms/CellRow/CellRow';
 import { useStyles } from './styles';
 
-/** A row of square cells, keyed by column so that FlashList recycles them. */
-export function GridRow({ columnCount, renderCell }) {
+/** A CellRow of square cells. */
+export function GridRow(props) {
   const styles = useStyles();
 
-  return (
-    <View style={styles.row}>
-      {Array.from({ length: columnCount }, (_, columnIndex) => (
-        <View key={columnIndex} style={styles.square}>
-          {renderCell(columnIndex)}
-        </View>
-      ))}
-    </View>
-  );
+  return <CellRow {...props} style={styles.row} cellStyle={styles.square} />;
 }

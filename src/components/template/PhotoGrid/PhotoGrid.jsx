@@ -9,16 +9,16 @@ import { useBottomInset } from '../Screen/useBottomInset';
 import { SelectionActions } from '../Selection/SelectionActions';
 import { DayHeader } from './DayHeader';
 import { GridFooter } from './GridFooter';
-import { GridRow } from './GridRow';
 import { buildDayRows, buildPhotoRows } from './gridRows';
 import { GridSkeleton } from './GridSkeleton';
-import { PhotoCell } from './PhotoCell';
+import { PhotoRow } from './PhotoRow';
 import { useStyles } from './styles';
 import { useGridLayout } from './useGridLayout';
 import { useScrollAnchor } from './useScrollAnchor';
+import { useVisibleRange } from './useVisibleRange';
 
 const NO_PHOTOS = [];
-// About three rows beyond each edge, which bounds the number of mounted cells.
+// About three rows beyond each edge of the viewport.
 const DRAW_DISTANCE = 300;
 // A fast scroll mounts extra rows ahead, and FlashList would keep all of them.
 const MAX_SPARE_ROW_COUNT = 6;
@@ -60,6 +60,7 @@ export const PhotoGrid = observer(function PhotoGrid({
     [photos, columnCount, hasDayHeaders],
   );
   const recordAnchor = useScrollAnchor(listRef, columnCount);
+  const visibleRange = useVisibleRange(listRef);
 
   const openViewer = useCallback(
     photoId => navigation.navigate('Viewer', { source, photoId }),
@@ -67,7 +68,7 @@ export const PhotoGrid = observer(function PhotoGrid({
   );
 
   const renderRow = useCallback(
-    ({ item: row }) =>
+    ({ item: row, index }) =>
       row.type === 'day' ? (
         <DayHeader
           day={row.day}
@@ -75,21 +76,25 @@ export const PhotoGrid = observer(function PhotoGrid({
           impliedYear={impliedYear}
         />
       ) : (
-        <GridRow
+        <PhotoRow
+          photos={row.photos}
+          rowIndex={index}
           columnCount={columnCount}
-          renderCell={columnIndex =>
-            row.photos[columnIndex] && (
-              <PhotoCell
-                photo={row.photos[columnIndex]}
-                selection={selection}
-                onOpen={openViewer}
-              />
-            )
-          }
+          visibleRange={visibleRange}
+          selection={selection}
+          onOpen={openViewer}
         />
       ),
-    [columnCount, impliedYear, openViewer, selection],
+    [columnCount, impliedYear, openViewer, selection, visibleRange],
   );
+
+  function handleScroll(event) {
+    // A scroll event can arrive after the list has unmounted.
+    if (listRef.current) {
+      visibleRange.update();
+      recordAnchor(event);
+    }
+  }
 
   function renderPlaceholder() {
     if (query.data) {
@@ -120,7 +125,8 @@ export const PhotoGrid = observer(function PhotoGrid({
         ListFooterComponent={<GridFooter query={query} />}
         drawDistance={DRAW_DISTANCE}
         maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
-        onScroll={recordAnchor}
+        onScroll={handleScroll}
+        onCommitLayoutEffect={visibleRange.update}
         onEndReached={query.loadNextPage}
         onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         refreshControl={refreshControl}

@@ -1,11 +1,12 @@
 import { createStyleHook } from '@/theme';
-import { GRID_GAP } from './useGridLayout';
+
+const GRID_GAP = 2;
 
 export const useStyles = createStyleHook(({ colors, spacing }) => ({
   fill: { flex: 1 },
   content: { flexGrow: 1 },
-  row: { flexDirection: 'row', gap: GRID_GAP, paddingBottom: GRID_GAP },
-  square: { flex: 1, aspectRatio: 1 },
+  row: { gap: GRID_GAP, paddingBottom: GRID_GAP },
+  square: { aspectRatio: 1 },
   cell: { flex: 1, backgroundColor: colors.surface },
   pressed: { opacity: 0.7 },
   processing: {

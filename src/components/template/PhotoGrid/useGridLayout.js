@@ -1,7 +1,5 @@
 import { useWindowLayout } from '@/theme';
 
-export const GRID_GAP = 2;
-
 const COLUMN_COUNTS = {
   phone: { portrait: 4, landscape: 8 },
   tablet: { portrait: 6, landscape: 9 },

@@ -19,7 +19,7 @@ function getTopPhotoId(list) {
 
 /**
  * Keeps the photo at the top of the list there when a rotation changes
- * `columnCount`. Returns the list's `onScroll`.
+ * `columnCount`. Returns a function to call with each scroll event.
  */
 export function useScrollAnchor(listRef, columnCount) {
   const anchorPhotoIdRef = useRef(undefined);
@@ -37,7 +37,7 @@ export function useScrollAnchor(listRef, columnCount) {
 
   return function recordAnchor({ nativeEvent: { contentOffset } }) {
     const list = listRef.current;
-    const isPastHeader = list && contentOffset.y > list.getFirstItemOffset();
+    const isPastHeader = contentOffset.y > list.getFirstItemOffset();
     anchorPhotoIdRef.current = isPastHeader ? getTopPhotoId(list) : undefined;
   };
 }

@@ -1,17 +1,11 @@
-import { View } from 'react-native';
+import { CellRow } from '@/components/atoms/CellRow/CellRow';
 import { useStyles } from './styles';
 
-/** Lays out `columnCount` equal cells; `renderCell(columnIndex)` fills each. */
-export function CardRow({ columnCount, hasDivider, renderCell }) {
+/** A CellRow of album cards. */
+export function CardRow({ hasDivider, ...rowProps }) {
   const styles = useStyles();
 
   return (
-    <View style={[styles.row, hasDivider && styles.divided]}>
-      {Array.from({ length: columnCount }, (_, columnIndex) => (
-        <View key={columnIndex} style={styles.cell}>
-          {renderCell(columnIndex)}
-        </View>
-      ))}
-    </View>
+    <CellRow {...rowProps} style={[styles.row, hasDivider && styles.divided]} />
   );
 }

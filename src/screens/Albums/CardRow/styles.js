@@ -4,7 +4,6 @@ import { COLUMN_GAP } from '../columns';
 export const useStyles = createStyleHook(
   ({ colors, spacing, borderWidths }) => ({
     row: {
-      flexDirection: 'row',
       gap: COLUMN_GAP,
       marginHorizontal: spacing.large,
       paddingTop: spacing.medium,
@@ -15,6 +14,5 @@ export const useStyles = createStyleHook(
       borderTopWidth: borderWidths.divider,
       borderColor: colors.divider,
     },
-    cell: { flex: 1 },
   }),
 );

@@ -1,0 +1,6 @@
+import { createStyleHook } from '@/theme';
+
+export const useStyles = createStyleHook(() => ({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
+}));
