@@ -1,5 +1,5 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button/Button';
 import { getErrorMessage } from '@/utils/errors';
@@ -19,11 +19,21 @@ export const SelectAllButton = observer(function SelectAllButton({
     !query.hasNextPage &&
     selection.filterSelected(photos).length === photos.length;
 
+  // The button unmounts when selection mode ends, and pages that arrive later
+  // must not replace the next selection.
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   async function selectAll() {
     setIsLoading(true);
     try {
       const allPhotos = await query.loadAllPhotos();
-      if (selection.isActive) {
+      if (isMountedRef.current) {
         selection.replaceSelection(allPhotos);
       }
     } catch (error) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakePlatform } from '../../../../test/fakes/platform';
 import { renderAlbum, selectCells } from '../../../../test/jest/albumScreen';
 import { createErrorResponse } from '../../../../test/jest/apiStub';
@@ -60,25 +60,45 @@ test('leaves the back button to navigation outside selection mode', async () => 
   expect(platform.backButton.press()).toBe(false);
 });
 
-test('selects the photos of pages that were not loaded', async () => {
-  const [firstPhoto, ...laterPhotos] = buildPhotos(3);
-  const lastPage = createDeferred();
-  await renderAlbum({
-    photos: [firstPhoto],
-    album: buildAlbum({ photoCount: 3 }),
-    routes: {
-      'GET /albums/:id/photos': ({ query }) =>
-        query.cursor
-          ? lastPage.promise
-          : { photos: [firstPhoto], nextCursor: 'next' },
-    },
+describe('"Select all" with a page that is not loaded', () => {
+  let resolveLastPage;
+
+  beforeEach(async () => {
+    const [firstPhoto, ...laterPhotos] = buildPhotos(3);
+    const lastPage = createDeferred();
+    resolveLastPage = () =>
+      lastPage.resolve({ photos: laterPhotos, nextCursor: null });
+    await renderAlbum({
+      photos: [firstPhoto],
+      album: buildAlbum({ photoCount: 3 }),
+      routes: {
+        'GET /albums/:id/photos': ({ query }) =>
+          query.cursor
+            ? lastPage.promise
+            : { photos: [firstPhoto], nextCursor: 'next' },
+      },
+    });
+    selectCells(0);
+    await pressButton('Select all');
   });
-  selectCells(0);
 
-  await pressButton('Select all');
-  lastPage.resolve({ photos: laterPhotos, nextCursor: null });
+  test('selects the photos of that page too', async () => {
+    resolveLastPage();
 
-  expect(await screen.findByText('3 / 3 selected')).toBeOnTheScreen();
+    expect(await screen.findByText('3 / 3 selected')).toBeOnTheScreen();
+  });
+
+  test('leaves a selection that started later unchanged', async () => {
+    await pressButton('Cancel selection');
+    selectCells(0);
+
+    resolveLastPage();
+    await waitFor(() =>
+      expect(screen.getAllByTestId('photo-cell')).toHaveLength(3),
+    );
+
+    expect(screen.getByText('1 / 3 selected')).toBeOnTheScreen();
+  });
 });
 
 test.each([
