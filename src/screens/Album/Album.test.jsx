@@ -95,7 +95,7 @@ test('offers Share, Edit and Delete to the owner', async () => {
 
 test('hides Share, Edit and Delete from another member', async () => {
   await renderAlbum({ album: buildAlbum({ ownerId: OTHER_USER.id }) });
-  await screen.findByRole('heading', { name: 'Coast 2023' });
+  await screen.findByRole('heading', { name: '#1 Coast 2023' });
 
   expect(screen.queryByRole('button', { name: OWNER_ACTIONS })).toBeNull();
 });

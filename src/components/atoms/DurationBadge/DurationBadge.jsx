@@ -17,6 +17,7 @@ export function DurationBadge({ durationSec, isProcessing = false }) {
       <Icon
         icon={isProcessing ? Hourglass : Play}
         size={11}
+        maxFontScale={MAX_FONT_SCALE}
         color="viewerText"
       />
       <Text

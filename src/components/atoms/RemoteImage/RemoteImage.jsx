@@ -54,7 +54,7 @@ export function RemoteImage({
         />
       )}
       {media.hasFailed && !placeholderSource && (
-        <Icon icon={ImageOff} color="disabled" />
+        <Icon icon={ImageOff} color="disabled" maxFontScale={1} />
       )}
       <CachedImage
         // A new native view for each path, so that a recycled cell never shows

@@ -39,10 +39,14 @@ export function AlbumSummary({ album }) {
   return (
     <View style={styles.summary}>
       <View style={styles.texts}>
-        <View style={styles.titleRow}>
+        <View
+          accessible
+          role="heading"
+          aria-label={`#${album.number} ${album.title}`}
+          style={styles.titleRow}
+        >
           <AlbumNumber number={album.number} />
           <Text
-            role="heading"
             variant={
               album.title.length > MAX_HEADLINE_LENGTH ? 'heading' : 'headline'
             }

@@ -8,6 +8,8 @@ import { useFormatters } from '@/utils/useFormatters';
 import { Collage } from '../Collage/Collage';
 import { useStyles } from './styles';
 
+const MAX_COUNT_FONT_SCALE = 1.4;
+
 export const AlbumCard = observer(function AlbumCard({ album, onPress }) {
   const { t } = useTranslation('albums');
   const styles = useStyles();
@@ -55,8 +57,15 @@ export const AlbumCard = observer(function AlbumCard({ album, onPress }) {
               {album.title}
             </Text>
             <View style={styles.photoCount}>
-              <Icon icon={ImageIcon} size={14} />
-              <Text variant="captionBold" maxFontSizeMultiplier={1.4}>
+              <Icon
+                icon={ImageIcon}
+                size={14}
+                maxFontScale={MAX_COUNT_FONT_SCALE}
+              />
+              <Text
+                variant="captionBold"
+                maxFontSizeMultiplier={MAX_COUNT_FONT_SCALE}
+              >
                 {formatNumber(album.photoCount)}
               </Text>
             </View>

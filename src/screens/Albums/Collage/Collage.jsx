@@ -25,7 +25,7 @@ function EmptyCollage({ albumId }) {
         <Hatching />
       </Print>
       <Print tiltDegrees={frontSlot.tiltDegrees} style={frontSlot.frame}>
-        <Icon icon={ImagePlus} size={32} />
+        <Icon icon={ImagePlus} size={32} maxFontScale={1} />
         <Text
           variant="label"
           color="textMuted"

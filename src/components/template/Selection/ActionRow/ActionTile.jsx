@@ -37,7 +37,11 @@ export function ActionTile({
         pressed && styles.pressedTile,
       ]}
     >
-      {isBusy ? <Spinner color={color} /> : <Icon icon={icon} color={color} />}
+      {isBusy ? (
+        <Spinner color={color} />
+      ) : (
+        <Icon icon={icon} color={color} maxFontScale={MAX_FONT_SCALE} />
+      )}
       <Text
         variant="captionBold"
         color={color}
