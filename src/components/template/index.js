@@ -18,5 +18,6 @@ export { SelectionBar } from './Selection/SelectionBar';
 export { SelectionHeader } from './Selection/SelectionHeader';
 export { StartSelectionButton } from './Selection/StartSelectionButton';
 export { useSelection } from './Selection/useSelection';
+export { SplitView } from './SplitView/SplitView';
 export { TabBar } from './TabBar/TabBar';
 export { WelcomeLayout } from './WelcomeLayout/WelcomeLayout';

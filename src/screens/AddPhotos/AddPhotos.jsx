@@ -5,16 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/atoms';
 import { EmptyState } from '@/components/molecules';
-import { Header, Screen } from '@/components/template';
+import {
+  Header,
+  Screen,
+  SplitView,
+  useBottomInset,
+} from '@/components/template';
 import { useAddPhotos } from '@/components/template/AddPhotos/useAddPhotos';
 import { useIsOffline, useStores } from '@/store';
 import { useWindowLayout } from '@/theme';
 import { useStyles } from './styles';
-import { UploadColumns } from './UploadColumns/UploadColumns';
 import { UploadList } from './UploadList/UploadList';
 import { UploadSummary } from './UploadSummary/UploadSummary';
 
-/** Shows the whole queue. Without `albumId`, more go to its latest album. */
+/** Shows the whole queue. `albumId` defaults to that of its last item. */
 export const AddPhotosScreen = observer(function AddPhotosScreen({
   navigation,
   route,
@@ -24,6 +28,7 @@ export const AddPhotosScreen = observer(function AddPhotosScreen({
   const { items, pendingCount } = useStores().uploadQueue;
   const isOffline = useIsOffline();
   const { hasTwoColumns } = useWindowLayout();
+  const bottomInset = useBottomInset();
   const albumId = route.params?.albumId ?? items.at(-1)?.albumId;
   const { addPhotos, isPicking } = useAddPhotos(albumId);
   const isEmpty = items.length === 0;
@@ -67,7 +72,16 @@ export const AddPhotosScreen = observer(function AddPhotosScreen({
       );
     }
     return hasTwoColumns ? (
-      <UploadColumns actions={actions} />
+      <SplitView
+        sidebar={
+          <>
+            <UploadSummary />
+            <View style={styles.sidebarActions}>{actions}</View>
+          </>
+        }
+      >
+        <UploadList bottomInset={bottomInset} />
+      </SplitView>
     ) : (
       <View style={styles.column}>
         <UploadList header={<UploadSummary />} />

@@ -8,5 +8,6 @@ export const useStyles = createStyleHook(({ spacing, contentMaxWidth }) => ({
     alignSelf: 'center',
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
+  sidebarActions: { padding: spacing.large },
   action: { flexGrow: 1 },
 }));

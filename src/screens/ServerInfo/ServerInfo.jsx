@@ -1,34 +1,9 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import Server from 'lucide-react-native/icons/server';
-import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
-import { Button, Icon, Text } from '@/components/atoms';
-import { ErrorMessage, ListRow } from '@/components/molecules';
-import { Header, Screen, useToast } from '@/components/template';
-import { useMeQuery, useServerInfoQuery } from '@/services';
-import { useIsOffline, useStores } from '@/store';
-import { getErrorMessage } from '@/utils/errors';
-import { useStyles } from './styles';
+import { Header, Screen } from '@/components/template';
+import { ServerDetails } from './ServerDetails';
 
-/** Shows the saved description of the server while it loads a fresh one. */
-export const ServerInfoScreen = observer(function ServerInfoScreen({
-  navigation,
-}) {
+export function ServerInfoScreen({ navigation }) {
   const { t } = useTranslation('settings');
-  const styles = useStyles();
-  const showToast = useToast();
-  const isOffline = useIsOffline();
-  const { baseUrl, siteName, ssoEnabled, version } = useStores().session.server;
-  const { error, isFetching, refetch } = useServerInfoQuery();
-  const { data: me } = useMeQuery();
-  const isEncrypted = baseUrl.startsWith('https:');
-
-  function openAdministration() {
-    Linking.openURL(`${baseUrl}/admin`).catch(openError =>
-      showToast(getErrorMessage(t, openError), { isError: true }),
-    );
-  }
 
   return (
     <Screen
@@ -37,66 +12,7 @@ export const ServerInfoScreen = observer(function ServerInfoScreen({
         <Header title={t('serverInfo.title')} onBack={navigation.goBack} />
       }
     >
-      <View style={styles.identity}>
-        <View style={styles.badge}>
-          <Icon icon={Server} size={28} color="background" />
-        </View>
-        <View style={styles.texts}>
-          <Text role="heading" variant="heading">
-            {siteName}
-          </Text>
-          <Text color="textMuted">{t('serverInfo.version', { version })}</Text>
-        </View>
-      </View>
-
-      {error && !isOffline && (
-        <>
-          <ErrorMessage message={getErrorMessage(t, error)} />
-          <Button
-            label={t('common:retry')}
-            isBusy={isFetching}
-            onPress={() => refetch()}
-          />
-        </>
-      )}
-
-      <View style={styles.rows}>
-        <ListRow title={t('serverAddress')} subtitle={baseUrl} />
-        <ListRow
-          title={t('serverInfo.connection')}
-          subtitle={t(
-            isEncrypted ? 'serverInfo.encrypted' : 'serverInfo.unencrypted',
-          )}
-        />
-        <ListRow
-          title={t('serverInfo.signInMethods')}
-          subtitle={t(
-            ssoEnabled
-              ? 'serverInfo.passwordAndSso'
-              : 'serverInfo.passwordOnly',
-          )}
-        />
-        {me && (
-          <ListRow
-            title={t('serverInfo.role')}
-            subtitle={t(
-              me.isAdmin ? 'serverInfo.administrator' : 'serverInfo.member',
-            )}
-          />
-        )}
-      </View>
-
-      {me?.isAdmin && (
-        <>
-          <Text color="textMuted">{t('serverInfo.administration')}</Text>
-          <Button
-            label={t('serverInfo.openAdministration')}
-            trailingIcon={ExternalLink}
-            isDisabled={isOffline}
-            onPress={openAdministration}
-          />
-        </>
-      )}
+      <ServerDetails />
     </Screen>
   );
-});
+}

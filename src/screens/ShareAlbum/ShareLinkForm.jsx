@@ -10,10 +10,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/atoms';
-import { ErrorMessage, TextField } from '@/components/molecules';
+import { FormTextField, RequestErrorMessage } from '@/components/molecules';
 import { useCreateShareLinkMutation } from '@/services';
 import { useIsOffline } from '@/store';
-import { getErrorAdvice, getErrorMessage } from '@/utils/errors';
 import { EndDateField } from './EndDateField';
 import {
   countDaysUntil,
@@ -55,26 +54,18 @@ export function ShareLinkForm({ albumId, onCreate }) {
 
   return (
     <>
-      <Controller
+      <FormTextField
         control={control}
         name="password"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            isPassword
-            label={t('password')}
-            hint={t('passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
-            error={
-              fieldState.error &&
-              t('passwordTooShort', { minLength: MIN_PASSWORD_LENGTH })
-            }
-            value={field.value}
-            onChangeText={field.onChange}
-            maxLength={MAX_PASSWORD_LENGTH}
-            enterKeyHint="done"
-            autoComplete="off"
-          />
-        )}
+        isPassword
+        label={t('password')}
+        hint={t('passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
+        invalidMessage={t('passwordTooShort', {
+          minLength: MIN_PASSWORD_LENGTH,
+        })}
+        maxLength={MAX_PASSWORD_LENGTH}
+        enterKeyHint="done"
+        autoComplete="off"
       />
       <Controller
         control={control}
@@ -87,12 +78,7 @@ export function ShareLinkForm({ albumId, onCreate }) {
           />
         )}
       />
-      {error && (
-        <ErrorMessage
-          message={getErrorMessage(t, error)}
-          advice={getErrorAdvice(t, error)}
-        />
-      )}
+      {error && <RequestErrorMessage error={error} />}
       <Button
         variant="primary"
         icon={Link}

@@ -6,11 +6,11 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { observer } from 'mobx-react-lite';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button, Text } from '@/components/atoms';
-import { ErrorMessage, TextField } from '@/components/molecules';
+import { FormTextField, RequestErrorMessage } from '@/components/molecules';
 import { WelcomeLayout } from '@/components/template';
 import {
   useServerInfoQuery,
@@ -18,7 +18,6 @@ import {
   useSsoSignInMutation,
 } from '@/services';
 import { useStores } from '@/store';
-import { getErrorAdvice, getErrorMessage } from '@/utils/errors';
 import { useStyles } from './styles';
 
 const RESERVED_HEIGHT = 560;
@@ -38,6 +37,10 @@ export const SignInScreen = observer(function SignInScreen({ navigation }) {
   const error = passwordSignIn.error ?? ssoSignIn.error;
 
   const signInWithPassword = handleSubmit(credentials => {
+    // The keyboard's submit key stays enabled while the button is not.
+    if (passwordSignIn.isPending || ssoSignIn.isPending) {
+      return;
+    }
     Keyboard.dismiss();
     ssoSignIn.reset();
     passwordSignIn.mutate(credentials);
@@ -87,53 +90,34 @@ export const SignInScreen = observer(function SignInScreen({ navigation }) {
         </>
       }
     >
-      {error && (
-        <ErrorMessage
-          message={getErrorMessage(t, error)}
-          advice={getErrorAdvice(t, error)}
-        />
-      )}
+      {error && <RequestErrorMessage error={error} />}
       {hasExpired && !error && (
         <Text>{t('errors:messages.SESSION_EXPIRED')}</Text>
       )}
-      <Controller
+      <FormTextField
         control={control}
         name="username"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('signIn.username')}
-            error={fieldState.error && t('signIn.usernameRequired')}
-            value={field.value}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => setFocus('password')}
-            maxLength={MAX_USERNAME_LENGTH}
-            submitBehavior="submit"
-            enterKeyHint="next"
-            autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-        )}
+        label={t('signIn.username')}
+        invalidMessage={t('signIn.usernameRequired')}
+        onSubmitEditing={() => setFocus('password')}
+        maxLength={MAX_USERNAME_LENGTH}
+        submitBehavior="submit"
+        enterKeyHint="next"
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
       />
-      <Controller
+      <FormTextField
         control={control}
         name="password"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            isPassword
-            label={t('signIn.password')}
-            hint={t('signIn.passwordHint')}
-            error={fieldState.error && t('signIn.passwordRequired')}
-            value={field.value}
-            onChangeText={field.onChange}
-            onSubmitEditing={signInWithPassword}
-            maxLength={MAX_PASSWORD_LENGTH}
-            enterKeyHint="go"
-            autoComplete="current-password"
-          />
-        )}
+        isPassword
+        label={t('signIn.password')}
+        hint={t('signIn.passwordHint')}
+        invalidMessage={t('signIn.passwordRequired')}
+        onSubmitEditing={signInWithPassword}
+        maxLength={MAX_PASSWORD_LENGTH}
+        enterKeyHint="go"
+        autoComplete="current-password"
       />
     </WelcomeLayout>
   );

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse, stubApi } from '../../../test/jest/apiStub';
 import { createTestContext } from '../../../test/jest/context';
 import { buildTokens, SERVER } from '../../../test/jest/fixtures';
@@ -33,6 +33,19 @@ test('signs in with a username and a password', async () => {
   submitCredentials('anna', 'correct horse');
 
   await waitFor(() => expect(context.stores.session.isSignedIn).toBe(true));
+});
+
+test('ignores the submit key while a sign-in is pending', async () => {
+  const server = stubApi({ 'POST /auth/login': () => new Promise(() => {}) });
+  await renderSignIn();
+  submitCredentials('anna', 'correct horse');
+  await screen.findByRole('button', { name: 'Sign in', busy: true });
+
+  await act(async () => {
+    fireEvent(screen.getByLabelText('Password'), 'submitEditing');
+  });
+
+  expect(server.getRequests('POST /auth/login')).toHaveLength(1);
 });
 
 test('reports refused credentials', async () => {

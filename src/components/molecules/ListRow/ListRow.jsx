@@ -5,9 +5,17 @@ import { Icon } from '@/components/atoms/Icon/Icon';
 import { Text } from '@/components/atoms/Text/Text';
 import { useStyles } from './styles';
 
+function getChevronColor(isSelected, isDisabled) {
+  if (isDisabled) {
+    return 'disabled';
+  }
+  return isSelected ? 'onPrimary' : 'text';
+}
+
 /**
  * With `onPress` the row is a button, or a checkbox when `isChecked` is defined.
- * `children` go under the title.
+ * `children` go under the title. `isSelected` marks the row whose page is open
+ * beside the list.
  */
 export function ListRow({
   title,
@@ -16,6 +24,7 @@ export function ListRow({
   trailing,
   onPress,
   isChecked,
+  isSelected = false,
   isDisabled = false,
   accessibilityLabel,
   style,
@@ -28,7 +37,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View accessible={!onPress && !children} style={styles.texts}>
         <Text variant="bodyBold" color={isDisabled ? 'textMuted' : 'text'}>
           {title}
         </Text>
@@ -42,7 +51,11 @@ export function ListRow({
       {trailing}
       {isCheckbox && <Checkbox isChecked={isChecked} />}
       {hasChevron && (
-        <Icon icon={ChevronRight} color={isDisabled ? 'disabled' : 'text'} />
+        <Icon
+          icon={ChevronRight}
+          color={getChevronColor(isSelected, isDisabled)}
+          style={isSelected && styles.selectedChevron}
+        />
       )}
     </>
   );
@@ -55,9 +68,15 @@ export function ListRow({
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-label={accessibilityLabel}
       aria-checked={isChecked}
+      accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed, style]}
+      style={({ pressed }) => [
+        styles.row,
+        isSelected && styles.selected,
+        pressed && styles.pressed,
+        style,
+      ]}
     >
       {content}
     </Pressable>

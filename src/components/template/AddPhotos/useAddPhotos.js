@@ -1,19 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/store';
-import { getErrorMessage } from '@/utils/errors';
-import { useToast } from '../OverlayProvider/OverlayProvider';
+import { useErrorToast } from '../OverlayProvider/OverlayProvider';
 
 /**
  * `addPhotos` lets the user choose files for `albumId`, then opens the queue.
  * Android's system picker removes locations, so it is only the fallback there.
  */
 export function useAddPhotos(albumId) {
-  const { t } = useTranslation('uploads');
   const { platform, stores } = useAppContext();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   async function requestLibraryAccess() {
     const { permissions } = platform;
@@ -39,7 +36,7 @@ export function useAddPhotos(albumId) {
 
   const { mutate, isPending } = useMutation({
     mutationFn: chooseFiles,
-    onError: error => showToast(getErrorMessage(t, error), { isError: true }),
+    onError: showErrorToast,
   });
   return { addPhotos: () => mutate(), isPicking: isPending };
 }

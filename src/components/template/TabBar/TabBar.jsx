@@ -2,7 +2,7 @@ import Images from 'lucide-react-native/icons/images';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Icon } from '@/components/atoms/Icon/Icon';
 import { Text } from '@/components/atoms/Text/Text';
 import { useSideInsetStyle, useWindowLayout } from '@/theme';
@@ -15,6 +15,13 @@ const TABS_BY_ROUTE_NAME = {
 };
 
 const MAX_FONT_SCALE = 1.2;
+
+// iOS has no trait for "tab" or "tablist". VoiceOver announces the children of
+// a "tabbar" as tabs, with their positions.
+const TAB_LIST_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 /** Takes the props that React Navigation passes to `tabBar`. */
 export function TabBar({ state, navigation, insets }) {
@@ -40,7 +47,7 @@ export function TabBar({ state, navigation, insets }) {
     <View
       style={[styles.bar, sideInsetStyle, { paddingBottom: insets.bottom }]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST_PROPS} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { icon, labelKey } = TABS_BY_ROUTE_NAME[route.name];
           const isSelected = index === state.index;

@@ -112,6 +112,7 @@ const TrailingControl = observer(function TrailingControl({ item }) {
   const { t } = useTranslation('uploads');
   const cancelUploads = useCancelUploads();
   const { file, state } = item;
+  const labelKey = state === 'failed' ? 'item.remove' : 'item.cancel';
 
   if (state === 'done') {
     return <Checkbox isChecked />;
@@ -124,12 +125,7 @@ const TrailingControl = observer(function TrailingControl({ item }) {
     <IconButton
       icon={X}
       size={20}
-      accessibilityLabel={t(
-        state === 'failed' ? 'item.remove' : 'item.cancel',
-        {
-          fileName: file.fileName,
-        },
-      )}
+      accessibilityLabel={t(labelKey, { fileName: file.fileName })}
       onPress={() => cancelUploads([item])}
     />
   );

@@ -1,13 +1,13 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, ProgressBar, Text } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
 import { useConfirm } from '@/components/template';
 import { useAlbumsQuery, useCancelUploads } from '@/services';
 import { useIsOffline, usePlatform, useStores } from '@/store';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useFormatters } from '@/utils/useFormatters';
 import { useStyles } from './styles';
 
@@ -23,14 +23,8 @@ export const UploadSummary = observer(function UploadSummary() {
     items.every(item => item.albumId === albumId) &&
     albums?.find(({ id }) => id === albumId);
   const doneCount = itemsByState.done.length;
-  const result =
-    pendingCount === 0 && t('result', { doneCount, totalCount: items.length });
-
-  useEffect(() => {
-    if (result) {
-      AccessibilityInfo.announceForAccessibility(result);
-    }
-  }, [result]);
+  const result = t('result', { doneCount, totalCount: items.length });
+  useAnnouncement(pendingCount === 0 && result);
 
   return (
     <View style={styles.summary}>
@@ -119,6 +113,9 @@ const FailedStatus = observer(function FailedStatus() {
   const cancelUploads = useCancelUploads();
   const { failed } = uploadQueue.itemsByState;
   const retryableItems = failed.filter(item => item.canRetry);
+  const status = t('failedCount', { count: failed.length });
+  // Without pending items, UploadSummary announces the result instead.
+  useAnnouncement(uploadQueue.pendingCount > 0 && status);
 
   // The failed rows follow directly, so only Retry all is worth a second line.
   if (uploadQueue.pendingCount > 0 && retryableItems.length < 2) {
@@ -126,13 +123,8 @@ const FailedStatus = observer(function FailedStatus() {
   }
   return (
     <View style={styles.statusRow}>
-      <Text
-        aria-live="polite"
-        variant="captionBold"
-        color="danger"
-        style={styles.status}
-      >
-        {t('failedCount', { count: failed.length })}
+      <Text variant="captionBold" color="danger" style={styles.status}>
+        {status}
       </Text>
       {retryableItems.length > 1 && (
         <Button

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
-import { useConfirm, useToast } from '@/components/template';
+import { useConfirm, useErrorToast } from '@/components/template';
 import { useCacheSizeQuery, useClearCacheMutation } from '@/services';
-import { getErrorMessage } from '@/utils/errors';
 import { useFormatters } from '@/utils/useFormatters';
 import { useRefetchOnFocus } from '../useRefetchOnFocus';
 
@@ -11,7 +10,7 @@ export function CacheRow({ style }) {
   const { t } = useTranslation('settings');
   const { formatFileSize } = useFormatters();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { data: sizeBytes, refetch } = useCacheSizeQuery();
   const clearCache = useClearCacheMutation();
   useRefetchOnFocus(refetch);
@@ -23,10 +22,7 @@ export function CacheRow({ style }) {
       confirmLabel: t('common:clear'),
     });
     if (isConfirmed) {
-      clearCache.mutate(undefined, {
-        onError: error =>
-          showToast(getErrorMessage(t, error), { isError: true }),
-      });
+      clearCache.mutate(undefined, { onError: showErrorToast });
     }
   }
 

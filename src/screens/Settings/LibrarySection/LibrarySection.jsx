@@ -3,18 +3,21 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow, SectionHeading } from '@/components/molecules';
-import { usePhotosInNoAlbumCountQuery } from '@/services';
+import { useMeQuery, usePhotosInNoAlbumCountQuery } from '@/services';
 import { useStores } from '@/store';
 import { useStyles } from '../styles';
 import { useRefetchOnFocus } from '../useRefetchOnFocus';
 
+/** `onOpenPage` receives the route name 'ServerInfo' or 'ChangePassword'. */
 export const LibrarySection = observer(function LibrarySection({
-  hasPassword,
+  selectedPage,
+  onOpenPage,
 }) {
   const { t } = useTranslation('settings');
   const styles = useStyles();
   const navigation = useNavigation();
   const { server } = useStores().session;
+  const hasPassword = useMeQuery().data?.hasPassword;
   const { data: photoCount, refetch } = usePhotosInNoAlbumCountQuery();
   useRefetchOnFocus(refetch);
 
@@ -25,7 +28,8 @@ export const LibrarySection = observer(function LibrarySection({
       <ListRow
         title={t('serverInfo.title')}
         subtitle={t('serverInfo.version', { version: server.version })}
-        onPress={() => navigation.navigate('ServerInfo')}
+        isSelected={selectedPage === 'ServerInfo'}
+        onPress={() => onOpenPage('ServerInfo')}
       />
       <ListRow
         title={t('photosInNoAlbum')}
@@ -39,7 +43,8 @@ export const LibrarySection = observer(function LibrarySection({
       {hasPassword && (
         <ListRow
           title={t('password.title')}
-          onPress={() => navigation.navigate('ChangePassword')}
+          isSelected={selectedPage === 'ChangePassword'}
+          onPress={() => onOpenPage('ChangePassword')}
           style={styles.lastRow}
         />
       )}

@@ -1,16 +1,15 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
-import { useConfirm, useToast } from '@/components/template';
+import { useConfirm, useErrorToast } from '@/components/template';
 import { useSignOutMutation } from '@/services';
 import { useStores } from '@/store';
-import { getErrorMessage } from '@/utils/errors';
 
 export function SignOutButton() {
   const { t } = useTranslation('settings');
   const { uploadQueue } = useStores();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const signOut = useSignOutMutation();
 
   async function confirmAndSignOut() {
@@ -26,11 +25,7 @@ export function SignOutButton() {
     });
     if (isConfirmed) {
       // Not `onError`, which does not run once this screen has unmounted.
-      signOut
-        .mutateAsync()
-        .catch(error =>
-          showToast(getErrorMessage(t, error), { isError: true }),
-        );
+      signOut.mutateAsync().catch(showErrorToast);
     }
   }
 

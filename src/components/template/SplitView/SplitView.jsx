@@ -1,0 +1,24 @@
+import { ScrollView, View } from 'react-native';
+import { useBottomInset } from '../Screen/useBottomInset';
+import { useStyles } from './styles';
+
+/** For a wide window: a scrolling `sidebar`, with `children` filling the rest. */
+export function SplitView({ sidebar, children }) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.sidebar}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: bottomInset }}
+        >
+          {sidebar}
+        </ScrollView>
+      </View>
+      <View style={styles.content}>{children}</View>
+    </View>
+  );
+}
