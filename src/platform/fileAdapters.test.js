@@ -79,6 +79,23 @@ describe('picker', () => {
     expect(existsSync(new URL(file.uri))).toBe(true);
   });
 
+  test('keeps the extension of a video', async () => {
+    const { file } = await pickFile(iosPicker);
+    expect(file.uri).toMatch(/\.mov$/);
+  });
+
+  test('keeps the selection when iOS cannot load one of its images', async () => {
+    const path = createFile(`${CachesDirectoryPath}/loaded.jpg`, 'abc');
+    launchImageLibrary.mockResolvedValueOnce({
+      assets: [
+        { uri: pathToFileURL(`${CachesDirectoryPath}/unloaded.jpg`).href },
+        { uri: pathToFileURL(path).href, fileSize: 3 },
+      ],
+    });
+    const { files } = await iosPicker.pickMedia();
+    expect(files.map(file => file.sizeBytes)).toEqual([0, 3]);
+  });
+
   test('returns no files on cancellation', async () => {
     launchImageLibrary.mockResolvedValueOnce({ didCancel: true });
     expect(await androidPicker.pickMedia()).toEqual({

@@ -20,6 +20,7 @@ import { secureStorage } from './secureStorage';
 import { shareSheet } from './shareSheet';
 import { splashScreen } from './splashScreen';
 import { sso } from './sso';
+import { VideoFrame } from './VideoFrame';
 import { VideoPlayer } from './VideoPlayer';
 
 export const platform = {
@@ -43,8 +44,9 @@ export const platform = {
   CachedImage: FastImage,
   DatePicker,
   // On iOS, only Image decodes a file at the size of its view: a full 12 MP
-  // bitmap takes 48 MB. On Android, FastImage also shows a video's first frame.
+  // bitmap takes 48 MB.
   LocalImage: Platform.select({ android: FastImage, ios: Image }),
   MapCanvas,
+  VideoFrame,
   VideoPlayer,
 };

@@ -22,18 +22,25 @@ const PICKER_OPTIONS = {
 
 // React Native on iOS takes a local .jpg or .png for an app asset, which it
 // decodes at full size. With any other extension it decodes a thumbnail.
-const COPY_EXTENSION = '.original';
+// A video keeps its extension, from which AVFoundation selects the format.
+const COPY_SUFFIXES_BY_KIND = { image: '.original', video: '' };
 
 // The picker writes to a directory that the system may purge.
-async function moveToPickedMediaDirectory(asset) {
-  const sourcePath = convertUriToPath(asset.uri);
-  const path = `${PICKED_MEDIA_DIRECTORY}/${createUniqueName()}-${getBaseName(sourcePath)}${COPY_EXTENSION}`;
-  await moveFile(sourcePath, path);
+async function moveToPickedMediaDirectory({ uri, fileName, fileSize, type }) {
+  const kind = getMediaKind(type);
+  const sourcePath = convertUriToPath(uri);
+  const copyName = `${createUniqueName()}-${getBaseName(sourcePath)}`;
+  const path = `${PICKED_MEDIA_DIRECTORY}/${copyName}${COPY_SUFFIXES_BY_KIND[kind]}`;
+  // For an image that iOS cannot download from iCloud, the library returns an
+  // asset without a file or a fileSize. The queue fails that one as empty.
+  if (fileSize !== undefined) {
+    await moveFile(sourcePath, path);
+  }
   return {
     uri: convertPathToUri(path),
-    fileName: asset.fileName,
-    sizeBytes: asset.fileSize,
-    kind: getMediaKind(asset.type),
+    fileName,
+    sizeBytes: fileSize ?? 0,
+    kind,
     isTemporaryCopy: true,
   };
 }

@@ -40,6 +40,7 @@ export function createFakePlatform() {
     },
     CachedImage: createComponent('cached-image'),
     LocalImage: createComponent('local-image'),
+    VideoFrame: createComponent('video-frame'),
     VideoPlayer: createComponent('video-player'),
     MapCanvas: createComponent('map-canvas'),
     DatePicker: Object.assign(createComponent('date-picker'), {

@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 /** Does not await the handler, which may itself be awaiting a dialog. */
 export async function pressControl(role, name, container = screen) {
@@ -12,7 +18,14 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Returns once the dialog has left, which is when it gives its answer. */
 export async function pressDialogButton(name) {
-  const dialog = within(await screen.findByTestId('confirm-dialog'));
-  return pressControl('button', name, dialog);
+  const dialog = await screen.findByTestId('confirm-dialog');
+  await pressControl('button', name, within(dialog));
+  await waitFor(() =>
+    expect(
+      screen.queryByTestId('confirm-dialog', { includeHiddenElements: true }),
+    ).toBeNull(),
+  );
+  await act(async () => {});
 }

@@ -1,6 +1,7 @@
 import { CachedImage } from '../components/CachedImage/CachedImage';
 import { DatePicker } from '../components/DatePicker/DatePicker';
 import { MapCanvas } from '../components/MapCanvas/MapCanvas';
+import { VideoFrame } from '../components/VideoFrame/VideoFrame';
 import { VideoPlayer } from '../components/VideoPlayer/VideoPlayer';
 import { deviceState } from '../deviceState';
 import { backButton } from './backButton';
@@ -58,5 +59,6 @@ export const platform = {
   LocalImage: CachedImage,
   DatePicker,
   MapCanvas,
+  VideoFrame,
   VideoPlayer,
 };

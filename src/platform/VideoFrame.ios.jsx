@@ -1,0 +1,19 @@
+import Video from 'react-native-video';
+
+/**
+ * Shows the first frame of the local video `uri`. No image loader on iOS reads
+ * video, so this is a paused player. While muted, it does not activate the
+ * audio session, and other apps keep playing.
+ */
+export function VideoFrame({ uri, style, onError }) {
+  return (
+    <Video
+      source={{ uri }}
+      paused
+      muted
+      resizeMode="cover"
+      style={style}
+      onError={onError}
+    />
+  );
+}
