@@ -47,9 +47,11 @@ export const scenarios = [
   {
     name: 'sheets',
     async run(tools) {
-      const { capture, t } = tools;
+      const { server, capture, t } = tools;
       const { page } = await openNewAlbumForm(tools);
       await tapButton(page, t('albumForm:place.label'));
+      await capture(page, 'album-form-place-hint');
+
       await searchPlace(page, t, 'port', 'Portugal');
       await capture(page, 'album-form-place-search');
 
@@ -57,6 +59,10 @@ export const scenarios = [
       await tapButton(page, t('albumForm:journey.addStop'));
       await searchPlace(page, t, 'xqz', t('albumForm:search.noResults'));
       await capture(page, 'album-form-no-place');
+
+      server.faults.set({ kind: 'failed', path: '/places' });
+      await searchPlace(page, t, 'lisb', t('common:loadFailed'));
+      await capture(page, 'album-form-place-failed');
 
       await tapButton(page, t('common:close'));
       await tapButton(page, t('albumForm:dates.label'));
@@ -84,6 +90,27 @@ export const scenarios = [
 
       await app.setAirplaneMode(true);
       await capture(page, 'album-form-offline');
+    },
+  },
+  {
+    name: 'long-title',
+    async run(tools) {
+      const { page } = await openEditForm(tools, 'The weekend when Grandpa');
+      await tools.capture(page, 'album-form-long-title');
+    },
+  },
+  {
+    name: 'unavailable',
+    async run(tools) {
+      const { server, capture, t } = tools;
+      const path = /\/albums\/[\w-]+$/;
+      server.faults.set({ kind: 'slow', path, delayMs: 60_000 });
+      const { page } = await openEditForm(tools, 'Coast 2023');
+      await capture(page, 'album-form-loading', { isLoading: true });
+
+      // The request times out.
+      await page.getByRole('button', { name: t('common:retry') }).waitFor();
+      await capture(page, 'album-form-load-failed');
     },
   },
 ];

@@ -9,6 +9,12 @@ const ALBUM_TITLES_BY_CAPTURE = {
   'no-journey': 'Present ideas',
 };
 
+const LONG_PLACE = {
+  placeName: 'Saint-Rémy-de-Provence',
+  placeLat: 43.79,
+  placeLon: 4.83,
+};
+
 function getMapButton(page) {
   return page
     .getByRole('button')
@@ -25,13 +31,27 @@ export const scenarios = [
     },
   })),
   {
-    name: 'invitation',
+    name: 'add-prompt',
     library: 'empty',
     async run({ server, openApp, capture }) {
       await server.callApi('mum', 'POST', '/albums', { title: 'Next summer' });
       const app = await openApp({ username: 'mum' });
       await app.openAlbum('Next summer');
-      await capture(app.page, 'journey-invitation');
+      await capture(app.page, 'journey-add-prompt');
+    },
+  },
+  {
+    name: 'long-place',
+    library: 'empty',
+    async run({ server, openApp, capture }) {
+      const title = 'Two weeks with the cousins in the south of France';
+      await server.callApi('mum', 'POST', '/albums', { title, ...LONG_PLACE });
+      const app = await openApp({ username: 'mum' });
+      await app.openAlbum(title);
+      await capture(app.page, 'journey-long-place');
+
+      await getMapButton(app.page).tap();
+      await capture(app.page, 'journey-full-screen-place');
     },
   },
   {
@@ -55,6 +75,9 @@ export const scenarios = [
       const name = t('journey:stop', { number: 2, name: 'Nazaré' });
       await page.getByRole('button', { name }).tap();
       await capture(page, 'journey-full-screen-stop');
+
+      await app.setAirplaneMode(true);
+      await capture(page, 'journey-full-screen-offline');
     },
   },
   {

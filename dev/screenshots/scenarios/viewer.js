@@ -1,5 +1,12 @@
 import { createVideo } from '../../../server/test/support/mediaFixtures.js';
 
+const LONG_PEOPLE_NAMES = [
+  'Mum',
+  'Great-aunt Maria da Conceição Albuquerque de Vasconcelos',
+  'Leo',
+  'Aunt Zoë',
+];
+
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -42,6 +49,23 @@ async function createVideoAlbum(server) {
   });
 }
 
+/**
+ * Reports videos as having no rendition until `page.unrouteAll`. The worker
+ * converts a short video before any screen could show it.
+ */
+function simulateMissingRendition(page, { hasFailed }) {
+  return page.route(/\/photos(\?|\/[\w-]+$)/, async route => {
+    const response = await route.fetch();
+    const body = (await response.text())
+      .replace('"isDisplayReady":true', '"isDisplayReady":false')
+      .replace(
+        '"hasRenditionFailed":false',
+        `"hasRenditionFailed":${hasFailed}`,
+      );
+    await route.fulfill({ response, body });
+  });
+}
+
 export const scenarios = [
   {
     name: 'photo',
@@ -70,7 +94,12 @@ export const scenarios = [
 
       await getButton(page, t('viewer:date.edit')).tap();
       await capture(page, 'viewer-date-editor');
+
+      await page.getByRole('textbox').fill('25:00');
+      await getButton(page, t('common:save')).tap();
+      await capture(page, 'viewer-date-editor-invalid');
       await getButton(page, t('common:close')).last().tap();
+      await getButton(page, t('selection:discard.confirm')).tap();
 
       await getButton(page, t('common:delete')).tap();
       await capture(page, 'viewer-delete');
@@ -107,7 +136,29 @@ export const scenarios = [
       server.faults.clear();
       await getButton(page, t('common:retry')).tap();
       await getButton(page, t('viewer:info.title')).tap();
-      await capture(page, 'viewer-info-few-facts');
+      await capture(page, 'viewer-info-minimal');
+
+      await getButton(page, t('viewer:date.edit')).tap();
+      await capture(page, 'viewer-date-editor-undated');
+    },
+  },
+  {
+    name: 'long-details',
+    async run({ server, openApp, capture, t }) {
+      const album = await server.findAlbum('mum', 'Coast 2023');
+      const path = `/albums/${album.id}/photos`;
+      const { photos } = await server.callApi('mum', 'GET', path);
+      const index = photos.findIndex(photo => photo.uploaderName !== 'Mum');
+      await server.callApi('mum', 'PATCH', `/photos/${photos[index].id}`, {
+        people: LONG_PEOPLE_NAMES,
+      });
+      const app = await openApp({ username: 'mum' });
+      const { page } = app;
+      await app.openAlbum('Coast 2023');
+      await openItem(app, index);
+      await getButton(page, t('viewer:info.title')).tap();
+      await app.scrollTo(getButton(page, t('viewer:info.removeFromAlbum')));
+      await capture(page, 'viewer-info-scrolled');
     },
   },
   {
@@ -141,15 +192,7 @@ export const scenarios = [
       server.faults.set({ kind: 'dropped', path: /\/(display|original)/ });
       const app = await openApp({ username: 'mum' });
       const { page } = app;
-      // The worker finishes a short video before any screen could show it.
-      await page.route(/\/photos(\?|\/[\w-]+$)/, async route => {
-        const response = await route.fetch();
-        const body = (await response.text()).replace(
-          '"isDisplayReady":true',
-          '"isDisplayReady":false',
-        );
-        await route.fulfill({ response, body });
-      });
+      await simulateMissingRendition(page, { hasFailed: false });
       await app.openAlbum('Clips');
       await openItem(app, 0);
       await page.getByText(t('viewer:video.processing')).waitFor();
@@ -158,6 +201,24 @@ export const scenarios = [
       await page.unrouteAll({ behavior: 'wait' });
       await page.getByText(t('viewer:video.failed')).waitFor();
       await capture(page, 'viewer-video-failed');
+
+      await app.setAirplaneMode(true);
+      await capture(page, 'viewer-video-offline');
+    },
+  },
+  {
+    name: 'video-conversion-failed',
+    library: 'empty',
+    async run({ server, openApp, capture, t }) {
+      await createVideoAlbum(server);
+      server.faults.set({ kind: 'dropped', path: '/original' });
+      const app = await openApp({ username: 'mum' });
+      const { page } = app;
+      await simulateMissingRendition(page, { hasFailed: true });
+      await app.openAlbum('Clips');
+      await openItem(app, 0);
+      await page.getByText(t('errors:messages.RENDITION_FAILED')).waitFor();
+      await capture(page, 'viewer-video-conversion-failed');
     },
   },
   {
@@ -192,6 +253,24 @@ export const scenarios = [
       await app.openAlbum('Present ideas');
       await getButton(app.page, t('album:slideshow')).tap();
       await capture(app.page, 'slideshow-one-photo');
+    },
+  },
+  {
+    name: 'slideshow-unavailable',
+    async run({ server, openApp, capture, t }) {
+      const path = /\/(display|thumbnail)/;
+      server.faults.set({ kind: 'slow', path, delayMs: 12_000 });
+      const app = await openApp({ username: 'mum' });
+      const { page } = app;
+      await app.openAlbum('The weekend when Grandpa');
+      await getButton(page, t('album:slideshow')).tap();
+      await capture(page, 'slideshow-loading-long-title', { isLoading: true });
+
+      await getButton(page, t('common:close')).tap();
+      await app.setAirplaneMode(true);
+      await getButton(page, t('album:slideshow')).tap();
+      await page.getByText(t('viewer:slideshow.failedTitle')).waitFor();
+      await capture(page, 'slideshow-failed', { isLoading: true });
     },
   },
 ];

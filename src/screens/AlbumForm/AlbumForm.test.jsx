@@ -99,7 +99,7 @@ describe('saving', () => {
     await renderForm();
     await typeText('Name', title);
     await pressButton('Save');
-    expect(await screen.findByText(expectedMessage)).toBeTruthy();
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('keeps the input after a failure', async () => {
@@ -218,7 +218,9 @@ describe('fields', () => {
     await pressControl('radio', 'Choose…');
     await pressButton('Done');
     await pressButton('Save');
-    expect(await screen.findByText(/^Choose at least one member/)).toBeTruthy();
+    expect(
+      await screen.findByText(/^Choose at least one member/),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -261,7 +263,7 @@ describe('journey', () => {
     await renderEditForm();
     await pressButton('Draw from photos');
     await pressButton('Replace');
-    expect(await screen.findByLabelText('Stop 1, Coimbra')).toBeTruthy();
+    expect(await screen.findByLabelText('Stop 1, Coimbra')).toBeOnTheScreen();
     expect(server.getRequests('PATCH /albums/:id')).toEqual([]);
   });
 
@@ -272,6 +274,6 @@ describe('journey', () => {
     await renderEditForm();
     await pressButton('Draw from photos');
     await screen.findByText(/don’t say where they were taken/);
-    expect(screen.getByLabelText('Stop 1, Lisbon')).toBeTruthy();
+    expect(screen.getByLabelText('Stop 1, Lisbon')).toBeOnTheScreen();
   });
 });

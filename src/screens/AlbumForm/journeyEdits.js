@@ -1,9 +1,9 @@
 import { getDistanceKm } from '@homeroll/common/journey/distance';
 
-// A new leg longer than this starts as a flight.
+// A new leg longer than this defaults to 'plane'.
 const FLIGHT_DISTANCE_KM = 1000;
 
-// `key` tells apart two visits to one place; albumSchema strips it.
+// `key` distinguishes two visits to one place; albumSchema strips it.
 function createStop({ name, country, lat, lon }, key) {
   return { key: String(key), name, country, lat, lon };
 }
@@ -21,11 +21,11 @@ function chooseLegMode({ stops, legModes }, from, to) {
   if (getDistanceKm(from, to) > FLIGHT_DISTANCE_KM) {
     return 'plane';
   }
-  const nearbyMode = legModes[fromIndex] ?? legModes.at(-1) ?? 'car';
-  return nearbyMode === 'plane' ? 'car' : nearbyMode;
+  const inheritedMode = legModes[fromIndex] ?? legModes.at(-1) ?? 'car';
+  return inheritedMode === 'plane' ? 'car' : inheritedMode;
 }
 
-/** Two stops that stay neighbours keep their mode; a new leg gets a guess. */
+/** Stops that remain adjacent keep their mode; a new leg gets a default. */
 function replaceStops(journey, stops) {
   return {
     stops,

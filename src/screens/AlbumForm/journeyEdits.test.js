@@ -32,7 +32,7 @@ test('removing a stop keeps the mode of the other legs', () => {
   expect(removeStop(JOURNEY, 0).legModes).toEqual(['train']);
 });
 
-test('stops that stay neighbours keep their mode after a move', () => {
+test('stops that remain adjacent keep their mode after a move', () => {
   expect(moveStop(moveStop(JOURNEY, 0, 2), 0, 1)).toMatchObject({
     stops: [PORTO, COIMBRA, LISBON],
     legModes: ['train', expect.any(String)],

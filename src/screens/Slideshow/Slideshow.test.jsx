@@ -60,22 +60,26 @@ function pauseSlideshow() {
   fireEvent.press(screen.getByRole('button', { name: 'Pause slideshow' }));
 }
 
-const [first, second, third] = [buildPhoto(), buildPhoto(), buildPhoto()];
+const [firstPhoto, secondPhoto, thirdPhoto] = [
+  buildPhoto(),
+  buildPhoto(),
+  buildPhoto(),
+];
 const video = buildPhoto({ kind: 'video' });
 
 test('shows each photo for five seconds', async () => {
-  await startSlideshow([first, second]);
+  await startSlideshow([firstPhoto, secondPhoto]);
   await finishLoading();
 
   advanceTime(SLIDE_DURATION_MS - 1000);
-  expect(getShownUri()).toContain(first.displayUrl);
+  expect(getShownUri()).toContain(firstPhoto.displayUrl);
 
   advanceTime(1000);
-  expect(getShownUri()).toContain(second.displayUrl);
+  expect(getShownUri()).toContain(secondPhoto.displayUrl);
 });
 
 test('fades to the next photo in 800 ms', async () => {
-  await startSlideshow([first, second]);
+  await startSlideshow([firstPhoto, secondPhoto]);
   await showNextSlide();
   const getOpacity = () =>
     getAnimatedStyle(screen.getAllByTestId('shown-slide').at(-1)).opacity;
@@ -88,53 +92,53 @@ test('fades to the next photo in 800 ms', async () => {
 });
 
 test('waits for the next photo to load', async () => {
-  await startSlideshow([first, second]);
+  await startSlideshow([firstPhoto, secondPhoto]);
 
   advanceTime(3 * SLIDE_DURATION_MS);
-  expect(getShownUri()).toContain(first.displayUrl);
+  expect(getShownUri()).toContain(firstPhoto.displayUrl);
 
   await finishLoading();
-  expect(getShownUri()).toContain(second.displayUrl);
+  expect(getShownUri()).toContain(secondPhoto.displayUrl);
 });
 
 test('skips videos, also when they fill a page', async () => {
-  await startSlideshow([first], [video], [second]);
+  await startSlideshow([firstPhoto], [video], [secondPhoto]);
 
   await showNextSlide();
 
-  expect(getShownUri()).toContain(second.displayUrl);
+  expect(getShownUri()).toContain(secondPhoto.displayUrl);
 });
 
 test('starts again after the last photo', async () => {
-  await startSlideshow([first, second]);
+  await startSlideshow([firstPhoto, secondPhoto]);
 
   await showNextSlide();
   await showNextSlide();
 
-  expect(getShownUri()).toContain(first.displayUrl);
+  expect(getShownUri()).toContain(firstPhoto.displayUrl);
 });
 
 test('falls back to the thumbnail', async () => {
-  await renderSlideshow([first]);
+  await renderSlideshow([firstPhoto]);
 
   await finishLoading('error');
   await finishLoading();
 
-  expect(getShownUri()).toContain(first.thumbUrl);
+  expect(getShownUri()).toContain(firstPhoto.thumbUrl);
 });
 
 test('skips a photo whose thumbnail fails too', async () => {
-  await startSlideshow([first, second, third]);
+  await startSlideshow([firstPhoto, secondPhoto, thirdPhoto]);
 
   await finishLoading('error');
   await finishLoading('error');
   await showNextSlide();
 
-  expect(getShownUri()).toContain(third.displayUrl);
+  expect(getShownUri()).toContain(thirdPhoto.displayUrl);
 });
 
 test('offers to retry when no photo loads', async () => {
-  await renderSlideshow([first]);
+  await renderSlideshow([firstPhoto]);
 
   await finishLoading('error');
   await finishLoading('error');
@@ -143,16 +147,17 @@ test('offers to retry when no photo loads', async () => {
 });
 
 test('stays on the photo while paused', async () => {
-  await startSlideshow([first, second]);
+  await startSlideshow([firstPhoto, secondPhoto]);
 
   pauseSlideshow();
   await showNextSlide();
 
-  expect(getShownUri()).toContain(first.displayUrl);
+  expect(getShownUri()).toContain(firstPhoto.displayUrl);
 });
 
 test('keeps the screen awake until it is paused', async () => {
-  const { keepAwake } = (await startSlideshow([first, second])).platform;
+  const { keepAwake } = (await startSlideshow([firstPhoto, secondPhoto]))
+    .platform;
   expect(keepAwake.activate).toHaveBeenCalledTimes(1);
   expect(keepAwake.deactivate).not.toHaveBeenCalled();
 
@@ -161,8 +166,8 @@ test('keeps the screen awake until it is paused', async () => {
   expect(keepAwake.deactivate).toHaveBeenCalledTimes(1);
 });
 
-test('shows the only photo of an album as a still', async () => {
-  await startSlideshow([first, video]);
+test('shows the only photo of an album without advancing', async () => {
+  await startSlideshow([firstPhoto, video]);
 
   expect(screen.getByText('The only photo in this album')).toBeOnTheScreen();
   expect(screen.queryByTestId('loading-slide')).toBeNull();

@@ -26,7 +26,7 @@ export function SlideshowPlayer({ title, photos, photosQuery, onClose }) {
   const slides = useSlides({ photos, isPaused, canRestart: isListComplete });
   const { previous, current, next } = slides;
   const hasFailed = !current && !next && isListComplete;
-  const isStill = photos.length === 1 && isListComplete;
+  const isSinglePhoto = photos.length === 1 && isListComplete;
   const clearFailures = useEffectEvent(slides.clearFailures);
 
   useNextPagePrefetch(photosQuery, slides.remainingCount);
@@ -43,7 +43,7 @@ export function SlideshowPlayer({ title, photos, photosQuery, onClose }) {
   }
 
   function getHint() {
-    if (isStill) {
+    if (isSinglePhoto) {
       return t('slideshow.onePhoto');
     }
     return isPaused ? t('slideshow.tapToResume') : t('slideshow.tapToPause');
@@ -70,9 +70,9 @@ export function SlideshowPlayer({ title, photos, photosQuery, onClose }) {
       <Pressable
         role="button"
         aria-label={isPaused ? t('slideshow.resume') : t('slideshow.pause')}
-        disabled={isStill}
+        disabled={isSinglePhoto}
         onPress={() => setIsPaused(!isPaused)}
-        style={styles.stage}
+        style={styles.slideArea}
       >
         {!current && <Spinner />}
         {[previous, current, next].filter(Boolean).map(slide => (
@@ -91,7 +91,7 @@ export function SlideshowPlayer({ title, photos, photosQuery, onClose }) {
         hint={getHint()}
         isPaused={isPaused}
         // The first slide shows how to pause and where to close.
-        isVisible={isPaused || isStill || !previous}
+        isVisible={isPaused || isSinglePhoto || !previous}
         onClose={onClose}
       />
     </View>

@@ -2,5 +2,5 @@ import { createStyleHook } from '@/theme';
 
 export const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.viewerBackground },
-  stage: { flex: 1, justifyContent: 'center' },
+  slideArea: { flex: 1, justifyContent: 'center' },
 }));

@@ -19,7 +19,7 @@ import { useCurrentIndex } from './useCurrentIndex';
 import { useInfoSheet } from './useInfoSheet';
 import { useViewerLayout } from './useViewerLayout';
 
-// The pull distances at which the backdrop and the controls are transparent.
+// The values of dismissDistance at which the backdrop and the controls are transparent.
 const BACKDROP_FADE_DISTANCE = 400;
 const CONTROLS_FADE_DISTANCE = 60;
 
@@ -43,7 +43,7 @@ export function PhotoBrowser({
   const { layout, onToolbarLayout } = useViewerLayout();
   const infoSheet = useInfoSheet(layout.sheetTravel);
   const actions = usePhotoActions({ album });
-  const pullDistance = useSharedValue(0);
+  const dismissDistance = useSharedValue(0);
   const [isImmersive, setIsImmersive] = useState(false);
   const [editedPhoto, setEditedPhoto] = useState(null);
   useNextPagePrefetch(photosQuery, photos.length - 1 - index);
@@ -55,10 +55,10 @@ export function PhotoBrowser({
     !isImmersive || infoSheet.isOpen || photo.kind === 'video';
 
   const backdropStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(1 - pullDistance.get() / BACKDROP_FADE_DISTANCE, 0),
+    opacity: Math.max(1 - dismissDistance.get() / BACKDROP_FADE_DISTANCE, 0),
   }));
   const controlsStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(1 - pullDistance.get() / CONTROLS_FADE_DISTANCE, 0),
+    opacity: Math.max(1 - dismissDistance.get() / CONTROLS_FADE_DISTANCE, 0),
   }));
 
   function handleTap() {
@@ -66,15 +66,26 @@ export function PhotoBrowser({
     infoSheet.setOpen(false);
   }
 
+  function handleAccessibilityEscape() {
+    if (infoSheet.isOpen) {
+      infoSheet.setOpen(false);
+    } else {
+      onClose();
+    }
+  }
+
   return (
-    <View onAccessibilityEscape={onClose} style={styles.screen}>
+    <View
+      onAccessibilityEscape={handleAccessibilityEscape}
+      style={styles.screen}
+    >
       <Animated.View style={[styles.backdrop, backdropStyle]} />
       <Pager
         photos={photos}
         index={index}
         layout={layout}
         infoSheet={infoSheet}
-        pullDistance={pullDistance}
+        dismissDistance={dismissDistance}
         onIndexChange={setIndex}
         onTap={handleTap}
         onClose={onClose}

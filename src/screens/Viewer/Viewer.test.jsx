@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createErrorResponse, stubApi } from '../../../test/jest/apiStub';
 import {
   buildPhoto,
@@ -163,6 +164,18 @@ describe('failures', () => {
     fireEvent(findImages('/display')[0], 'error');
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
+  });
+
+  test('announces a photo that failed to load', async () => {
+    await renderViewer({ photos: buildPhotos(1) });
+
+    fireEvent(findImages('/display')[0], 'error');
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        'Couldn’t load the full photo',
+      ),
+    );
   });
 
   test.each(['Share', 'Save original', 'Delete'])(

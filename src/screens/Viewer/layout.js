@@ -16,7 +16,7 @@ function createRect(left, top, right, bottom) {
 
 /**
  * Divides the window. `sheetTravel` is the distance between the closed and the
- * open info sheet. A photo fills `windowRect`, a video fills `clearRect`, which
+ * open info sheet. A photo fills `windowRect`, a video fills `unobstructedRect`, which
  * no control covers, and both move to `besideSheetRect` while the sheet is open.
  */
 export function computeLayout({ width, height, insets, toolbarHeight }) {
@@ -32,7 +32,7 @@ export function computeLayout({ width, height, insets, toolbarHeight }) {
       sheetSize: panelWidth + insets.right,
       sheetTravel: panelWidth,
       windowRect,
-      clearRect: createRect(
+      unobstructedRect: createRect(
         insets.left + HANDLE_SIZE,
         toolbarHeight,
         right - HANDLE_SIZE,
@@ -54,7 +54,7 @@ export function computeLayout({ width, height, insets, toolbarHeight }) {
     sheetSize,
     sheetTravel: sheetSize - HANDLE_SIZE - insets.bottom,
     windowRect,
-    clearRect: createRect(0, toolbarHeight, width, bottom - HANDLE_SIZE),
+    unobstructedRect: createRect(0, toolbarHeight, width, bottom - HANDLE_SIZE),
     besideSheetRect: createRect(
       0,
       toolbarHeight,

@@ -1,7 +1,7 @@
 import { ANIMATION_DURATION_MS } from '@homeroll/common/designTokens';
 import { Easing } from 'react-native-reanimated';
 
-// A release is judged by where the finger would be after this much more time.
+// The time for which a drag is extrapolated at its release velocity.
 const PROJECTION_SEC = 0.15;
 
 /** The distance that decides between a tap, a horizontal and a vertical drag. */

@@ -9,7 +9,12 @@ export function ModeBadge({ mode, style }) {
 
   return (
     <View style={[styles.badge, style]}>
-      <Icon icon={ICONS_BY_MODE[mode]} size={15} color="background" />
+      <Icon
+        icon={ICONS_BY_MODE[mode]}
+        size={15}
+        maxFontScale={1}
+        color="background"
+      />
     </View>
   );
 }

@@ -10,14 +10,14 @@ import { useIsOffline, useStores } from '@/store';
 import { RouteMap } from '../RouteMap/RouteMap';
 import { AlbumMapSkeleton } from './AlbumMapSkeleton';
 import { describeMap, formatJourneySummary } from './describeJourney';
-import { JourneyInvitation } from './JourneyInvitation';
+import { AddJourneyPrompt } from './AddJourneyPrompt';
 import { useStyles } from './styles';
 import { useAlbumRoute } from './useAlbumRoute';
 import { useMapHeight } from './useMapHeight';
 
 const MAX_SUMMARY_FONT_SCALE = 1.2;
 
-// The expand icon, the summary or the button in its place, and the attribution.
+// The expand icon, the summary or the Add button, and the attribution.
 function getObstacles({ width, height }) {
   return [
     { x: width - 31, y: 31, width: 42, height: 42 },
@@ -26,7 +26,7 @@ function getObstacles({ width, height }) {
   ];
 }
 
-/** The top of an album: its map, or the owner's invitation to add a journey. */
+/** The top of an album: its map, or a prompt for its owner to add a journey. */
 export function AlbumMap({ album, style }) {
   const { t } = useTranslation('journey');
   const styles = useStyles();
@@ -47,7 +47,7 @@ export function AlbumMap({ album, style }) {
 
   if (!route) {
     return canAddJourney ? (
-      <JourneyInvitation
+      <AddJourneyPrompt
         onPress={openForm}
         isDisabled={isOffline}
         style={style}
@@ -74,7 +74,7 @@ export function AlbumMap({ album, style }) {
               style={[styles.grow, { height }]}
             />
             <View style={[styles.expand, pressed && styles.pressed]}>
-              <Icon icon={Maximize} size={18} />
+              <Icon icon={Maximize} size={18} maxFontScale={1} />
             </View>
             {summary !== '' && (
               <View style={styles.summary}>

@@ -14,7 +14,7 @@ export function formatJourneySummary(t, { stops, legs }) {
   return `${t('legCount', { count: legs.length })} · ${distance}`;
 }
 
-/** Returns what a screen reader says in place of the map. */
+/** Returns the accessibility label of the map. */
 export function describeMap(t, album, route) {
   const names = route.stops
     .map(stop => stop.name)

@@ -37,7 +37,7 @@ export const useStyles = createStyleHook(
       bottom: spacing.large,
       maxWidth: '90%',
     },
-    invitation: {
+    prompt: {
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
@@ -45,7 +45,7 @@ export const useStyles = createStyleHook(
       padding: spacing.large,
       backgroundColor: colors.mapWater,
     },
-    invitationTexts: {
+    promptTexts: {
       flexShrink: 1,
       alignItems: 'flex-start',
       gap: spacing.small,

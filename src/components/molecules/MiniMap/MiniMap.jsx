@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RouteMap } from '../RouteMap/RouteMap';
 import { useStyles } from './styles';
 
-/** A small, still map with one pin. */
+/** A small, non-interactive map with one pin. */
 export function MiniMap({ lat, lon, accessibilityLabel, style }) {
   const styles = useStyles();
   const route = useMemo(() => buildPlacesRoute([{ lat, lon }]), [lat, lon]);

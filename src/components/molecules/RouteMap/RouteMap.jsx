@@ -59,7 +59,7 @@ export function RouteMap({
     <View
       testID="route-map"
       onLayout={handleLayout}
-      style={[styles.map, !isInteractive && styles.inert, style]}
+      style={[styles.map, !isInteractive && styles.nonInteractive, style]}
     >
       {size && (
         <MeasuredRouteMap

@@ -2,7 +2,7 @@ import { createStyleHook } from '@/theme';
 
 export const useStyles = createStyleHook(({ colors, spacing }) => ({
   map: { overflow: 'hidden', backgroundColor: colors.mapWater },
-  inert: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   attribution: {
     position: 'absolute',
     right: 0,

@@ -21,20 +21,20 @@ function getCamera(route, fittedCamera, focus) {
 export function useRouteView(route, { size, getObstacles, focus }) {
   const [currentZoom, setCurrentZoom] = useState(null);
 
-  const fitted = useMemo(
+  const fittedView = useMemo(
     () => fitRoute(route, { ...size, obstacles: getObstacles?.(size) }),
     [route, size, getObstacles],
   );
   const camera = useMemo(
-    () => getCamera(route, fitted.camera, focus),
-    [route, fitted, focus],
+    () => getCamera(route, fittedView.camera, focus),
+    [route, fittedView, focus],
   );
   const markers = useMemo(() => {
-    const zoom = currentZoom ?? fitted.camera.zoom;
-    return Math.abs(zoom - fitted.camera.zoom) < ZOOM_TOLERANCE
-      ? fitted.markers
+    const zoom = currentZoom ?? fittedView.camera.zoom;
+    return Math.abs(zoom - fittedView.camera.zoom) < ZOOM_TOLERANCE
+      ? fittedView.markers
       : layoutMarkers(route, { zoom });
-  }, [route, fitted, currentZoom]);
+  }, [route, fittedView, currentZoom]);
 
   return { camera, markers, setCurrentZoom };
 }

@@ -1,5 +1,7 @@
 import { createStyleHook } from '@/theme';
 
+export const BAR_HEIGHT = 56;
+
 export const useStyles = createStyleHook(
   ({ colors, spacing, minTouchSize }) => ({
     bar: {
@@ -14,13 +16,13 @@ export const useStyles = createStyleHook(
     footer: { backgroundColor: colors.viewerBackground },
     hidden: { pointerEvents: 'none' },
     row: {
-      minHeight: 56,
+      minHeight: BAR_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
       paddingHorizontal: spacing.tiny,
     },
     // Both sides get the width of the actions as their flexBasis, which centres
-    // the title. Only the close button's side gives way when space runs out.
+    // the title. Only the close button's side shrinks when the row overflows.
     side: { flexGrow: 1, flexDirection: 'row' },
     closeSide: { flexShrink: 1, minWidth: minTouchSize },
     actionSide: { justifyContent: 'flex-end' },

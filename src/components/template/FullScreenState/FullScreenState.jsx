@@ -11,7 +11,7 @@ export function FullScreenState({ onClose, children }) {
 
   return (
     <ThemeProvider scheme="dark">
-      <View style={styles.screen}>
+      <View onAccessibilityEscape={onClose} style={styles.screen}>
         <SafeAreaView style={styles.content}>
           {children || <Spinner />}
         </SafeAreaView>

@@ -10,7 +10,11 @@ import {
 import { useStores } from '@/store';
 import { getErrorMessage } from '@/utils/errors';
 import { getPhotoPermissions } from '@/utils/photoPermissions';
-import { useConfirm, useToast } from '../OverlayProvider/OverlayProvider';
+import {
+  useConfirm,
+  useErrorToast,
+  useToast,
+} from '../OverlayProvider/OverlayProvider';
 import { AlbumChooser } from './AlbumChooser';
 import {
   buildDeleteConfirmation,
@@ -31,6 +35,7 @@ export function usePhotoActions({ album, onComplete }) {
   const { userId } = useStores().session;
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { saveOriginals, progressSheet } = useSavePhotos();
   const addMutation = useAddPhotosToAlbumMutation();
   const deleteMutation = useDeletePhotosMutation();
@@ -49,7 +54,7 @@ export function usePhotoActions({ album, onComplete }) {
         reportResult({ actionName, ...result });
       }
     } catch (error) {
-      showToast(getErrorMessage(t, error), { isError: true });
+      showErrorToast(error);
     }
     setPendingActionName(null);
   }

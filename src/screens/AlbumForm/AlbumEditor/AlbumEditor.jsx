@@ -27,7 +27,7 @@ import { PlaceField } from '../PlaceField/PlaceField';
 import { useDiscardConfirmation } from '../useDiscardConfirmation';
 import { useStyles } from './styles';
 
-// The title beside the longest translation of Save, at the default text size.
+// Fits the title and the longest translation of Save at fontScale 1.
 const SAVE_LABEL_MIN_WIDTH = 360;
 
 /** Edits `album`, or creates one without it. */
@@ -40,9 +40,9 @@ export function AlbumEditor({ album }) {
   const isSaveLabelHidden = width < SAVE_LABEL_MIN_WIDTH * fontScale;
   const scrollRef = useAnimatedRef();
   const isNew = album === undefined;
-  const createAlbum = useCreateAlbumMutation();
-  const updateAlbum = useUpdateAlbumMutation(album?.id);
-  const mutation = isNew ? createAlbum : updateAlbum;
+  const createMutation = useCreateAlbumMutation();
+  const updateMutation = useUpdateAlbumMutation(album?.id);
+  const mutation = isNew ? createMutation : updateMutation;
   const savedAlbumId = mutation.data?.id;
   const [initialValues] = useState(() => getFormValues(album));
   const form = useForm({

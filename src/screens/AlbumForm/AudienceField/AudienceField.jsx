@@ -49,11 +49,11 @@ export function AudienceField() {
   const { t } = useTranslation('albumForm');
   const [audience, memberIds] = useWatch({ name: ['audience', 'memberIds'] });
   const setFields = useSetFields();
-  const [isPicking, setIsPicking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function setAudience(newAudience) {
     setFields({ audience: newAudience });
-    setIsPicking(newAudience === 'members');
+    setIsSheetOpen(newAudience === 'members');
   }
 
   return (
@@ -70,14 +70,14 @@ export function AudienceField() {
         />
       </Field>
       {audience === 'members' && (
-        <MembersField onPress={() => setIsPicking(true)} />
+        <MembersField onPress={() => setIsSheetOpen(true)} />
       )}
       <SheetPresence>
-        {isPicking && (
+        {isSheetOpen && (
           <MemberSheet
             memberIds={memberIds}
             onChange={newMemberIds => setFields({ memberIds: newMemberIds })}
-            onClose={() => setIsPicking(false)}
+            onClose={() => setIsSheetOpen(false)}
           />
         )}
       </SheetPresence>

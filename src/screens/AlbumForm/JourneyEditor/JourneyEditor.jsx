@@ -24,16 +24,21 @@ export function JourneyEditor({ album, scrollRef }) {
   const { stops, legModes } = journey;
   const isFull = stops.length >= MAX_JOURNEY_STOPS;
 
+  function announcePosition({ name }, index) {
+    AccessibilityInfo.announceForAccessibility(
+      t('journey.position', { name, number: index + 1 }),
+    );
+  }
+
   function handleSelectPlace(place) {
     onChange(addStop(journey, place));
     setIsSearching(false);
+    announcePosition(place, stops.length);
   }
 
   function handleMove(fromIndex, toIndex) {
     onChange(moveStop(journey, fromIndex, toIndex));
-    AccessibilityInfo.announceForAccessibility(
-      t('journey.moved', { name: stops[fromIndex].name, number: toIndex + 1 }),
-    );
+    announcePosition(stops[fromIndex], toIndex);
   }
 
   function renderStop({ item: stop, index }) {

@@ -1,10 +1,9 @@
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/atoms';
-import { useConfirm, useToast } from '@/components/template';
+import { useConfirm, useErrorToast, useToast } from '@/components/template';
 import { useJourneySuggestionQuery } from '@/services';
 import { useIsOffline } from '@/store';
-import { getErrorMessage } from '@/utils/errors';
 import { createJourney } from '../journeyEdits';
 
 /** Fills the editor with the server's suggestion; only Save stores it. */
@@ -12,6 +11,7 @@ export function SuggestionChip({ albumId, hasStops, onChange }) {
   const { t } = useTranslation('albumForm');
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const isOffline = useIsOffline();
   const suggestionQuery = useJourneySuggestionQuery(albumId, {
     enabled: false,
@@ -28,7 +28,7 @@ export function SuggestionChip({ albumId, hasStops, onChange }) {
   async function suggestJourney() {
     const { data: suggestion, error } = await suggestionQuery.refetch();
     if (error) {
-      showToast(getErrorMessage(t, error), { isError: true });
+      showErrorToast(error);
     } else if (suggestion.stops.length === 0) {
       showToast(t('suggestion.empty'), { isError: true });
     } else if (!hasStops || (await confirmReplacement())) {

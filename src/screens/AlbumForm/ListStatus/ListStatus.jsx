@@ -4,16 +4,18 @@ import { View } from 'react-native';
 import { Button, Text } from '@/components/atoms';
 import { ErrorMessage, ListSkeleton } from '@/components/molecules';
 import { getErrorMessage } from '@/utils/errors';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useStyles } from './styles';
 
 /** Replaces a sheet's rows with `message`, or the state of a `query` without data. */
 export function ListStatus({ message, query }) {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  useAnnouncement(message);
 
   if (message) {
     return (
-      <Text color="textMuted" aria-live="polite" style={styles.status}>
+      <Text color="textMuted" style={styles.status}>
         {message}
       </Text>
     );

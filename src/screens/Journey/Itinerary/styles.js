@@ -16,7 +16,7 @@ export const useStyles = createStyleHook(
       },
       selected: { backgroundColor: colors.surface },
       text: { flex: 1 },
-      // Reaches into the rows above and below, to touch their pins.
+      // The negative margin extends the connector to the adjacent pins.
       leg: {
         zIndex: 1,
         flexDirection: 'row',

@@ -3,7 +3,7 @@ import { createStyleHook } from '@/theme';
 export const useStyles = createStyleHook(({ colors, borderWidths }) => ({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  // A map that a safe area keeps from the screen's edge ends in a rule.
+  // An edge of the map that borders a safe-area inset gets a border.
   leftEdge: { borderLeftWidth: borderWidths.heavy, borderColor: colors.border },
   bottomEdge: {
     borderBottomWidth: borderWidths.heavy,

@@ -6,14 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms';
 import {
   DateField,
-  ErrorMessage,
+  FormTextField,
+  RequestErrorMessage,
   Sheet,
-  TextField,
 } from '@/components/molecules';
 import { useConfirmedClose, useToast } from '@/components/template';
 import { useUpdateTakenAtMutation } from '@/services';
 import { useIsOffline } from '@/store';
-import { getErrorMessage } from '@/utils/errors';
 import { buildTakenAt, dateFormSchema, getFormValues } from './takenAt';
 
 const MINIMUM_DATE = new Date(MIN_YEAR, 0, 1);
@@ -62,7 +61,7 @@ export function DateEditor({ photo, onClose }) {
       }
     >
       {takenAtMutation.error && (
-        <ErrorMessage message={getErrorMessage(t, takenAtMutation.error)} />
+        <RequestErrorMessage error={takenAtMutation.error} />
       )}
       <Controller
         control={control}
@@ -79,24 +78,17 @@ export function DateEditor({ photo, onClose }) {
         )}
       />
       {hasDate && (
-        <Controller
+        <FormTextField
           control={control}
           name="time"
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              label={t('date.timeLabel')}
-              icon={Clock}
-              hint={t('date.timeHint')}
-              error={fieldState.error && t('date.timeInvalid')}
-              value={field.value}
-              onChangeText={field.onChange}
-              keyboardType="numbers-and-punctuation"
-              autoCorrect={false}
-              returnKeyType="done"
-              onSubmitEditing={saveDate}
-            />
-          )}
+          label={t('date.timeLabel')}
+          icon={Clock}
+          hint={t('date.timeHint')}
+          invalidMessage={t('date.timeInvalid')}
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={saveDate}
         />
       )}
     </Sheet>

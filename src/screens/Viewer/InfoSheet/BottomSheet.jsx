@@ -9,8 +9,8 @@ import { useFadeStyle } from '@/theme';
 import { ACTIVE_OFFSETS } from '../snapping';
 import { useStyles } from './styles';
 
-// The caption gives way to the details within this part of the sheet's travel.
-const CAPTION_PROGRESS = 0.1;
+// The sheet progress at which the caption has faded out.
+const CAPTION_FADE_PROGRESS = 0.1;
 const MAX_CAPTION_FONT_SCALE = 1.3;
 
 export function BottomSheet({
@@ -32,10 +32,10 @@ export function BottomSheet({
     transform: [{ translateY: (1 - progress.get()) * sheetTravel }],
   }));
   const captionStyle = useAnimatedStyle(() => ({
-    opacity: Math.max(1 - progress.get() / CAPTION_PROGRESS, 0),
+    opacity: Math.max(1 - progress.get() / CAPTION_FADE_PROGRESS, 0),
   }));
   const detailsStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(progress.get() / (2 * CAPTION_PROGRESS), 1),
+    opacity: Math.min(progress.get() / (2 * CAPTION_FADE_PROGRESS), 1),
   }));
 
   return (
@@ -58,7 +58,7 @@ export function BottomSheet({
           </Animated.View>
           <Animated.View style={[styles.details, detailsStyle]}>
             <ScrollView
-              // Details that fit leave every drag to the sheet.
+              // A disabled ScrollView lets the sheet's pan gesture activate.
               scrollEnabled={contentHeight > viewportHeight}
               onContentSizeChange={(_width, height) => setContentHeight(height)}
               onLayout={({ nativeEvent }) =>

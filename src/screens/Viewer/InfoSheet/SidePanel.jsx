@@ -9,8 +9,8 @@ import { Icon } from '@/components/atoms';
 import { ACTIVE_OFFSETS } from '../snapping';
 import { useStyles } from './styles';
 
-// The closed panel would show beside a notch, so it fades in over this part of
-// its travel.
+// The sheet progress at which the panel is opaque. The closed panel overlaps
+// the right safe-area inset, so it must be transparent.
 const FADE_PROGRESS = 0.1;
 
 export function SidePanel({
@@ -54,6 +54,7 @@ export function SidePanel({
             >
               <Icon
                 icon={isOpen ? ChevronRight : Info}
+                maxFontScale={1}
                 color={isDimmed ? 'viewerText' : 'text'}
               />
             </View>

@@ -40,7 +40,7 @@ export const useStyles = createStyleHook(
       alignItems: 'center',
       paddingTop: spacing.medium,
     },
-    // Leaves the button beside the date uncovered.
+    // The side margins keep the date's edit button tappable.
     openHandle: { left: 72, right: 72, height: minTouchSize },
     grabber: { width: 44, height: 4, backgroundColor: colors.text },
     dimmedGrabber: { backgroundColor: colors.viewerText },

@@ -5,11 +5,11 @@ import Animated, {
 import { computeTransform } from '../layout';
 import { useStyles } from './styles';
 
-const PULLED_SCALE = 0.6;
+const DISMISSED_SCALE = 0.6;
 
 /**
  * Lays `children` out in `rect`, and moves them with the pager, the info sheet
- * and the pull that closes the Viewer.
+ * and the drag that dismisses the Viewer.
  */
 export function Page({
   photo,
@@ -20,7 +20,7 @@ export function Page({
   pageStride,
   position,
   sheetProgress,
-  pullDistance,
+  dismissDistance,
   children,
 }) {
   const styles = useStyles();
@@ -33,13 +33,13 @@ export function Page({
 
   const contentStyle = useAnimatedStyle(() => {
     const progress = sheetProgress.get();
-    const distance = pullDistance.get();
+    const distance = dismissDistance.get();
     return {
       transform: [
         { translateX: x * progress },
         { translateY: y * progress + distance },
         { scale: interpolate(progress, [0, 1], [1, scale]) },
-        { scale: interpolate(distance, [0, height], [1, PULLED_SCALE]) },
+        { scale: interpolate(distance, [0, height], [1, DISMISSED_SCALE]) },
       ],
     };
   });

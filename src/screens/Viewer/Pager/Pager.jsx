@@ -22,7 +22,7 @@ export function Pager({
   index,
   layout,
   infoSheet,
-  pullDistance,
+  dismissDistance,
   onIndexChange,
   onTap,
   onClose,
@@ -41,15 +41,15 @@ export function Pager({
 
   const seekArea =
     photos[index].kind === 'video' && !infoSheet.isOpen
-      ? computeSeekArea(photos[index], layout.clearRect)
+      ? computeSeekArea(photos[index], layout.unobstructedRect)
       : null;
 
-  const verticalDrag = useVerticalDrag({
+  const verticalPan = useVerticalDrag({
     infoSheet,
-    pullDistance,
+    dismissDistance,
     onClose,
   }).enabled(!isZoomed);
-  const horizontalDrag = Gesture.Pan()
+  const horizontalPan = Gesture.Pan()
     .enabled(!isZoomed)
     .maxPointers(1)
     .activeOffsetX(ACTIVE_OFFSETS)
@@ -75,7 +75,7 @@ export function Pager({
     const photo = photos[pageIndex];
     const isActive = pageIndex === index;
     const isVideo = photo.kind === 'video';
-    const rect = isVideo ? layout.clearRect : layout.windowRect;
+    const rect = isVideo ? layout.unobstructedRect : layout.windowRect;
     return (
       <Page
         key={photo.id}
@@ -87,7 +87,7 @@ export function Pager({
         pageStride={pageStride}
         position={position}
         sheetProgress={infoSheet.progress}
-        pullDistance={pullDistance}
+        dismissDistance={dismissDistance}
       >
         {isVideo ? (
           <VideoPage photo={photo} rect={rect} isActive={isActive} />
@@ -107,7 +107,7 @@ export function Pager({
   }
 
   return (
-    <GestureDetector gesture={Gesture.Race(horizontalDrag, verticalDrag)}>
+    <GestureDetector gesture={Gesture.Race(horizontalPan, verticalPan)}>
       <View collapsable={false} style={styles.pager}>
         {[index - 1, index, index + 1]
           .filter(pageIndex => photos[pageIndex])

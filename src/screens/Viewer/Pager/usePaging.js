@@ -41,9 +41,10 @@ export function usePaging({ index, pageCount, pageStride, onIndexChange }) {
 
   function updateDrag(translationX) {
     'worklet';
-    const dragged = startPosition.get() - translationX / pageStride;
-    const bounded = clamp(dragged, 0, lastIndex);
-    position.set(bounded + (dragged - bounded) * OVERSCROLL_RESISTANCE);
+    const draggedPosition = startPosition.get() - translationX / pageStride;
+    const clampedPosition = clamp(draggedPosition, 0, lastIndex);
+    const overscroll = draggedPosition - clampedPosition;
+    position.set(clampedPosition + overscroll * OVERSCROLL_RESISTANCE);
   }
 
   function endDrag(velocityX) {

@@ -3,38 +3,38 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { ACTIVE_OFFSETS, projectRelease, SNAP_TIMING } from '../snapping';
 
-const CLOSE_DISTANCE = 140;
+const MIN_DISMISS_DISTANCE = 140;
 
 /**
- * Returns the gesture that moves the info sheet, or pulls the Viewer down to
- * close it when the drag starts with the sheet closed.
+ * Returns the gesture that moves the info sheet. A downward drag that starts
+ * with the sheet closed sets `dismissDistance` instead, and can close the Viewer.
  */
-export function useVerticalDrag({ infoSheet, pullDistance, onClose }) {
+export function useVerticalDrag({ infoSheet, dismissDistance, onClose }) {
   const { progress, startDrag, updateDrag, endDrag } = infoSheet;
-  const canPull = useSharedValue(false);
+  const canDismiss = useSharedValue(false);
 
   return Gesture.Pan()
     .maxPointers(1)
     .activeOffsetY(ACTIVE_OFFSETS)
     .onStart(() => {
-      canPull.set(progress.get() === 0);
+      canDismiss.set(progress.get() === 0);
       startDrag();
     })
     .onUpdate(({ translationY }) => {
       updateDrag(translationY);
-      pullDistance.set(canPull.get() ? Math.max(translationY, 0) : 0);
+      dismissDistance.set(canDismiss.get() ? Math.max(translationY, 0) : 0);
     })
     .onEnd(({ velocityY }, isSuccessful) => {
-      const distance = pullDistance.get();
+      const distance = dismissDistance.get();
       if (distance === 0) {
         endDrag(velocityY);
       } else if (
         isSuccessful &&
-        projectRelease(distance, velocityY) > CLOSE_DISTANCE
+        projectRelease(distance, velocityY) > MIN_DISMISS_DISTANCE
       ) {
         scheduleOnRN(onClose);
       } else {
-        pullDistance.set(withTiming(0, SNAP_TIMING));
+        dismissDistance.set(withTiming(0, SNAP_TIMING));
       }
     });
 }

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/atoms';
 import { ListRow } from '@/components/molecules';
-import { useToast } from '@/components/template';
+import { useErrorToast, useToast } from '@/components/template';
 import { useUpdateAlbumMutation } from '@/services';
 import { useIsOffline, useStores } from '@/store';
-import { getErrorMessage } from '@/utils/errors';
 import { useStyles } from './styles';
 
 /** `album` is undefined when the Viewer shows search results. */
@@ -16,6 +15,7 @@ export function AlbumActions({ photo, album, actions }) {
   const { t } = useTranslation('viewer');
   const styles = useStyles();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const isOffline = useIsOffline();
   const { userId } = useStores().session;
   const albumMutation = useUpdateAlbumMutation(album?.id);
@@ -27,7 +27,7 @@ export function AlbumActions({ photo, album, actions }) {
       await albumMutation.mutateAsync({ coverPhotoIds: [photo.id] });
       showToast(t('cover.saved'));
     } catch (error) {
-      showToast(getErrorMessage(t, error), { isError: true });
+      showErrorToast(error);
     }
   }
 

@@ -10,7 +10,7 @@ import { MiniMap } from '@/components/molecules/MiniMap/MiniMap';
 import { useIsOffline, useStores } from '@/store';
 import { useFormatters } from '@/utils/useFormatters';
 import { AlbumActions } from './AlbumActions';
-import { FactRow } from './FactRow';
+import { MetadataRow } from './MetadataRow';
 import { PeopleRow } from './PeopleRow';
 import { useStyles } from './styles';
 
@@ -53,7 +53,7 @@ export function PhotoDetails({ photo, album, actions, onEditDate, onSearch }) {
         )}
       </View>
       {placeName && (
-        <FactRow
+        <MetadataRow
           icon={MapPin}
           text={place}
           accessibilityLabel={t('info.searchFor', { value: place })}
@@ -69,7 +69,7 @@ export function PhotoDetails({ photo, album, actions, onEditDate, onSearch }) {
         />
       )}
       {camera ? (
-        <FactRow
+        <MetadataRow
           icon={Camera}
           text={camera}
           detail={dimensions}
@@ -77,9 +77,13 @@ export function PhotoDetails({ photo, album, actions, onEditDate, onSearch }) {
           onPress={() => onSearch({ camera })}
         />
       ) : (
-        <FactRow icon={FileImage} text={photo.fileName} detail={dimensions} />
+        <MetadataRow
+          icon={FileImage}
+          text={photo.fileName}
+          detail={dimensions}
+        />
       )}
-      <FactRow
+      <MetadataRow
         icon={User}
         text={
           isUploader

@@ -45,11 +45,20 @@ describe('info sheet', () => {
     expect(screen.getByRole('button', { name: 'Details' })).toBeCollapsed();
   });
 
+  test("closes on VoiceOver's escape gesture", async () => {
+    await renderDetails(buildPhoto());
+    const handle = screen.getByRole('button', { name: 'Details' });
+
+    await moveSheet(() => fireEvent(handle, 'accessibilityEscape'));
+
+    expect(handle).toBeCollapsed();
+  });
+
   test.each([
     ['Mum', { person: 'Mum' }],
     ['Lisbon, Portugal', { place: 'Lisbon' }],
     ['Pixel 7', { camera: 'Pixel 7' }],
-  ])('searches for %s', async (fact, filters) => {
+  ])('searches for %s', async (text, filters) => {
     const { navigationRef } = await renderDetails(
       buildPhoto({
         people: ['Mum'],
@@ -59,7 +68,7 @@ describe('info sheet', () => {
       }),
     );
 
-    await pressButton(`Search for ${fact}`);
+    await pressButton(`Search for ${text}`);
 
     expect(navigationRef.getCurrentRoute().params).toEqual({
       screen: 'Search',

@@ -6,14 +6,14 @@ export const useStyles = createStyleHook(
     header: { flexDirection: 'row', alignItems: 'center' },
     date: { flex: 1 },
     editButton: { marginRight: -spacing.medium },
-    fact: {
+    metadataRow: {
       minHeight: minTouchSize,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.medium,
       paddingVertical: spacing.tiny,
     },
-    factText: { flex: 1 },
+    metadataText: { flex: 1 },
     pressed: { opacity: 0.5 },
     unnamedMap: { marginTop: spacing.medium },
     chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },

@@ -1,9 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/template';
+import { useErrorToast } from '@/components/template';
 import { downloadPhoto, useApi } from '@/services';
 import { usePlatform } from '@/store';
-import { getErrorMessage } from '@/utils/errors';
 
 /**
  * Opens the system share sheet with the display rendition of `photo`, because
@@ -11,9 +9,8 @@ import { getErrorMessage } from '@/utils/errors';
  * `progress` is null unless a download is running. Paging cancels it.
  */
 export function useSharePhoto(photo) {
-  const { t } = useTranslation('viewer');
   const api = useApi();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const { fileSystem, shareSheet } = usePlatform();
   const [progress, setProgress] = useState(null);
   const controllerRef = useRef(null);
@@ -28,7 +25,11 @@ export function useSharePhoto(photo) {
       await fileSystem.clearTemporaryFiles();
       return await downloadPhoto(api, photo, {
         isRendition: true,
-        onProgress: fraction => signal.aborted || setProgress(fraction),
+        onProgress: fraction => {
+          if (!signal.aborted) {
+            setProgress(fraction);
+          }
+        },
         signal,
       });
     } finally {
@@ -43,7 +44,7 @@ export function useSharePhoto(photo) {
       await shareSheet.shareFile(await downloadRendition(signal));
     } catch (error) {
       if (!signal.aborted) {
-        showToast(getErrorMessage(t, error), { isError: true });
+        showErrorToast(error);
       }
     }
   }

@@ -12,13 +12,13 @@ import { DRAG_THRESHOLD } from '../snapping';
 import { useCaption } from '../useCaption';
 import { ImageLayer } from './ImageLayer';
 import { OriginalLayer } from './OriginalLayer';
-import { getDisplaySize, getOriginalThreshold } from './renditions';
+import { getDisplaySize, getOriginalMinScale } from './renditions';
 import { useStyles } from './styles';
 import { useZoom } from './useZoom';
 
-const MAX_SCALE = 5;
+const MAX_ZOOM_SCALE = 5;
 const DOUBLE_TAP_DELAY_MS = 250;
-// The library's long press has no switch, and would cancel a drag that starts
+// The library's long press cannot be disabled, and would cancel a drag that starts
 // after a pause.
 const LONG_PRESS_DURATION_MS = 60_000;
 
@@ -36,16 +36,16 @@ export function ZoomablePhoto({
   const styles = useStyles();
   const caption = useCaption(photo);
   const isOffline = useIsOffline();
-  const display = useMediaSource(photo.displayUrl);
+  const displayMedia = useMediaSource(photo.displayUrl);
   const size = fitPhoto(photo, layout.windowRect);
   const { zoomRef, onUpdate, toggleZoom, needsOriginal } = useZoom({
     rect: layout.windowRect,
     isActive,
-    originalThreshold: getOriginalThreshold(photo, size.width),
+    originalMinScale: getOriginalMinScale(photo, size.width),
     onZoomChange: isPhotoZoomed => onZoomChange(photo.id, isPhotoZoomed),
   });
 
-  const taps = Gesture.Exclusive(
+  const tapGesture = Gesture.Exclusive(
     Gesture.Tap()
       .runOnJS(true)
       .numberOfTaps(2)
@@ -56,12 +56,12 @@ export function ZoomablePhoto({
 
   return (
     <>
-      <GestureDetector gesture={taps}>
+      <GestureDetector gesture={tapGesture}>
         <View collapsable={false} style={styles.fill}>
           <ResumableZoom
             ref={zoomRef}
             extendGestures
-            maxScale={MAX_SCALE}
+            maxScale={MAX_ZOOM_SCALE}
             tapsEnabled={false}
             panEnabled={isZoomed}
             longPressDuration={LONG_PRESS_DURATION_MS}
@@ -85,7 +85,7 @@ export function ZoomablePhoto({
                 style={size}
               />
               <ImageLayer
-                media={display}
+                media={displayMedia}
                 pixelSize={getDisplaySize(photo)}
                 fittedWidth={size.width}
               />
@@ -96,12 +96,12 @@ export function ZoomablePhoto({
           </ResumableZoom>
         </View>
       </GestureDetector>
-      {display.hasFailed && !isOffline && (
-        <View style={[styles.noticeArea, layout.clearRect]}>
+      {isActive && displayMedia.hasFailed && !isOffline && (
+        <View style={[styles.noticeArea, layout.unobstructedRect]}>
           <MediaNotice
             icon={ImageOff}
             message={t('photoFailed')}
-            onRetry={display.retry}
+            onRetry={displayMedia.retry}
           />
         </View>
       )}

@@ -28,7 +28,7 @@ function isOriginalDecodable({ mimeType, width, height }) {
  * Returns the zoom scale above which `photo`, `fittedWidth` points wide at scale
  * 1, needs its original; Infinity if that is unsafe or has no more detail.
  */
-export function getOriginalThreshold(photo, fittedWidth) {
+export function getOriginalMinScale(photo, fittedWidth) {
   const displayWidth = getDisplaySize(photo).width;
   if (photo.width <= displayWidth || !isOriginalDecodable(photo)) {
     return Infinity;

@@ -1,12 +1,12 @@
 import { PixelRatio } from 'react-native';
 import { buildPhoto } from '../../../../test/jest/fixtures';
-import { getOriginalThreshold } from './renditions';
+import { getOriginalMinScale } from './renditions';
 
 // 960 pixels: half the width of the display rendition of a 4:3 photo.
 const FITTED_WIDTH = 960 / PixelRatio.get();
 
 test('needs the original once the zoom passes the display rendition', () => {
-  expect(getOriginalThreshold(buildPhoto(), FITTED_WIDTH)).toBe(2);
+  expect(getOriginalMinScale(buildPhoto(), FITTED_WIDTH)).toBe(2);
 });
 
 test.each([
@@ -15,5 +15,5 @@ test.each([
   ['has a format that phones cannot decode', { mimeType: 'image/tiff' }],
   ['is no larger than the display rendition', { width: 1600, height: 1200 }],
 ])('never needs an original that %s', (_reason, fields) => {
-  expect(getOriginalThreshold(buildPhoto(fields), FITTED_WIDTH)).toBe(Infinity);
+  expect(getOriginalMinScale(buildPhoto(fields), FITTED_WIDTH)).toBe(Infinity);
 });

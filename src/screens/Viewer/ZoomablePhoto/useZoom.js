@@ -5,10 +5,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 const DOUBLE_TAP_SCALE = 2.5;
 
 /** Tracks and controls the ResumableZoom that gets `zoomRef` and `onUpdate`. */
-export function useZoom({ rect, isActive, originalThreshold, onZoomChange }) {
+export function useZoom({ rect, isActive, originalMinScale, onZoomChange }) {
   const zoomRef = useRef(null);
   const scale = useSharedValue(1);
-  const [wasPastThreshold, setWasPastThreshold] = useState(false);
+  const [needsOriginal, setNeedsOriginal] = useState(false);
 
   function onUpdate(state) {
     'worklet';
@@ -25,10 +25,10 @@ export function useZoom({ rect, isActive, originalThreshold, onZoomChange }) {
   );
 
   useAnimatedReaction(
-    () => scale.get() > originalThreshold,
-    (isPast, wasPast) => {
-      if (isPast && !wasPast) {
-        scheduleOnRN(setWasPastThreshold, true);
+    () => scale.get() > originalMinScale,
+    (isAboveMinScale, wasAboveMinScale) => {
+      if (isAboveMinScale && !wasAboveMinScale) {
+        scheduleOnRN(setNeedsOriginal, true);
       }
     },
   );
@@ -36,7 +36,7 @@ export function useZoom({ rect, isActive, originalThreshold, onZoomChange }) {
   // The offsets of a zoomed photo do not apply to a rotated window.
   useEffect(() => {
     zoomRef.current.reset();
-    setWasPastThreshold(false);
+    setNeedsOriginal(false);
   }, [isActive, rect.width]);
 
   // The library's own double tap goes to maxScale, which shows too little.
@@ -52,5 +52,5 @@ export function useZoom({ rect, isActive, originalThreshold, onZoomChange }) {
     });
   }
 
-  return { zoomRef, onUpdate, toggleZoom, needsOriginal: wasPastThreshold };
+  return { zoomRef, onUpdate, toggleZoom, needsOriginal };
 }

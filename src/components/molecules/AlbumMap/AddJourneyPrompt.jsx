@@ -9,13 +9,13 @@ import { Text } from '@/components/atoms/Text/Text';
 import { useTheme } from '@/theme';
 import { ARTWORK_SIZE, useStyles } from './styles';
 
-export function JourneyInvitation({ onPress, isDisabled, style }) {
+export function AddJourneyPrompt({ onPress, isDisabled, style }) {
   const { t } = useTranslation('journey');
   const { colors } = useTheme();
   const styles = useStyles();
 
   return (
-    <View style={[styles.frame, styles.invitation, style]}>
+    <View style={[styles.frame, styles.prompt, style]}>
       <View aria-hidden style={ARTWORK_SIZE}>
         <Svg {...ARTWORK_SIZE}>
           <Path
@@ -30,8 +30,8 @@ export function JourneyInvitation({ onPress, isDisabled, style }) {
         <ModeBadge mode="plane" style={styles.artworkMode} />
         <StopPin text="2" style={styles.artworkEnd} />
       </View>
-      <View style={styles.invitationTexts}>
-        <Text>{t('invitation')}</Text>
+      <View style={styles.promptTexts}>
+        <Text>{t('addJourneyPrompt')}</Text>
         <Button
           isCompact
           icon={Plus}

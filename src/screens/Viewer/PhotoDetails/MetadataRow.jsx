@@ -2,12 +2,18 @@ import { Pressable, View } from 'react-native';
 import { Icon, Text } from '@/components/atoms';
 import { useStyles } from './styles';
 
-export function FactRow({ icon, text, detail, accessibilityLabel, onPress }) {
+export function MetadataRow({
+  icon,
+  text,
+  detail,
+  accessibilityLabel,
+  onPress,
+}) {
   const styles = useStyles();
   const content = (
     <>
       <Icon icon={icon} />
-      <Text variant="bodyBold" style={styles.factText}>
+      <Text variant="bodyBold" style={styles.metadataText}>
         {text}
         {detail && <Text color="textMuted"> {detail}</Text>}
       </Text>
@@ -15,14 +21,14 @@ export function FactRow({ icon, text, detail, accessibilityLabel, onPress }) {
   );
 
   if (!onPress) {
-    return <View style={styles.fact}>{content}</View>;
+    return <View style={styles.metadataRow}>{content}</View>;
   }
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={({ pressed }) => [styles.fact, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.metadataRow, pressed && styles.pressed]}
     >
       {content}
     </Pressable>
