@@ -99,7 +99,7 @@ export const scenarios = [
       await getButton(page, t('common:save')).tap();
       await capture(page, 'viewer-date-editor-invalid');
       await getButton(page, t('common:close')).last().tap();
-      await getButton(page, t('selection:discard.confirm')).tap();
+      await getButton(page, t('common:discard.confirm')).tap();
 
       await getButton(page, t('common:delete')).tap();
       await capture(page, 'viewer-delete');

@@ -1,3 +1,5 @@
+export { useConfirmDiscard } from './DiscardConfirmation/useConfirmDiscard';
+export { useConfirmedClose } from './DiscardConfirmation/useConfirmedClose';
 export { ErrorBoundary } from './ErrorBoundary/ErrorBoundary';
 export { FullScreenBar } from './FullScreenBar/FullScreenBar';
 export { FullScreenState } from './FullScreenState/FullScreenState';
@@ -8,7 +10,6 @@ export {
   useErrorToast,
   useToast,
 } from './OverlayProvider/OverlayProvider';
-export { useConfirmedClose } from './PhotoActions/useConfirmedClose';
 export { usePhotoActions } from './PhotoActions/usePhotoActions';
 export { PhotoGrid } from './PhotoGrid/PhotoGrid';
 export { Screen } from './Screen/Screen';

@@ -12,8 +12,8 @@ import { SearchableList } from '@/components/molecules/SearchableList/Searchable
 import { Sheet } from '@/components/molecules/Sheet/Sheet';
 import { useFacetsQuery } from '@/services';
 import { containsText } from '@/utils/textMatch';
+import { useConfirmedClose } from '../DiscardConfirmation/useConfirmedClose';
 import { countPeople, filterChangedPhotos, findKnownName } from './peopleDraft';
-import { useConfirmedClose } from './useConfirmedClose';
 
 /** Edits the names in `photos`. `onSave` receives a draft: see peopleDraft.js. */
 export function PeopleEditor({ photos, isSaving, onSave, onClose, children }) {

@@ -24,7 +24,7 @@ import { JourneyEditor } from '../JourneyEditor/JourneyEditor';
 import { JourneyPreview } from '../JourneyPreview/JourneyPreview';
 import { NameField } from '../NameField/NameField';
 import { PlaceField } from '../PlaceField/PlaceField';
-import { useDiscardConfirmation } from '../useDiscardConfirmation';
+import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
 import { useStyles } from './styles';
 
 // Fits the title and the longest translation of Save at fontScale 1.
@@ -50,7 +50,7 @@ export function AlbumEditor({ album }) {
     defaultValues: initialValues,
   });
 
-  useDiscardConfirmation(form.formState.isDirty && !savedAlbumId);
+  useUnsavedChangesGuard(form.formState.isDirty && !savedAlbumId);
 
   // An effect, so that the confirmation is off before the screen is removed.
   useEffect(() => {
