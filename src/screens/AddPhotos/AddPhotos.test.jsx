@@ -60,6 +60,16 @@ describe('the queue', () => {
     );
   });
 
+  test('shows the first frame of a video before its upload', async () => {
+    const file = buildLocalFile({ kind: 'video' });
+
+    await renderQueue({ files: [file] });
+
+    expect(
+      screen.getByTestId('video-frame', { includeHiddenElements: true }),
+    ).toHaveProp('uri', file.uri);
+  });
+
   test('shows "Too large" without Retry', async () => {
     await renderQueue({ files: [buildLocalFile({ sizeBytes: 600_000_000 })] });
 

@@ -3,33 +3,46 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { usePlatform } from '@/store';
+import { Hatching } from '../Hatching/Hatching';
 import { Icon } from '../Icon/Icon';
 import { useStyles } from './styles';
 
-/** Draws `file` from the phone, or an icon if it cannot. `style` sizes it. */
+/**
+ * Draws the local image `file`, or the first frame of a video. A file that the
+ * device cannot decode gets a placeholder. `style` sets the size.
+ */
 export function LocalThumbnail({ file, style }) {
   const styles = useStyles();
-  const { LocalImage } = usePlatform();
+  const { LocalImage, VideoFrame } = usePlatform();
   const [failedUri, setFailedUri] = useState(null);
-  // iOS would read a whole video into memory, only to find that it is no image.
-  const hasPicture =
-    failedUri !== file.uri && (file.kind === 'image' || !file.isTemporaryCopy);
+  const { uri } = file;
+  const isVideo = file.kind === 'video';
 
+  if (failedUri === uri) {
+    return (
+      <View aria-hidden style={[styles.frame, styles.placeholder, style]}>
+        <Hatching />
+        <Icon
+          icon={isVideo ? Film : ImageIcon}
+          maxFontScale={1}
+          style={styles.icon}
+        />
+      </View>
+    );
+  }
+
+  const mediaProps = { onError: () => setFailedUri(uri), style: styles.media };
+  // With `key`, a recycled cell does not keep the previous file's picture.
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {hasPicture ? (
-        <LocalImage
-          // A recycled cell must not keep the previous file's picture.
-          key={file.uri}
-          source={{ uri: file.uri }}
-          resizeMode="cover"
-          onError={() => setFailedUri(file.uri)}
-          style={styles.image}
-        />
+      {isVideo ? (
+        <VideoFrame key={uri} uri={uri} {...mediaProps} />
       ) : (
-        <Icon
-          icon={file.kind === 'video' ? Film : ImageIcon}
-          color="textMuted"
+        <LocalImage
+          key={uri}
+          source={{ uri }}
+          resizeMode="cover"
+          {...mediaProps}
         />
       )}
     </View>

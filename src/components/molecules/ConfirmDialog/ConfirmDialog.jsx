@@ -16,14 +16,19 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  isExiting,
   onAnswer,
 }) {
   const { t } = useTranslation('common');
   const styles = useStyles();
-  const entranceStyle = useEntranceStyle(ENTRANCE_OFFSET_Y);
+  const entranceStyle = useEntranceStyle(ENTRANCE_OFFSET_Y, isExiting);
 
   return (
-    <ScrimLayer isCentered onClose={() => onAnswer(false)}>
+    <ScrimLayer
+      isCentered
+      isExiting={isExiting}
+      onClose={() => onAnswer(false)}
+    >
       <Animated.View
         role="alertdialog"
         aria-label={title}

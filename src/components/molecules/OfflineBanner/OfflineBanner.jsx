@@ -20,12 +20,7 @@ export function OfflineBanner() {
     return null;
   }
   return (
-    <View
-      accessible
-      role="status"
-      aria-live="polite"
-      style={[styles.banner, sideInsetStyle]}
-    >
+    <View accessible role="status" style={[styles.banner, sideInsetStyle]}>
       <View style={styles.row}>
         <Icon
           icon={CloudOff}

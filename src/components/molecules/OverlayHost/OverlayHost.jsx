@@ -1,4 +1,5 @@
 import { useContext, useEffect, useId } from 'react';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { ConfirmDialog } from '../ConfirmDialog/ConfirmDialog';
 import { ModalLayer } from '../ModalLayer/ModalLayer';
 import { Toast } from '../Toast/Toast';
@@ -16,6 +17,8 @@ export function OverlayHost({ isInsideModal = false }) {
   const { confirmation, toast, topHostId } = useContext(OverlayStateContext);
 
   useEffect(() => registerHost(hostId), [registerHost, hostId]);
+  // Screen readers speak a new native modal, but not a new view inside one.
+  useAnnouncement(isInsideModal && confirmation?.title);
 
   function renderDialog() {
     const dialog = <ConfirmDialog {...confirmation} />;

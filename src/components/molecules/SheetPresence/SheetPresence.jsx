@@ -1,5 +1,5 @@
-import { ANIMATION_DURATION_MS } from '@homeroll/common/designTokens';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext } from 'react';
+import { usePresence } from '@/theme';
 
 const IsExitingContext = createContext(false);
 
@@ -9,25 +9,9 @@ const IsExitingContext = createContext(false);
  * refuses to present the second one until the first has gone.
  */
 export function SheetPresence({ children }) {
-  const [lastChildren, setLastChildren] = useState(null);
-  const isExiting = !children && lastChildren !== null;
+  const { value: sheet, isExiting } = usePresence(children);
 
-  if (children && children !== lastChildren) {
-    setLastChildren(children);
-  }
-
-  useEffect(() => {
-    if (!isExiting) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(
-      () => setLastChildren(null),
-      ANIMATION_DURATION_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [isExiting]);
-
-  return <IsExitingContext value={isExiting}>{lastChildren}</IsExitingContext>;
+  return <IsExitingContext value={isExiting}>{sheet}</IsExitingContext>;
 }
 
 export function useIsSheetExiting() {

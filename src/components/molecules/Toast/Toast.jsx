@@ -11,10 +11,10 @@ import { useStyles } from './styles';
 const ENTRANCE_OFFSET_Y = -12;
 
 /** Sits under the header, where neither the keyboard nor a footer can cover it. */
-export function Toast({ message, isError }) {
+export function Toast({ message, isError, isExiting }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const entranceStyle = useEntranceStyle(ENTRANCE_OFFSET_Y);
+  const entranceStyle = useEntranceStyle(ENTRANCE_OFFSET_Y, isExiting);
 
   return (
     <Animated.View style={[styles.layer, { top: insets.top }, entranceStyle]}>

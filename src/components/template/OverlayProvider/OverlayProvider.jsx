@@ -1,63 +1,26 @@
-import { useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
 import {
   OverlayActionsContext,
   OverlayStateContext,
 } from '@/components/molecules/OverlayHost/overlayContexts';
 import { OverlayHost } from '@/components/molecules/OverlayHost/OverlayHost';
 import { getErrorMessage } from '@/utils/errors';
-
-const TOAST_DURATION_MS = 3000;
-const ERROR_TOAST_DURATION_MS = 6000;
+import { useConfirmationState } from './useConfirmationState';
+import { useToastState } from './useToastState';
 
 export function OverlayProvider({ children }) {
-  const [confirmation, setConfirmation] = useState(null);
-  const [toast, setToast] = useState(null);
+  const { confirm, confirmation } = useConfirmationState();
+  const { showToast, toast } = useToastState();
   const [hostIds, setHostIds] = useState([]);
-  const resolveConfirmationRef = useRef(null);
 
   const actions = useMemo(() => {
-    function confirm(options) {
-      Keyboard.dismiss();
-      // A dialog that is still open is replaced, which counts as declining it.
-      resolveConfirmationRef.current?.(false);
-
-      return new Promise(resolve => {
-        resolveConfirmationRef.current = resolve;
-        setConfirmation({
-          ...options,
-          onAnswer: isConfirmed => {
-            setConfirmation(null);
-            resolve(isConfirmed);
-          },
-        });
-      });
-    }
-
-    function showToast(message, { isError = false } = {}) {
-      setToast({ message, isError });
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-
     function registerHost(hostId) {
       setHostIds(ids => [...ids, hostId]);
       return () => setHostIds(ids => ids.filter(id => id !== hostId));
     }
-
     return { confirm, showToast, registerHost };
-  }, []);
-
-  useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
-    const durationMs = toast.isError
-      ? ERROR_TOAST_DURATION_MS
-      : TOAST_DURATION_MS;
-    const timeoutId = setTimeout(() => setToast(null), durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [toast]);
+  }, [confirm, showToast]);
 
   return (
     <OverlayActionsContext value={actions}>

@@ -51,6 +51,27 @@ test('the Android back button declines a confirmation', async () => {
   expect(await answer).toBe(false);
 });
 
+test('resolves a confirmation only once its dialog has unmounted', async () => {
+  const { answer } = await openConfirmation();
+  const queryTitle = () =>
+    screen.queryByText('Delete album?', { includeHiddenElements: true });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  expect(queryTitle()).toBeTruthy();
+  await answer;
+  expect(queryTitle()).toBeNull();
+});
+
+test('the Android back button does not change the answer of a closing dialog', async () => {
+  const { answer } = await openConfirmation();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(await answer).toBe(true);
+});
+
 test('a second confirmation declines the open one', async () => {
   const { answer, confirm } = await openConfirmation();
 
