@@ -1,4 +1,5 @@
 import notifee, { EventType } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'new-photos';
 
@@ -6,6 +7,13 @@ const pressListeners = new Set();
 // Under iOS's scene life cycle, getInitialNotification is always null. The press
 // that launched the app arrives as an event, possibly before any listener.
 let unhandledAlbumId = null;
+
+// On Android, Notifee parses a title and a body as HTML.
+function escapeText(text) {
+  return Platform.OS === 'android'
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;')
+    : text;
+}
 
 async function handleEvent({ type, detail }) {
   const albumId = detail.notification?.data?.albumId;
@@ -27,8 +35,8 @@ export const notifications = {
     await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
     await notifee.displayNotification({
       id,
-      title,
-      body,
+      title: escapeText(title),
+      body: escapeText(body),
       data: { albumId },
       android: {
         channelId: CHANNEL_ID,

@@ -1,9 +1,11 @@
 import notifee, { EventType } from '@notifee/react-native';
 import NetInfo from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 import { authorize } from 'react-native-app-auth';
 import BackgroundFetch from 'react-native-background-fetch';
 import * as keychain from 'react-native-keychain';
 
+import { addCleanup } from '../../test/jest/cleanup';
 import { backgroundFetch, registerHeadlessTask } from './backgroundFetch';
 import { keyValueStorage } from './keyValueStorage';
 import { network } from './network';
@@ -150,8 +152,24 @@ describe('notifications', () => {
   // Consumes a press that a test has left unhandled.
   afterEach(() => notifications.getInitialAlbumId());
 
+  function showNotification(text) {
+    return notifications.show({ albumId: 'coast', title: text, body: text });
+  }
+
+  test.each([
+    ['android', 'Tom &amp; Léa &lt;b>'],
+    ['ios', 'Tom & Léa <b>'],
+  ])("keeps the user's text literal on %s", async (os, expectedText) => {
+    addCleanup(jest.replaceProperty(Platform, 'OS', os).restore);
+    await showNotification('Tom & Léa <b>');
+    expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+      title: expectedText,
+      body: expectedText,
+    });
+  });
+
   test('shows a notification that opens its album', async () => {
-    await notifications.show({ id: '1', albumId: 'coast', channelName: 'New' });
+    await showNotification('Coast');
     const [channel] = notifee.createChannel.mock.lastCall;
     expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
       ...notification,
@@ -200,6 +218,12 @@ describe('background fetch', () => {
     const [, onEvent, onTimeout] = BackgroundFetch.configure.mock.lastCall;
     return { onEvent, onTimeout };
   }
+
+  test('is scheduled every 30 minutes', async () => {
+    await backgroundFetch.start(jest.fn());
+    const [options] = BackgroundFetch.configure.mock.lastCall;
+    expect(options.minimumFetchInterval).toBe(30);
+  });
 
   test('finishes only after the task completes', async () => {
     const task = async () =>
