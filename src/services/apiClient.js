@@ -2,6 +2,10 @@ import { ApiError } from '@/utils/errors';
 import { shareInFlight } from '@/utils/shareInFlight';
 import { API_PATH, isServerUnavailable, sendRequest } from './http';
 
+function isNativeFailure(error) {
+  return !error.status && !['AbortError', 'ApiError'].includes(error.name);
+}
+
 /** Every request goes through here, and so only to `session.server.baseUrl`. */
 export function createApiClient({ platform, stores }) {
   const { connectivity, session } = stores;
@@ -119,14 +123,23 @@ export function createApiClient({ platform, stores }) {
     return hasNewerToken();
   }
 
-  function downloadFile({ path, ...options }) {
-    return withAuthorization(headers =>
-      platform.fileSystem.downloadFile({
-        ...options,
-        url: getUrl(path),
-        headers,
-      }),
-    );
+  async function downloadFile({ path, ...options }) {
+    try {
+      return await withAuthorization(headers =>
+        platform.fileSystem.downloadFile({
+          ...options,
+          url: getUrl(path),
+          headers,
+        }),
+      );
+    } catch (error) {
+      // The native error does not tell a lost connection from a full disk. This
+      // request rejects with UNREACHABLE after the former.
+      if (isNativeFailure(error)) {
+        await requestPublic('GET', '/info');
+      }
+      throw error;
+    }
   }
 
   return {

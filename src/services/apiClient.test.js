@@ -138,6 +138,25 @@ describe('with an expired access token', () => {
   });
 });
 
+describe('a download that fails without a status', () => {
+  const nativeError = new Error('Native failure');
+
+  function failDownload() {
+    platform.fileSystem.downloadFile.mockRejectedValue(nativeError);
+    return api.downloadFile({ path: '/api/v1/photos/1/original' });
+  }
+
+  test('is UNREACHABLE when the server does not answer', async () => {
+    server.setReachable(false);
+
+    await expect(failDownload()).rejects.toMatchObject({ code: 'UNREACHABLE' });
+  });
+
+  test('keeps its own error when the server answers', async () => {
+    await expect(failDownload()).rejects.toBe(nativeError);
+  });
+});
+
 test('discards a response that arrives after another user signed in', async () => {
   stubApi({
     'GET /albums': async () => {

@@ -36,3 +36,15 @@ export async function runBatch(items, task) {
   await Promise.all(Array.from({ length: CONCURRENCY }, runWorker));
   return outcomes;
 }
+
+/** Returns `{ succeeded: [photo], failed: [{ photo, error }] }` for a batch of photos. */
+export function summarizeOutcomes(outcomes) {
+  return {
+    succeeded: outcomes
+      .filter(({ error }) => !error)
+      .map(({ item, value }) => value ?? item),
+    failed: outcomes
+      .filter(({ error }) => error)
+      .map(({ item, error }) => ({ photo: item, error })),
+  };
+}

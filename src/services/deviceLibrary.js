@@ -1,4 +1,4 @@
-import { runBatch } from './batch';
+import { runBatch, summarizeOutcomes } from './batch';
 import { downloadPhoto } from './photoDownload';
 
 /**
@@ -35,10 +35,7 @@ export async function saveToDeviceLibrary(
   }
 
   const outcomes = await runBatch(photos, savePhoto);
-  return {
-    succeeded: outcomes.filter(({ error }) => !error).map(({ item }) => item),
-    failed: outcomes
-      .filter(({ error }) => error && error.name !== 'AbortError')
-      .map(({ item, error }) => ({ photo: item, error })),
-  };
+  return summarizeOutcomes(
+    outcomes.filter(({ error }) => error?.name !== 'AbortError'),
+  );
 }

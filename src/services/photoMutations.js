@@ -5,7 +5,7 @@ import {
   invalidateAlbumSummaries,
   invalidateSearches,
 } from './albumCache';
-import { runBatch } from './batch';
+import { runBatch, summarizeOutcomes } from './batch';
 import {
   removePhotosFromAlbumCache,
   removePhotosFromCache,
@@ -108,17 +108,6 @@ function updatePhoto(api, photoId, changes) {
 
 async function runForEachPhoto(photos, task) {
   return summarizeOutcomes(await runBatch(photos, task));
-}
-
-function summarizeOutcomes(outcomes) {
-  return {
-    succeeded: outcomes
-      .filter(({ error }) => !error)
-      .map(({ item, value }) => value ?? item),
-    failed: outcomes
-      .filter(({ error }) => error)
-      .map(({ item, error }) => ({ photo: item, error })),
-  };
 }
 
 function splitIntoChunks(photos) {
