@@ -66,7 +66,7 @@ export const scenarios = [
       await capture(page, 'search-suggestions-loading', { isLoading: true });
 
       await field.fill('porto');
-      await page.getByRole('progressbar').waitFor();
+      await page.getByTestId('photo-grid').waitFor();
       await capture(page, 'search-loading', { isLoading: true });
     },
   },

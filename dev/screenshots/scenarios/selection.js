@@ -39,7 +39,7 @@ export const scenarios = [
       await page.getByLabel(t('selection:people.field')).fill('Gran');
       await capture(page, 'selection-people-typed');
       await tapButton(page, t('common:close'));
-      await tapButton(page, t('selection:discard.confirm'));
+      await tapButton(page, t('common:discard.confirm'));
 
       await tapButton(page, t('selection:actions.addToAlbum'));
       await capture(page, 'selection-album-chooser');

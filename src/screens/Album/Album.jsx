@@ -86,7 +86,7 @@ function AlbumContent({ albumId, navigation, onDeleted }) {
         <SelectionHeader
           selection={selection}
           query={photosQuery}
-          totalCount={album?.photoCount ?? 0}
+          totalCount={album?.photoCount}
         >
           <AlbumHeader
             album={album}

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { stubApi } from '../../../test/jest/apiStub';
+import { createDeferred } from '../../../test/jest/deferred';
 import { buildPhoto } from '../../../test/jest/fixtures';
 import { pressButton } from '../../../test/jest/press';
 import { renderScreen } from '../../../test/jest/render';
@@ -32,7 +34,7 @@ function stubSearch(photos = [buildPhoto()]) {
   return () =>
     server
       .getRequests('GET /search')
-      .map(({ query: { limit, ...filters } }) => filters);
+      .map(({ query: { limit, includeTotalCount, ...filters } }) => filters);
 }
 
 function typeQuery(text) {
@@ -112,4 +114,44 @@ test('says "Nothing matches." without results', async () => {
   await renderScreen(SearchScreen, { params: { filters: { q: 'zebra' } } });
 
   expect(await screen.findByText('Nothing matches.')).toBeOnTheScreen();
+});
+
+test.each([
+  [0, 'Nothing matches.'],
+  [2, '2 photos'],
+])('announces %d results as "%s"', async (photoCount, expectedMessage) => {
+  stubSearch(Array.from({ length: photoCount }, () => buildPhoto()));
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await renderScreen(SearchScreen, { params: { filters: { q: 'lisbon' } } });
+  await screen.findByText(expectedMessage);
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    [expectedMessage],
+  ]);
+});
+
+describe('before the server has counted the results', () => {
+  beforeEach(async () => {
+    const firstPage = {
+      photos: [buildPhoto(), buildPhoto()],
+      nextCursor: 'next',
+    };
+    const pendingPage = createDeferred();
+    stubApi({
+      'GET /search': ({ query }) =>
+        query.cursor ? pendingPage.promise : firstPage,
+    });
+    await renderScreen(SearchScreen, { params: { filters: { q: 'lisbon' } } });
+    await screen.findAllByTestId('photo-cell');
+  });
+
+  test('counts the loaded photos', () => {
+    expect(screen.getByText('2+ photos')).toBeOnTheScreen();
+  });
+
+  test('counts the selected photos without a total', () => {
+    fireEvent(screen.getAllByTestId('photo-cell')[0], 'longPress');
+
+    expect(screen.getByText('1 selected')).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '@/components/atoms/Text/Text';
 import { useWindowLayout } from '@/theme';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useStyles } from './styles';
 
 // With less room than this, in text units, the button moves to its own line.
@@ -10,12 +11,12 @@ const MIN_LABEL_WIDTH = 100;
 export function CountRow({ label, children }) {
   const styles = useStyles();
   const { fontScale } = useWindowLayout();
+  useAnnouncement(label);
 
   return (
     <View style={styles.countRow}>
       <Text
         role="heading"
-        aria-live="polite"
         variant="subheading"
         style={[styles.count, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
       >

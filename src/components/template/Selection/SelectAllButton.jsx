@@ -2,8 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button/Button';
-import { getErrorMessage } from '@/utils/errors';
-import { useToast } from '../OverlayProvider/OverlayProvider';
+import { useErrorToast } from '../OverlayProvider/OverlayProvider';
 
 /** Selects every photo of `query`, loading its remaining pages first. */
 export const SelectAllButton = observer(function SelectAllButton({
@@ -11,7 +10,7 @@ export const SelectAllButton = observer(function SelectAllButton({
   query,
 }) {
   const { t } = useTranslation('selection');
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const [isLoading, setIsLoading] = useState(false);
   const photos = query.data?.photos ?? [];
   const isEverythingSelected =
@@ -37,7 +36,7 @@ export const SelectAllButton = observer(function SelectAllButton({
         selection.replaceSelection(allPhotos);
       }
     } catch (error) {
-      showToast(getErrorMessage(t, error), { isError: true });
+      showErrorToast(error);
     }
     setIsLoading(false);
   }

@@ -7,7 +7,10 @@ import { CountRow } from './CountRow';
 import { SelectAllButton } from './SelectAllButton';
 import { useStyles } from './styles';
 
-/** Counts the selected photos against `totalCount`, loaded or not. */
+/**
+ * Counts the selected photos against `totalCount`, loaded or not, which is
+ * undefined until the server has counted them.
+ */
 export const SelectionBar = observer(function SelectionBar({
   selection,
   query,
@@ -17,6 +20,8 @@ export const SelectionBar = observer(function SelectionBar({
   const { t } = useTranslation('selection');
   const styles = useStyles();
   const selectedPhotos = selection.filterSelected(query.data?.photos ?? []);
+  const labelKey =
+    totalCount === undefined ? 'selectedCountWithoutTotal' : 'selectedCount';
 
   return (
     <View style={[styles.bar, style]}>
@@ -27,7 +32,7 @@ export const SelectionBar = observer(function SelectionBar({
         onPress={selection.endSelection}
       />
       <CountRow
-        label={t('selectedCount', {
+        label={t(labelKey, {
           selectedCount: selectedPhotos.length,
           totalCount,
         })}

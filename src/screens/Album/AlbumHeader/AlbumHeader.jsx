@@ -8,11 +8,11 @@ import {
   Header,
   StartSelectionButton,
   useConfirm,
+  useErrorToast,
   useToast,
 } from '@/components/template';
 import { useDeleteAlbumMutation } from '@/services';
 import { useIsOffline, useStores } from '@/store';
-import { getErrorMessage } from '@/utils/errors';
 
 function OwnerActions({ album, onDeleted }) {
   const { t } = useTranslation('album');
@@ -20,6 +20,7 @@ function OwnerActions({ album, onDeleted }) {
   const isOffline = useIsOffline();
   const confirm = useConfirm();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const deleteMutation = useDeleteAlbumMutation(album.id);
   const params = { albumId: album.id };
 
@@ -38,7 +39,7 @@ function OwnerActions({ album, onDeleted }) {
       onDeleted();
       showToast(t('delete.succeeded'));
     } catch (error) {
-      showToast(getErrorMessage(t, error), { isError: true });
+      showErrorToast(error);
     }
   }
 

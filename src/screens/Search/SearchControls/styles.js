@@ -12,6 +12,6 @@ export const useStyles = createStyleHook(
     field: { marginHorizontal: spacing.large, marginTop: spacing.tiny },
     fieldInRow: { flex: 1, minWidth: 260, marginLeft: spacing.large },
     chipScroller: { flexGrow: 0, flexShrink: 1 },
-    chips: { gap: 6, paddingHorizontal: spacing.large },
+    chips: { gap: 5, paddingHorizontal: spacing.large },
   }),
 );

@@ -17,10 +17,10 @@ export const ResultsBar = observer(function ResultsBar({ query, selection }) {
       </View>
     );
   }
-  if (!query.data?.totalCount) {
+  if (!query.data?.photos.length) {
     return null;
   }
-  const { totalCount } = query.data;
+  const { photos, totalCount } = query.data;
   if (selection.isActive) {
     return (
       <SelectionBar
@@ -30,9 +30,14 @@ export const ResultsBar = observer(function ResultsBar({ query, selection }) {
       />
     );
   }
+  // The total of a search with several pages arrives after its first page.
+  const countLabel =
+    totalCount === undefined
+      ? t('search:partialCount', { loadedCount: photos.length })
+      : t('common:photoCount', { count: totalCount });
   return (
     <View style={styles.bar}>
-      <CountRow label={t('common:photoCount', { count: totalCount })}>
+      <CountRow label={countLabel}>
         <Button
           variant="link"
           label={t('select')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/molecules';
 import { PhotoGrid, useSelection } from '@/components/template';
 import { usePhotosQuery } from '@/services';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { ResultsBar } from './ResultsBar';
 
 export function SearchResults({ filters, onClear }) {
@@ -11,6 +12,8 @@ export function SearchResults({ filters, onClear }) {
   const source = useMemo(() => ({ filters }), [filters]);
   const query = usePhotosQuery(source);
   const selection = useSelection();
+  // ResultsBar announces any other count.
+  useAnnouncement(query.data?.photos.length === 0 && t('noResults'));
 
   return (
     <>

@@ -37,25 +37,34 @@ function SuggestionRow({ filterName, suggestions, onChoose, onSeeAll }) {
           )
         }
       />
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tiles}
-      >
-        {suggestions
-          ? suggestions.map((suggestion, index) => (
-              <SuggestionTile
-                key={suggestion.value}
-                {...suggestion}
-                index={index}
-                onPress={() => onChoose(filterName, suggestion.value)}
-              />
-            ))
-          : Array.from({ length: MAX_SUGGESTED_VALUES }, (_, index) => (
-              <SuggestionTileSkeleton key={index} />
-            ))}
-      </ScrollView>
+      {suggestions ? (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tiles}
+        >
+          {suggestions.map((suggestion, index) => (
+            <SuggestionTile
+              key={suggestion.value}
+              {...suggestion}
+              index={index}
+              onPress={() => onChoose(filterName, suggestion.value)}
+            />
+          ))}
+        </ScrollView>
+      ) : (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('common:loading')}
+          style={[styles.tiles, styles.skeletonTiles]}
+        >
+          {Array.from({ length: MAX_SUGGESTED_VALUES }, (_, index) => (
+            <SuggestionTileSkeleton key={index} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -12,6 +12,7 @@ export const useStyles = createStyleHook(({ spacing, minTouchSize }) => ({
     paddingHorizontal: spacing.large,
     paddingVertical: spacing.tiny,
   },
+  skeletonTiles: { flexDirection: 'row', overflow: 'hidden' },
   pressed: { opacity: 0.7 },
   print: { aspectRatio: 1.1, marginBottom: spacing.small },
   image: { width: '100%', height: '100%' },
