@@ -1,5 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createFakePlatform } from '../test/fakes/platform';
 import { createErrorResponse, stubApi } from '../test/jest/apiStub';
@@ -35,9 +36,20 @@ const NEW_PHOTOS_FEED = {
   cursor: '1',
 };
 
+const appStateListeners = new Set();
+
+function changeAppState(appState) {
+  return act(async () =>
+    appStateListeners.forEach(listener => listener(appState)),
+  );
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
-  AppState.addEventListener.mockClear();
+  AppState.addEventListener.mockImplementation((type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
 });
 afterEach(() => jest.useRealTimers());
 
@@ -71,13 +83,41 @@ test('the network state is followed while signed out', async () => {
   expect(context.stores.connectivity.isOffline).toBe(true);
 });
 
+test('going offline is announced to screen readers', async () => {
+  const { platform } = await renderApp();
+
+  act(() => platform.network.setConnected(false));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Offline',
+  );
+});
+
+test("a remount in the same runtime adopts the phone's new language", async () => {
+  const { context, platform, unmount } = await renderApp();
+  unmount();
+  platform.localization.getLanguageTags.mockReturnValue(['fr-FR']);
+
+  await renderApp({ platform });
+
+  expect(context.i18n.language).toBe('fr-FR');
+});
+
+test('queries regain focus after a session ended in the background', async () => {
+  const { context } = await renderApp();
+  await changeAppState('background');
+  await act(() => context.stores.session.removeTokens({ hasExpired: true }));
+
+  await changeAppState('active');
+
+  expect(focusManager.isFocused()).toBe(true);
+});
+
 test('returning to the foreground polls for events', async () => {
   const { platform } = await renderApp();
   stubApi({ 'GET /events': NEW_PHOTOS_FEED });
 
-  for (const [, listener] of AppState.addEventListener.mock.calls) {
-    await act(async () => listener('active'));
-  }
+  await changeAppState('active');
 
   await waitFor(() => expect(platform.notifications.show).toHaveBeenCalled());
 });

@@ -1,6 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect } from 'react';
-import { startConnectivityMonitor, startSignedInTasks } from '@/services';
+import {
+  startConnectivityMonitor,
+  startFocusTracking,
+  startSignedInTasks,
+} from '@/services';
 
 /**
  * Runs the work that needs no screen. It must stay outside SafeAreaProvider,
@@ -10,6 +14,7 @@ import { startConnectivityMonitor, startSignedInTasks } from '@/services';
 export const AppTasks = observer(function AppTasks({ context }) {
   const { isSignedIn } = context.stores.session;
 
+  useEffect(() => startFocusTracking(), []);
   useEffect(() => startConnectivityMonitor(context), [context]);
   useEffect(() => {
     if (isSignedIn) {

@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { useTranslation } from 'react-i18next';
 import { AddPhotosScreen } from '@/screens/AddPhotos/AddPhotos';
 import { AlbumScreen } from '@/screens/Album/Album';
 import { AlbumFormScreen } from '@/screens/AlbumForm/AlbumForm';
@@ -10,7 +11,8 @@ import { ServerInfoScreen } from '@/screens/ServerInfo/ServerInfo';
 import { ShareAlbumScreen } from '@/screens/ShareAlbum/ShareAlbum';
 import { SlideshowScreen } from '@/screens/Slideshow/Slideshow';
 import { ViewerScreen } from '@/screens/Viewer/Viewer';
-import { useStores } from '@/store';
+import { useIsOffline, useStores } from '@/store';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { TabNavigator } from './TabNavigator';
 import { useStackOptions } from './useStackOptions';
 
@@ -25,7 +27,11 @@ const FULL_SCREEN_OPTIONS = {
 };
 
 export function SignedInNavigator() {
+  const { t } = useTranslation('common');
   const { newPhotos } = useStores();
+
+  // Announced here, once, because each stacked screen has its own banner.
+  useAnnouncement(useIsOffline() && t('offline.title'));
 
   // Photos that arrive while the album is open have been seen when it closes.
   function createAlbumListeners({ route }) {

@@ -1,5 +1,5 @@
 import { createStores } from '@/store';
-import { createI18n } from '@/translations';
+import { createI18n, selectLanguage } from '@/translations';
 import { shareInFlight } from '@/utils/shareInFlight';
 import { createApiClient } from './apiClient';
 import { pollEvents } from './events';
@@ -14,11 +14,22 @@ const contextsByPlatform = new WeakMap();
  * Android runs the headless task in the JavaScript runtime of the interface,
  * and two contexts would compete for the refresh token and the event cursor.
  */
-export function loadAppContext(platform) {
+export async function loadAppContext(platform) {
   if (!contextsByPlatform.has(platform)) {
     contextsByPlatform.set(platform, createAppContext(platform));
   }
-  return contextsByPlatform.get(platform);
+  const context = await contextsByPlatform.get(platform);
+  await applyPhoneLanguage(context);
+  return context;
+}
+
+// After a change of language, Android recreates the activity and keeps the
+// JavaScript runtime.
+async function applyPhoneLanguage({ i18n, platform }) {
+  const language = selectLanguage(platform.localization.getLanguageTags());
+  if (language !== i18n.language) {
+    await i18n.changeLanguage(language);
+  }
 }
 
 async function createAppContext(platform) {

@@ -25,7 +25,7 @@ export {
   useLibraryPermissionQuery,
 } from './deviceAssets';
 export { useKeepAwake } from './keepAwake';
-export { startSignedInTasks } from './lifecycle';
+export { startFocusTracking, startSignedInTasks } from './lifecycle';
 export {
   useAddPhotosToAlbumMutation,
   useDeletePhotosMutation,

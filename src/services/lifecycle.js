@@ -6,6 +6,17 @@ import { startQueryPersistence } from './queryPersistence';
 import { startUploadRunner } from './uploads/uploadRunner';
 
 /**
+ * Tells React Query when the app is in the foreground, also while signed out: a
+ * session can end in the background. Returns the function that stops it.
+ */
+export function startFocusTracking() {
+  const subscription = AppState.addEventListener('change', appState =>
+    focusManager.setFocused(appState === 'active'),
+  );
+  return () => subscription.remove();
+}
+
+/**
  * Starts the work that runs while a user is signed in and the interface is
  * mounted. Returns the function that stops it.
  */
@@ -30,7 +41,6 @@ export function startSignedInTasks(context) {
 
 function startForegroundPolling({ pollEvents, stores }) {
   const subscription = AppState.addEventListener('change', appState => {
-    focusManager.setFocused(appState === 'active');
     if (appState === 'active') {
       pollEvents();
     }

@@ -7,14 +7,19 @@ export const resources = { en, fr, ru };
 
 const FALLBACK_LANGUAGE = 'en';
 
-/** Uses the first supported tag with its region, which selects date formats. */
+/** Returns the first supported tag with its region, which selects date formats. */
+export function selectLanguage(languageTags) {
+  return (
+    languageTags.find(tag => tag.split('-')[0] in resources) ??
+    FALLBACK_LANGUAGE
+  );
+}
+
 export function createI18n(languageTags) {
   const i18n = createInstance();
   i18n.init({
     resources,
-    lng:
-      languageTags.find(tag => tag.split('-')[0] in resources) ??
-      FALLBACK_LANGUAGE,
+    lng: selectLanguage(languageTags),
     fallbackLng: FALLBACK_LANGUAGE,
     defaultNS: 'common',
     initAsync: false,
