@@ -1,5 +1,7 @@
 // Node's web APIs hide the defects of React Native's. This file replaces them
 // with the implementations that a phone has, then loads the app's polyfills.
+// abort-controller and whatwg-fetch are not in package.json, so that they
+// resolve to the versions that react-native depends on.
 
 const requests = [];
 

@@ -1,16 +1,7 @@
 import { ERROR_STATUS_BY_CODE } from '@homeroll/common/errorCodes';
 import { getErrorAdvice, getErrorMessage } from '@/utils/errors';
+import { listEntries, PLURAL_SUFFIX } from '../../test/jest/translations';
 import { createI18n, resources } from './index';
-
-const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
-
-function listEntries(tree, prefix = '') {
-  return Object.entries(tree).flatMap(([key, value]) =>
-    typeof value === 'string'
-      ? [[prefix + key, value]]
-      : listEntries(value, `${prefix}${key}.`),
-  );
-}
 
 function listVariables(text) {
   return text.match(/(?<={{)\w+/g) ?? [];

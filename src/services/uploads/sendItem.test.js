@@ -86,6 +86,23 @@ describe('resuming', () => {
     expect(server.getChunkOffsets()).toEqual([0, CHUNK_BYTES, CHUNK_BYTES]);
   });
 
+  test('continues when the user signs in again after the session expired', async () => {
+    const refuseRequest = () => createErrorResponse(401, 'UNAUTHENTICATED');
+    server.addRoutes({ 'POST /auth/refresh': refuseRequest });
+    server.interceptRoute(
+      CHUNK_ROUTE,
+      (request, callNumber) => callNumber === 2 && refuseRequest(),
+    );
+    const { addFiles, stores, waitUntilDrained } = await startTestQueue();
+    addFiles(buildTwoChunkFile());
+    await when(() => stores.session.hasExpired);
+
+    await stores.session.saveTokens(buildTokens());
+    await waitUntilDrained();
+
+    expect(server.getChunkOffsets()).toEqual([0, CHUNK_BYTES, CHUNK_BYTES]);
+  });
+
   test('waits for an unreachable server instead of failing', async () => {
     const { addFiles, stores, waitUntilDrained } = await startTestQueue();
     server.setReachable(false);
