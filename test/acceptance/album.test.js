@@ -1,7 +1,8 @@
 import { DEFAULT_PAGE_SIZE } from '@homeroll/common/limits';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createJpeg } from '../../server/test/support/mediaFixtures.js';
+import { ALBUM_TITLE, createAlbum } from '../support/albums.js';
+import { getButton, getCell, scrollGrid } from '../support/appActions.js';
 import { startHarness } from '../support/harness.js';
 import { waitForQuietDom } from '../support/pageActivity.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -10,13 +11,6 @@ const LARGE_PHOTO_COUNT = 5000;
 const PAGE_COUNT = LARGE_PHOTO_COUNT / DEFAULT_PAGE_SIZE;
 const MAX_MOUNTED_CELL_COUNT = 100;
 const MAX_SCROLL_OFFSET = 1_000_000;
-
-function createAlbum(server, title) {
-  return server.callApi('mum', 'POST', '/albums', {
-    title,
-    audience: 'everyone',
-  });
-}
 
 /** Inserts rows without files. Photo N has the place "Place N". */
 function insertPhotoRows(db, album) {
@@ -38,22 +32,6 @@ function insertPhotoRows(db, album) {
   );
 }
 
-async function createSharedAlbum(server) {
-  const album = await createAlbum(server, 'Coast 2023');
-  for (const [username, hour] of [
-    ['mum', '10'],
-    ['dad', '11'],
-  ]) {
-    await server.addFile({
-      username,
-      albumId: album.id,
-      fileName: `${username}.jpg`,
-      content: await createJpeg({ takenAt: `2023:08:08 ${hour}:00:00` }),
-    });
-  }
-  return album;
-}
-
 // The inserted rows have no files, and loading a thumbnail for each mounted
 // cell would take most of the test's time.
 function leaveThumbnailsPending(page) {
@@ -66,14 +44,8 @@ function leaveThumbnailsPending(page) {
   });
 }
 
-function getCell(page, number) {
-  return page.getByLabel(new RegExp(`^Photo, .*, Place ${number}$`));
-}
-
-function scrollGrid(page, offsetY) {
-  return page
-    .getByTestId('photo-grid')
-    .evaluate((grid, y) => grid.scrollBy(0, y), offsetY);
+function getNumberedCell(page, number) {
+  return getCell(page, new RegExp(`^Photo, .*, Place ${number}$`));
 }
 
 function scrollToEnd(page, isDone) {
@@ -90,65 +62,31 @@ function waitUntilFewCellsMounted(page) {
 }
 
 // The subtests share one server and one app, which cost the most to start.
-test('Album', async t => {
+test('an album of 5,000 photos', async t => {
   const { server, openApp } = await startHarness(t);
-  const sharedAlbum = await createSharedAlbum(server);
-  const largeAlbum = await createAlbum(server, 'Archive');
-  const { page, gestures, requestedUrls, openAlbum } = await openApp({
-    username: 'dad',
+  const album = await createAlbum(server);
+  const { page, requestedUrls, openAlbum, scrollTo } = await openApp({
+    username: 'mum',
   });
-
-  await t.test(
-    'check 9: a non-owner sees no Edit or Delete, except Delete on their own photo',
-    async () => {
-      const editOrDelete = page.getByRole('button', { name: /Edit|Delete/ });
-      const ownersPhoto = page.getByTestId('photo-cell').nth(0);
-      const ownPhoto = page.getByTestId('photo-cell').nth(1);
-
-      await openAlbum(sharedAlbum.title);
-      await ownPhoto.waitFor();
-      assert.equal(await editOrDelete.count(), 0);
-
-      await gestures.longPress(ownersPhoto);
-      await page.getByText('1 / 2 selected').waitFor();
-      assert.equal(await editOrDelete.count(), 0);
-
-      await ownPhoto.tap();
-      await ownersPhoto.tap();
-      await editOrDelete.waitFor();
-      assert.deepEqual(await editOrDelete.allTextContents(), ['Delete']);
-
-      await page.getByRole('button', { name: 'Cancel selection' }).tap();
-      await ownersPhoto.tap();
-      await page.getByRole('button', { name: 'Save original' }).waitFor();
-      assert.equal(await editOrDelete.count(), 0);
-
-      await page.getByRole('button', { name: 'Close' }).tap();
-      await ownPhoto.tap();
-      await page.getByRole('button', { name: 'Delete' }).waitFor();
-    },
-  );
-
-  await page.getByRole('button', { name: 'Close' }).tap();
-  await page.getByRole('button', { name: 'Back' }).tap();
-  await insertPhotoRows(server.context.db, largeAlbum);
+  // The list loads first, so that its card requests no cover.
+  await getButton(page, /^#1 /).waitFor();
   await leaveThumbnailsPending(page);
-  await openAlbum(largeAlbum.title);
-  await getCell(page, 1).waitFor();
+  await insertPhotoRows(server.context.db, album);
+  await openAlbum(ALBUM_TITLE);
+  await getNumberedCell(page, 1).waitFor();
 
   await t.test(
-    '5,000 photos page to the end with a bounded number of mounted cells',
+    'pages to the end with a bounded number of mounted cells',
     async () => {
       const countPageRequests = () =>
-        requestedUrls.filter(url => url.includes(`${largeAlbum.id}/photos?`))
-          .length;
+        requestedUrls.filter(url => url.includes(`${album.id}/photos?`)).length;
 
       for (let pageNumber = 1; pageNumber <= PAGE_COUNT; pageNumber += 1) {
         await scrollToEnd(page, () => countPageRequests() >= pageNumber);
         await waitUntilFewCellsMounted(page);
       }
       await scrollToEnd(page, () =>
-        getCell(page, LARGE_PHOTO_COUNT).isVisible(),
+        getNumberedCell(page, LARGE_PHOTO_COUNT).isVisible(),
       );
       await waitUntilFewCellsMounted(page);
 
@@ -156,16 +94,16 @@ test('Album', async t => {
     },
   );
 
-  await t.test('a rotation keeps the top photo in view', async () => {
-    const cell = getCell(page, LARGE_PHOTO_COUNT - 100);
-    await waitUntil(async () => {
-      await scrollGrid(page, -500);
-      return (await cell.count()) > 0;
-    });
+  await t.test('keeps the top photo in view on rotation', async subtest => {
+    const { width, height } = page.viewportSize();
+    subtest.after(() => page.setViewportSize({ width, height }));
+    const cell = getNumberedCell(page, 100);
+    await scrollGrid(page, 0);
+    await scrollTo(cell);
+    await waitForQuietDom(page);
     await cell.evaluate(element => element.scrollIntoView({ block: 'start' }));
     await waitForQuietDom(page);
 
-    const { width, height } = page.viewportSize();
     await page.setViewportSize({ width: height, height: width });
     await waitForQuietDom(page);
 

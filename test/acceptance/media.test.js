@@ -5,34 +5,40 @@ import {
   createVideo,
 } from '../../server/test/support/mediaFixtures.js';
 import { startPrefixProxy } from '../../server/test/support/prefixProxy.js';
+import { addFiles, ALBUM_TITLE, createAlbum } from '../support/albums.js';
+import {
+  closeViewer,
+  getButton,
+  getCell,
+  openViewer,
+  saveOriginal,
+  scrollGrid,
+  tapButton,
+} from '../support/appActions.js';
 import { createCertificate } from '../support/certificate.js';
 import { startHarness } from '../support/harness.js';
-import { waitUntil } from '../support/waitUntil.js';
+import {
+  waitUntilImageLoads,
+  waitUntilVideoPlays,
+} from '../support/mediaElements.js';
 
 // The server runs in this process.
 process.env.TZ = 'UTC';
 
 const PHONE_TIME_ZONE = 'Asia/Shanghai';
-const ALBUM_TITLE = 'Coast 2023';
 // Each photo has a year, and so a row, of its own: more than the grid mounts.
 const PHOTO_COUNT = 16;
 const FIRST_YEAR = 2004;
+const FIRST_PHOTO_NAME = /^Photo, .*2004/;
+const LAST_PHOTO_NAME = /^Photo, .*2019/;
 
-async function createAlbum(server) {
-  const { id: albumId } = await server.callApi('mum', 'POST', '/albums', {
-    title: ALBUM_TITLE,
-  });
-  const contents = [
+async function createVideoAndPhotos(server) {
+  return addFiles(server, await createAlbum(server), [
     createVideo({ creationTime: `${FIRST_YEAR - 1}-01-01T12:00:00Z` }),
     ...Array.from({ length: PHOTO_COUNT }, (_, index) =>
       createJpeg({ takenAt: `${FIRST_YEAR + index}:09:26 16:38:00` }),
     ),
-  ];
-  return Promise.all(
-    contents.map(async content =>
-      server.addFile({ username: 'mum', albumId, content: await content }),
-    ),
-  );
+  ]);
 }
 
 async function setTimeZone({ page, restart }, timezoneId) {
@@ -41,46 +47,49 @@ async function setTimeZone({ page, restart }, timezoneId) {
   await restart();
 }
 
-function waitUntilImageLoads(page, urlSuffix) {
-  const image = page.locator(`[data-uri$="${urlSuffix}"] img`).last();
-  return waitUntil(() => image.evaluate(element => element.naturalWidth > 0));
-}
-
 // The subtests share one server and one app, which cost the most to start.
-test('media over HTTPS with a private certificate', async t => {
+// Each leaves the app at the top of the album.
+test('media over HTTPS with a private certificate and a path prefix', async t => {
   const { server, openApp } = await startHarness(t);
   const proxy = await startPrefixProxy(createCertificate());
   proxy.setTarget(server.baseUrl);
   t.after(proxy.close);
-  const photoIds = await createAlbum(server);
+  const photoIds = await createVideoAndPhotos(server);
   const app = await openApp({ username: 'mum', baseUrl: proxy.baseUrl });
   const { page, requestedUrls } = app;
-  const lastPhoto = page.getByRole('button', { name: /^Photo, .*2019/ });
   await setTimeZone(app, PHONE_TIME_ZONE);
   await app.openAlbum(ALBUM_TITLE);
+  await getCell(page, FIRST_PHOTO_NAME).waitFor();
 
-  await t.test('a video plays', async () => {
-    await page.getByRole('button', { name: /^Video, / }).tap();
-
-    const video = page.locator('video');
-    await waitUntil(() => video.evaluate(element => element.currentTime > 0));
+  t.afterEach(function assertRequestsKeepBaseUrl() {
+    assert.deepEqual(
+      requestedUrls.filter(url => !url.startsWith(`${proxy.baseUrl}/api/v1/`)),
+      [],
+    );
   });
 
-  await page.getByRole('button', { name: 'Close' }).tap();
-  await app.waitUntilIdle();
+  await t.test('a video plays', async subtest => {
+    subtest.after(() => closeViewer(page));
+
+    await openViewer(app, /^Video, /);
+
+    await waitUntilVideoPlays(page);
+  });
 
   await t.test(
     'uncached thumbnails load after the token has expired while idle',
-    async () => {
+    async subtest => {
+      subtest.after(() => scrollGrid(page, 0));
       const thumbnailPath = `${photoIds.at(-1)}/thumbnail`;
       const countRequests = path =>
         requestedUrls.filter(url => url.endsWith(path)).length;
+      await app.waitUntilIdle();
       assert.equal(countRequests(thumbnailPath), 0);
       await server.context.db.query(
         'UPDATE session_tokens SET access_expires_at = now()',
       );
 
-      await app.scrollTo(lastPhoto);
+      await app.scrollTo(getCell(page, LAST_PHOTO_NAME));
 
       await waitUntilImageLoads(page, thumbnailPath);
       assert.equal(countRequests('/auth/refresh'), 1);
@@ -95,38 +104,28 @@ test('media over HTTPS with a private certificate', async t => {
         -8 * 60,
       );
       assert.match(
-        await lastPhoto.getAttribute('aria-label'),
-        /26 Sept? 2019, 16:38/,
+        await getCell(page, FIRST_PHOTO_NAME).getAttribute('aria-label'),
+        /26 Sept? 2004, 16:38/,
       );
     },
   );
 
-  await t.test('an original downloads', async () => {
-    await lastPhoto.tap();
-    await page.getByRole('button', { name: 'Save original' }).tap();
+  await t.test('an original downloads', async subtest => {
+    subtest.after(() => closeViewer(page));
+    await openViewer(app, FIRST_PHOTO_NAME);
 
-    await waitUntil(
-      async () => (await app.getDeviceState()).savedFiles.length === 1,
-    );
+    await saveOriginal(page);
+
+    assert.equal((await app.getDeviceState()).savedFiles.length, 1);
   });
 
-  await t.test('an upload completes', async () => {
-    // The progress sheet has its own Close button until its exit animation ends.
-    const closeButton = page.getByRole('button', { name: 'Close' });
-    await waitUntil(async () => (await closeButton.count()) === 1);
-    await closeButton.tap();
+  await t.test('an upload completes', async subtest => {
+    subtest.after(() => tapButton(page, 'Done'));
 
-    await app.pickFiles(page.getByRole('button', { name: 'Add photos' }), [
+    await app.pickFiles(getButton(page, 'Add photos'), [
       { name: 'new.jpg', mimeType: 'image/jpeg', buffer: await createJpeg() },
     ]);
 
     await page.getByText('Added', { exact: true }).waitFor();
-  });
-
-  await t.test('every request keeps the scheme, host and path prefix', () => {
-    assert.deepEqual(
-      requestedUrls.filter(url => !url.startsWith(`${proxy.baseUrl}/api/v1/`)),
-      [],
-    );
   });
 });

@@ -6,14 +6,30 @@ import {
   createVideo,
 } from '../../server/test/support/mediaFixtures.js';
 import { SHARE_PASSWORD } from '../../server/test/support/shareLinks.js';
+import { addFiles, ALBUM_TITLE, createAlbum } from '../support/albums.js';
+import {
+  addStop,
+  closeSheet,
+  closeViewer,
+  connectToServer,
+  getButton,
+  getCell,
+  openViewer,
+  saveOriginal,
+  signOut,
+  tapButton,
+} from '../support/appActions.js';
 import { startHarness } from '../support/harness.js';
+import {
+  waitUntilImageLoads,
+  waitUntilVideoPlays,
+} from '../support/mediaElements.js';
 import {
   getDatabaseDestination,
   recordConnections,
 } from '../support/recordConnections.js';
-import { waitUntil } from '../support/waitUntil.js';
+import { openSsoBrowser } from '../support/ssoBrowser.js';
 
-const ALBUM_TITLE = 'Coast 2023';
 const LISBON = { lat: 38.72, lon: -9.14 };
 
 // A run that skips one of these would prove nothing about it.
@@ -31,98 +47,80 @@ const EXPECTED_PATH_PATTERNS = [
   /\/auth\/logout$/,
 ];
 
-function tapButton(page, name) {
-  return page.getByRole('button', { name }).first().tap();
-}
-
 function listHosts(urls) {
   return new Set(urls.map(url => new URL(url).host));
 }
 
-/** Opens Albums as mum, with one album that dad can add to. */
-async function openSharedAlbumList(t, photoCount) {
-  const { server, openApp } = await startHarness(t);
-  const album = await server.callApi('mum', 'POST', '/albums', {
-    title: ALBUM_TITLE,
-    audience: 'everyone',
-  });
-  const addPhotos = count =>
-    Promise.all(
-      Array.from({ length: count }, async () =>
-        server.addFile({
-          username: 'dad',
-          albumId: album.id,
-          content: await createJpeg(),
-        }),
-      ),
-    );
-  await addPhotos(photoCount);
-  const app = await openApp({ username: 'mum' });
-  await app.waitUntilIdle();
-  return { app, addPhotos };
+function listUnrequestedPatterns(urls) {
+  const paths = urls.map(url => new URL(url).pathname);
+  return EXPECTED_PATH_PATTERNS.filter(
+    pattern => !paths.some(path => pattern.test(path)),
+  );
+}
+
+function waitUntilStored(page, key, text) {
+  return page.waitForFunction(
+    ([storageKey, expectedText]) =>
+      localStorage.getItem(storageKey)?.includes(expectedText),
+    [`keyValue:${key}`, text],
+  );
 }
 
 async function signIn({ page }, address) {
-  await page.getByRole('textbox', { name: 'Server address' }).fill(address);
-  await tapButton(page, 'Connect');
-  await page.getByLabel('Username').fill('mum');
+  await connectToServer(page, address);
+  await page.getByRole('textbox', { name: 'Username' }).fill('mum');
   await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
   await tapButton(page, 'Sign in');
+  await page.getByText('No albums yet').waitFor();
 }
 
 async function createAlbumWithStop({ page }) {
-  await tapButton(page, 'New album');
+  await getButton(page, 'New album').first().tap();
   await page.getByRole('textbox', { name: 'Name' }).fill(ALBUM_TITLE);
-  await tapButton(page, 'Add stop');
-  await page.getByRole('textbox', { name: 'Search places' }).fill('Lisbon');
-  await tapButton(page, /^Lisbon \S+, Portugal/);
+  await addStop(page, 'Lisbon');
   await tapButton(page, 'Save');
 }
 
 async function uploadPhotoAndVideo({ page, pickFiles }) {
   const photo = await createJpeg({ takenAt: '2023:08:08 20:41:00', ...LISBON });
-  await pickFiles(page.getByRole('button', { name: 'Add photos' }), [
+  await pickFiles(getButton(page, 'Add photos'), [
     { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: photo },
     { name: 'video.mp4', mimeType: 'video/mp4', buffer: await createVideo() },
   ]);
   await tapButton(page, 'Done');
 }
 
-async function viewAndSaveMedia({ page, getDeviceState }) {
-  // The list recycles cells, so their DOM order follows the upload order.
-  await tapButton(page, /^Photo, /);
-  await tapButton(page, 'Save original');
-  await waitUntil(async () => (await getDeviceState()).savedFiles.length > 0);
-  await tapButton(page, 'Close');
+async function viewAndSaveMedia(app) {
+  await openViewer(app, /^Photo, /);
+  await saveOriginal(app.page);
+  await closeViewer(app.page);
 
-  await page.getByRole('slider').waitFor({ state: 'detached' });
-  await tapButton(page, /^Video, /);
-  const video = page.locator('video');
-  await waitUntil(() => video.evaluate(element => element.currentTime > 0));
-  await tapButton(page, 'Close');
+  await openViewer(app, /^Video, /);
+  await waitUntilVideoPlays(app.page);
+  await closeViewer(app.page);
 }
 
 async function createShareLink({ page }) {
   await tapButton(page, 'Share album');
   await page.getByLabel('Password', { exact: true }).fill(SHARE_PASSWORD);
   await tapButton(page, 'Create link');
-  await tapButton(page, 'Close');
+  await closeSheet(page);
 }
 
-async function searchAndSignOut({ page, openTab, restart }) {
-  await restart();
+async function searchByPlace({ page, openTab }) {
   await openTab('Search');
   await tapButton(page, /^Lisbon, /);
-  await page.getByTestId('photo-cell').waitFor();
-  await openTab('Settings');
-  await tapButton(page, 'Sign out');
-  await tapButton(page.getByRole('alertdialog'), 'Sign out');
-  await page.getByLabel('Username').waitFor();
+  await getCell(page, /^Photo, /).waitFor();
 }
 
 test('check 6: 100 photos from another member make exactly one notification', async t => {
-  const { app, addPhotos } = await openSharedAlbumList(t, 0);
-  await addPhotos(100);
+  const { server, openApp } = await startHarness(t);
+  const album = await createAlbum(server);
+  const app = await openApp({ username: 'mum' });
+  // The first poll only reads the server's cursor.
+  await waitUntilStored(app.page, 'newPhotos', 'cursor');
+  const contents = Array.from({ length: 100 }, () => createJpeg());
+  await addFiles(server, album, contents, 'dad');
 
   await app.runBackgroundFetch();
   await app.runBackgroundFetch();
@@ -134,25 +132,27 @@ test('check 6: 100 photos from another member make exactly one notification', as
   );
 });
 
-test('check 10: a start in airplane mode shows the cached albums, the banner and a disabled upload button', async t => {
-  const { app } = await openSharedAlbumList(t, 1);
+test('check 10: airplane mode shows the cached albums, the Offline banner and a disabled upload button', async t => {
+  const { server, openApp } = await startHarness(t);
+  await addFiles(server, await createAlbum(server), [createJpeg()]);
+  const app = await openApp({ username: 'mum' });
   const { page } = app;
-  const banner = page.getByRole('status').filter({ hasText: 'Offline' }).last();
-  const uploadButton = page.getByRole('button', { name: 'Add photos' });
+  const banner = page.getByRole('status').filter({ hasText: 'Offline' });
+  const uploadButton = getButton(page, 'Add photos');
+  const cell = getCell(page, /^Photo, /);
   await app.openAlbum(ALBUM_TITLE);
-  await page.getByTestId('photo-cell').waitFor();
+  await waitUntilImageLoads(cell, '/thumbnail');
   // Writes of the cache are throttled.
-  await page.waitForFunction(() =>
-    localStorage.getItem('keyValue:queryCache')?.includes('originalUrl'),
-  );
+  await waitUntilStored(page, 'queryCache', 'originalUrl');
 
   await app.setAirplaneMode(true);
   await app.restart();
-  await banner.waitFor();
-  await app.openAlbum(ALBUM_TITLE);
 
-  const thumbnail = page.getByTestId('photo-cell').locator('[data-uri] img');
-  await waitUntil(() => thumbnail.evaluate(image => image.naturalWidth > 0));
+  await banner.waitFor();
+  await getButton(page, /^#1 Coast 2023/).waitFor();
+  await app.openAlbum(ALBUM_TITLE);
+  await waitUntilImageLoads(cell, '/thumbnail');
+  assert.ok(await banner.isVisible());
   assert.ok(await uploadButton.isDisabled());
 
   await app.setAirplaneMode(false);
@@ -160,11 +160,9 @@ test('check 10: a start in airplane mode shows the cached albums, the banner and
   assert.ok(await uploadButton.isEnabled());
 });
 
-test('check 12: network traffic', async t => {
+test('check 12: in normal use the app contacts only the server, and the server only its database', async t => {
   const listDestinations = recordConnections(t);
   const { server, openApp } = await startHarness(t, { hasSso: true });
-  const serverHost = new URL(server.baseUrl).host;
-  const providerHost = new URL(server.provider.issuerUrl).host;
   const database = await getDatabaseDestination(server.context.db);
   const app = await openApp();
 
@@ -173,36 +171,33 @@ test('check 12: network traffic', async t => {
   await uploadPhotoAndVideo(app);
   await viewAndSaveMedia(app);
   await createShareLink(app);
-  await searchAndSignOut(app);
+  await app.restart();
+  await searchByPlace(app);
+  await signOut(app);
 
-  await t.test('the run covers each kind of request', () => {
-    const paths = app.requestedUrls.map(url => new URL(url).pathname);
-    const unmatchedPatterns = EXPECTED_PATH_PATTERNS.filter(
-      pattern => !paths.some(path => pattern.test(path)),
-    );
-    assert.deepEqual(unmatchedPatterns, []);
-  });
+  assert.deepEqual(listUnrequestedPatterns(app.requestedUrls), []);
+  assert.deepEqual(listHosts(app.requestedUrls), listHosts([server.baseUrl]));
+  assert.deepEqual(listDestinations(), new Set([database]));
+});
 
-  await t.test('the app contacts only the server', () => {
-    assert.deepEqual(listHosts(app.requestedUrls), new Set([serverHost]));
-  });
+test('single sign-on adds only the identity provider to the contacted hosts', async t => {
+  const listDestinations = recordConnections(t);
+  const { server, openApp } = await startHarness(t, { hasSso: true });
+  const { issuerUrl } = server.provider;
+  const database = await getDatabaseDestination(server.context.db);
+  const { page, requestedUrls } = await openApp();
+  await connectToServer(page, server.baseUrl);
 
-  await t.test('the server contacts only its database', () => {
-    assert.deepEqual(listDestinations(), new Set([database]));
-  });
+  const popup = await openSsoBrowser(page);
+  await getButton(popup, 'Continue as Dad').click();
+  await page.getByRole('tab', { name: 'Albums' }).waitFor();
 
-  await t.test('single sign-on adds only the identity provider', async () => {
-    const [popup] = await Promise.all([
-      app.page.waitForEvent('popup'),
-      tapButton(app.page, 'SSO'),
-    ]);
-    await popup.getByRole('button', { name: 'Continue as Dad' }).click();
-    await app.page.getByRole('tab', { name: 'Albums' }).waitFor();
-
-    assert.deepEqual(
-      listHosts(app.requestedUrls),
-      new Set([serverHost, providerHost]),
-    );
-    assert.deepEqual(listDestinations(), new Set([database, providerHost]));
-  });
+  assert.deepEqual(
+    listHosts(requestedUrls),
+    listHosts([server.baseUrl, issuerUrl]),
+  );
+  assert.deepEqual(
+    listDestinations(),
+    new Set([database, new URL(issuerUrl).host]),
+  );
 });

@@ -1,5 +1,6 @@
-import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { SITE_NAME } from '../../dev/demo/members.js';
+import { connectToServer, signOut } from '../support/appActions.js';
 import { startHarness } from '../support/harness.js';
 import { openSsoBrowser } from '../support/ssoBrowser.js';
 
@@ -10,17 +11,18 @@ test('single sign-on from the app, behind a path prefix', async t => {
     hasSso: true,
     hasPathPrefix: true,
   });
-  const { page, openTab } = await openApp();
-  await page.getByLabel('Server address').fill(server.baseUrl);
-  await page.getByRole('button', { name: 'Connect' }).tap();
+  const app = await openApp();
+  const { page } = app;
+  await connectToServer(page, server.baseUrl);
+  await page.getByRole('heading', { name: SITE_NAME }).waitFor();
 
   async function answerProvider(buttonName) {
     const popup = await openSsoBrowser(page);
     await popup.getByRole('button', { name: buttonName }).click();
   }
 
-  function readAlert() {
-    return page.getByRole('alert').innerText();
+  function waitForAlert(textPattern) {
+    return page.getByRole('alert').filter({ hasText: textPattern }).waitFor();
   }
 
   await t.test('says that closing the browser cancelled it', async () => {
@@ -28,40 +30,37 @@ test('single sign-on from the app, behind a path prefix', async t => {
 
     await popup.close();
 
-    assert.match(await readAlert(), /^Sign-in cancelled/);
+    await waitForAlert(/^Sign-in cancelled/);
   });
 
   await t.test('says that the provider denied access', async () => {
     await answerProvider('Deny');
 
-    assert.match(await readAlert(), /^Access denied/);
+    await waitForAlert(/^Access denied/);
   });
 
   await t.test('says that an unknown identity needs approval', async () => {
     await answerProvider('Continue as Cousin Léa');
 
-    assert.match(await readAlert(), /^Waiting for approval/);
+    await waitForAlert(/^Waiting for approval/);
   });
 
   await t.test('opens Albums as the linked member', async subtest => {
-    subtest.after(async () => {
-      const signOutButton = page.getByRole('button', { name: 'Sign out' });
-      await signOutButton.tap();
-      await page.getByRole('alertdialog').locator(signOutButton).tap();
-    });
+    subtest.after(() => signOut(app));
 
     await answerProvider('Continue as Dad');
 
     await page.getByText('No albums yet').waitFor();
-    await openTab('Settings');
+    await app.openTab('Settings');
     await page.getByText('Dad', { exact: true }).waitFor();
   });
 
+  // Last, because the provider does not start again.
   await t.test('says that a stopped provider is unavailable', async () => {
     await server.provider.close();
 
     await page.getByRole('button', { name: 'SSO' }).tap();
 
-    assert.match(await readAlert(), /^Single sign-on is unavailable/);
+    await waitForAlert(/^Single sign-on is unavailable/);
   });
 });

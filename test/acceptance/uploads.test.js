@@ -5,11 +5,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { createJpeg } from '../../server/test/support/mediaFixtures.js';
+import { ALBUM_TITLE, createAlbum } from '../support/albums.js';
+import { getButton, tapButton } from '../support/appActions.js';
 import { startHarness } from '../support/harness.js';
 import { startUploadProxy } from '../support/uploadProxy.js';
 import { waitUntil } from '../support/waitUntil.js';
-
-const ALBUM_TITLE = 'Coast 2023';
 
 // Chromium reads a path itself; Playwright would send it a buffer as base64.
 const fileDirectory = await mkdtemp(path.join(tmpdir(), 'homeroll-uploads-'));
@@ -23,10 +23,7 @@ async function writeJpeg(fileName, paddingBytes = 0) {
 }
 
 async function openEmptyAlbum({ server, openApp }, baseUrl) {
-  const album = await server.callApi('mum', 'POST', '/albums', {
-    title: ALBUM_TITLE,
-    audience: 'everyone',
-  });
+  const album = await createAlbum(server);
   const app = await openApp({ username: 'mum', baseUrl });
   await app.openAlbum(ALBUM_TITLE);
   return { album, app };
@@ -34,11 +31,8 @@ async function openEmptyAlbum({ server, openApp }, baseUrl) {
 
 /** Works on the Album screen and on the queue. */
 function addFiles(app, filePaths) {
-  const name = /^(Add photos|Choose more)$/;
-  return app.pickFiles(
-    app.page.getByRole('button', { name }).last(),
-    filePaths,
-  );
+  const button = getButton(app.page, /^(Add photos|Choose more)$/);
+  return app.pickFiles(button, filePaths);
 }
 
 function waitUntilAdded({ page }, fileName) {
@@ -49,24 +43,24 @@ function waitUntilAdded({ page }, fileName) {
     .waitFor();
 }
 
+function waitForCount(locator, expectedCount) {
+  return waitUntil(async () => (await locator.count()) === expectedCount);
+}
+
 test('check 4: three added photos appear in the grid and the cover collage', async t => {
   const { app } = await openEmptyAlbum(await startHarness(t));
   const { page } = app;
-  const doneButton = page.getByRole('button', { name: 'Done' });
   const filePaths = await Promise.all(
     ['a.jpg', 'b.jpg', 'c.jpg'].map(fileName => writeJpeg(fileName)),
   );
 
   await addFiles(app, filePaths);
-  await doneButton.tap();
-  await doneButton.waitFor({ state: 'hidden' });
-  await app.waitUntilIdle();
-  assert.equal(await page.getByTestId('photo-cell').count(), 3);
+  await tapButton(page, 'Done');
 
-  await page.getByRole('button', { name: 'Back' }).tap();
-  await app.waitUntilIdle();
-  const card = page.getByRole('button', { name: /Coast 2023.*3 photos/ });
-  assert.equal(await card.locator('[data-uri$="/thumbnail"] img').count(), 3);
+  await waitForCount(getButton(page, /^Photo, /), 3);
+  await tapButton(page, 'Back');
+  const card = getButton(page, /Coast 2023.*3 photos/);
+  await waitForCount(card.locator('[data-uri$="/thumbnail"] img'), 3);
 });
 
 test('uploads through a faulty proxy', async t => {
@@ -92,6 +86,7 @@ test('uploads through a faulty proxy', async t => {
     assert.ok(storedBytes.equals(await readFile(filePath)));
   }
 
+  // First, because the app keeps a chunk size that an earlier fault reduced.
   await t.test('a 10 MB file passes a 1 MB body limit', async () => {
     proxy.setFaults({ maxBodyBytes: 1_000_000 });
     const filePath = await writeJpeg('limited.jpg', 10_000_000);

@@ -1,8 +1,6 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 const MOVE_STEP_COUNT = 10;
-// Pressable's delayLongPress is 500 ms.
-const HOLD_DURATION_MS = 700;
+// Longer than each delay that activates a long press or a drag.
+const HOLD_DURATION_MS = 600;
 
 function interpolatePoint(from, to, fraction) {
   return {
@@ -27,12 +25,23 @@ export function createGestures(cdpSession) {
     });
   }
 
+  // The page's own timer fires after the app's, however busy the page is.
+  function holdFingers() {
+    return cdpSession.send('Runtime.evaluate', {
+      expression: `new Promise(resolve => setTimeout(
+        () => requestAnimationFrame(resolve), ${HOLD_DURATION_MS}))`,
+      awaitPromise: true,
+    });
+  }
+
   /** Moves one finger along each `{ from, to }` in `strokes`. */
-  async function moveFingers(strokes, holdDurationMs = 0) {
+  async function moveFingers(strokes, { isHeldFirst = false } = {}) {
     const getPoints = fraction =>
       strokes.map(({ from, to }) => interpolatePoint(from, to, fraction));
     await dispatchTouch('touchStart', getPoints(0));
-    await delay(holdDurationMs);
+    if (isHeldFirst) {
+      await holdFingers();
+    }
     for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
       await dispatchTouch('touchMove', getPoints(step / MOVE_STEP_COUNT));
     }
@@ -42,7 +51,7 @@ export function createGestures(cdpSession) {
   return {
     swipe: stroke => moveFingers([stroke]),
 
-    drag: stroke => moveFingers([stroke], HOLD_DURATION_MS),
+    drag: stroke => moveFingers([stroke], { isHeldFirst: true }),
 
     pinch: ({ center: { x, y }, startDistance, endDistance }) =>
       moveFingers(
@@ -54,15 +63,17 @@ export function createGestures(cdpSession) {
 
     async longPress(locator) {
       await dispatchTouch('touchStart', [await getCenter(locator)]);
-      await delay(HOLD_DURATION_MS);
+      await holdFingers();
       await dispatchTouch('touchEnd', []);
     },
 
+    // Sent together, so that load cannot separate the taps by the double-tap delay.
     doubleTap: point =>
-      cdpSession.send('Input.synthesizeTapGesture', {
-        ...point,
-        tapCount: 2,
-        gestureSourceType: 'touch',
-      }),
+      Promise.all([
+        dispatchTouch('touchStart', [point]),
+        dispatchTouch('touchEnd', []),
+        dispatchTouch('touchStart', [point]),
+        dispatchTouch('touchEnd', []),
+      ]),
   };
 }

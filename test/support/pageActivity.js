@@ -1,6 +1,8 @@
 import { waitUntil } from './waitUntil.js';
 
-const QUIET_DURATION_MS = 200;
+// 200 ms at 60 Hz. A page that gets no CPU time is unchanged too, but draws no
+// frames.
+const QUIET_FRAME_COUNT = 12;
 // A looping animation, such as a skeleton's, never lets the DOM become quiet.
 const MAX_ANIMATION_DURATION_MS = 2000;
 
@@ -16,15 +18,15 @@ export function trackRequests(page) {
   page.on('framenavigated', () => pendingRequests.clear());
 }
 
-/** Waits until the DOM has not changed for QUIET_DURATION_MS. */
+/** Waits until the DOM has not changed for QUIET_FRAME_COUNT frames. */
 export function waitForQuietDom(page) {
   return page.evaluate(
-    ([quietDurationMs, maxDurationMs]) =>
+    ([quietFrameCount, maxDurationMs]) =>
       new Promise(resolve => {
-        const startTime = performance.now();
-        let changeTime = startTime;
+        const endTime = performance.now() + maxDurationMs;
+        let remainingFrameCount = quietFrameCount;
         const observer = new MutationObserver(() => {
-          changeTime = performance.now();
+          remainingFrameCount = quietFrameCount;
         });
         observer.observe(document, {
           attributes: true,
@@ -33,10 +35,8 @@ export function waitForQuietDom(page) {
           subtree: true,
         });
         requestAnimationFrame(function checkFrame(time) {
-          if (
-            time - changeTime < quietDurationMs &&
-            time - startTime < maxDurationMs
-          ) {
+          remainingFrameCount -= 1;
+          if (remainingFrameCount > 0 && time < endTime) {
             requestAnimationFrame(checkFrame);
           } else {
             observer.disconnect();
@@ -44,7 +44,7 @@ export function waitForQuietDom(page) {
           }
         });
       }),
-    [QUIET_DURATION_MS, MAX_ANIMATION_DURATION_MS],
+    [QUIET_FRAME_COUNT, MAX_ANIMATION_DURATION_MS],
   );
 }
 
