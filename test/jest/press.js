@@ -25,7 +25,7 @@ export async function pressDialogButton(name) {
   await waitFor(() =>
     expect(
       screen.queryByTestId('confirm-dialog', { includeHiddenElements: true }),
-    ).toBeNull(),
+    ).not.toBeOnTheScreen(),
   );
   await act(async () => {});
 }
