@@ -1,3 +1,9 @@
+import { setSiteName } from '../../../server/src/settings/queries.js';
+import { TEST_PASSWORD } from '../../demo/members.js';
+
+const LONG_SITE_NAME =
+  'The Vasconcelos-Featherstonehaugh family photographs, from 1952 to the present';
+
 async function openSettings({ openApp, t }, deviceSettings) {
   const app = await openApp({ username: 'mum', deviceSettings });
   await app.waitUntilIdle();
@@ -22,6 +28,35 @@ export const scenarios = [
       await capture(page, 'server-info');
       await app.setAirplaneMode(true);
       await capture(page, 'server-info-offline');
+    },
+  },
+  {
+    name: 'long-site-name',
+    library: 'empty',
+    async run(scenario) {
+      const { server, capture, t } = scenario;
+      await setSiteName(server.context.db, LONG_SITE_NAME);
+      const { page, getButton } = await openSettings(scenario);
+      await getButton('settings:signOut.label').tap();
+      await page
+        .getByRole('alertdialog')
+        .getByRole('button', { name: t('settings:signOut.label') })
+        .tap();
+      await getButton('connect:signIn.submit').waitFor();
+      await capture(page, 'sign-in-long-site-name');
+
+      await page.getByLabel(t('connect:signIn.username')).fill('sofia');
+      await page
+        .getByLabel(t('connect:signIn.password'), { exact: true })
+        .fill(TEST_PASSWORD);
+      await getButton('connect:signIn.submit').tap();
+      server.faults.set({ kind: 'failed', path: '/info' });
+      await page.getByRole('tab', { name: t('common:tabs.settings') }).tap();
+      await capture(page, 'settings-long-site-name');
+
+      await getButton('settings:serverInfo.title').tap();
+      await getButton('common:retry').waitFor();
+      await capture(page, 'server-info-failed');
     },
   },
   {

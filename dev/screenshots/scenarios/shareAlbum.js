@@ -1,8 +1,10 @@
 const DAY_MS = 24 * 60 * 60 * 1000;
+const LONG_TITLE =
+  'The summer when all the cousins met at the old farmhouse, swam in the river every morning and slept out under the stars';
 
-async function openShareAlbum({ openApp, t }) {
+async function openShareAlbum({ openApp, t }, albumTitle = 'Coast 2023') {
   const app = await openApp({ username: 'mum' });
-  await app.openAlbum('Coast 2023');
+  await app.openAlbum(albumTitle);
   await app.page.getByRole('button', { name: t('share:title') }).tap();
   return app;
 }
@@ -56,6 +58,28 @@ export const scenarios = [
 
       await tapButton('share:create');
       await capture(page, 'share-ready');
+
+      await tapButton('share:ready.copy');
+      await capture(page, 'share-copied');
+    },
+  },
+  {
+    name: 'long-title',
+    library: 'empty',
+    async run(tools) {
+      const { capture, server, t } = tools;
+      await server.callApi('mum', 'POST', '/albums', { title: LONG_TITLE });
+      server.faults.set({
+        kind: 'slow',
+        path: '/share-links',
+        delayMs: 60_000,
+      });
+      const { page } = await openShareAlbum(tools, LONG_TITLE);
+      await capture(page, 'share-loading', { isLoading: true });
+
+      server.faults.clear();
+      await page.getByRole('button', { name: t('share:ends') }).tap();
+      await capture(page, 'share-end-date');
     },
   },
 ];

@@ -1,9 +1,14 @@
 import { MAX_UPLOAD_BYTES } from '@homeroll/common/limits';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { createPicture } from '../../demo/pictures.js';
+import { writeDemoFile } from '../../demo/writeDemoFile.js';
 
 const ALBUM_TITLE = 'Coast 2023';
 const LIBRARY_ASSET_COUNT = 22;
 const ASSETS_PER_DAY = 7;
+const ASSETS_KEY = 'device:libraryAssets';
 
 async function createPhoto(fileNumber, paddingBytes = 0) {
   const picture = await createPicture({ fileNumber, sceneName: 'beach' })
@@ -21,6 +26,19 @@ function createPhotos(fileNumbers, paddingBytes) {
   return Promise.all(
     fileNumbers.map(number => createPhoto(number, paddingBytes)),
   );
+}
+
+async function createVideo() {
+  const name = 'VID_0398.mov';
+  const directory = await mkdtemp(path.join(tmpdir(), 'homeroll-video-'));
+  const videoPath = path.join(directory, name);
+  await writeDemoFile(
+    { kind: 'video', fileNumber: 9, sceneName: 'beach' },
+    videoPath,
+  );
+  const buffer = await readFile(videoPath);
+  await rm(directory, { recursive: true });
+  return { name, mimeType: 'video/quicktime', buffer };
 }
 
 async function openAlbum({ server, openApp, t }, deviceSettings) {
@@ -65,14 +83,14 @@ export const scenarios = [
       const { server, capture, t } = scenario;
       const { app, page, addButton, getButton } = await openAlbum(scenario);
       const chooseMore = getButton('uploads:chooseMore');
-      const video = { name: 'VID_0398.mov', mimeType: 'video/quicktime' };
+      const video = await createVideo();
       await inflateFileSize(page, video.name);
       await holdLaterChunks(page);
       server.faults.set({ kind: 'failed', path: '/complete', count: 1 });
 
       await app.pickFiles(addButton, [
         ...(await createPhotos([2, 4, 5])),
-        { ...video, buffer: Buffer.alloc(1) },
+        video,
         await createPhoto(0, 600_000 + 2 ** 20),
         await createPhoto(7, 3_000_000),
         await createPhoto(15),
@@ -154,7 +172,14 @@ export const scenarios = [
         hasLibraryGrid: true,
         permissions: { readPhotos: 'limited' },
       });
+      // Unparsable assets make the preview's photo library fail.
+      await page.evaluate(key => localStorage.setItem(key, '{'), ASSETS_KEY);
       await addButton.tap();
+      await getButton('common:retry').waitFor();
+      await capture(page, 'device-photos-failed');
+
+      await page.evaluate(key => localStorage.removeItem(key), ASSETS_KEY);
+      await getButton('common:retry').tap();
       await getButton('uploads:library.allowMore').waitFor();
       await capture(page, 'device-photos-empty');
 

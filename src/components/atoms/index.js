@@ -10,6 +10,7 @@ export {
 export { Hatching } from './Hatching/Hatching';
 export { Icon } from './Icon/Icon';
 export { IconButton } from './IconButton/IconButton';
+export { LocalThumbnail } from './LocalThumbnail/LocalThumbnail';
 export { Print } from './Print/Print';
 export { ProgressBar } from './ProgressBar/ProgressBar';
 export { RecyclingList } from './RecyclingList/RecyclingList';

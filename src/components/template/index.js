@@ -1,5 +1,6 @@
 export { useConfirmDiscard } from './DiscardConfirmation/useConfirmDiscard';
 export { useConfirmedClose } from './DiscardConfirmation/useConfirmedClose';
+export { useAddPhotos } from './AddPhotos/useAddPhotos';
 export { ErrorBoundary } from './ErrorBoundary/ErrorBoundary';
 export { FullScreenBar } from './FullScreenBar/FullScreenBar';
 export { FullScreenState } from './FullScreenState/FullScreenState';

@@ -9,9 +9,9 @@ import {
   Header,
   Screen,
   SplitView,
+  useAddPhotos,
   useBottomInset,
 } from '@/components/template';
-import { useAddPhotos } from '@/components/template/AddPhotos/useAddPhotos';
 import { useIsOffline, useStores } from '@/store';
 import { useWindowLayout } from '@/theme';
 import { useStyles } from './styles';

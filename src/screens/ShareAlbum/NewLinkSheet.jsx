@@ -39,12 +39,12 @@ export function NewLinkSheet({ album, shareLink, onClose }) {
       }
     >
       <Field label={t('ready.link')}>
-        <Text selectable variant="bodyBold">
+        <Text selectable variant="bodyBold" style={styles.credential}>
           {shareLink.url}
         </Text>
       </Field>
       <Field label={t('password')} hint={t('ready.passwordHint')}>
-        <Text selectable variant="input">
+        <Text selectable variant="input" style={styles.credential}>
           {shareLink.password}
         </Text>
       </Field>

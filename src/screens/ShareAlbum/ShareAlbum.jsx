@@ -10,6 +10,7 @@ import {
 } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
 import { useAlbumQuery, useShareLinksQuery } from '@/services';
+import { useWindowLayout } from '@/theme';
 import { ActiveLinks } from './ActiveLinks';
 import { HomeNetworkNotice } from './HomeNetworkNotice';
 import { NewLinkSheet } from './NewLinkSheet';
@@ -38,13 +39,12 @@ function Introduction({ album }) {
 export function ShareAlbumScreen({ navigation, route }) {
   const { t } = useTranslation('share');
   const styles = useStyles();
+  const { hasTwoColumns } = useWindowLayout();
   const { albumId } = route.params;
   const { data: album, error, isFetching, refetch } = useAlbumQuery(albumId);
   const linksQuery = useShareLinksQuery(albumId);
   const [newLink, setNewLink] = useState(null);
-  const header = (
-    <Header title={t('title')} onBack={() => navigation.goBack()} />
-  );
+  const header = <Header title={t('title')} onBack={navigation.goBack} />;
 
   if (error && (!album || error.status === 404)) {
     return (
@@ -75,7 +75,7 @@ export function ShareAlbumScreen({ navigation, route }) {
           </>
         }
         right={
-          <View style={styles.links}>
+          <View style={[styles.links, !hasTwoColumns && styles.stackedLinks]}>
             <SectionHeading title={t('activeLinks')} />
             <ActiveLinks album={album} linksQuery={linksQuery} />
           </View>

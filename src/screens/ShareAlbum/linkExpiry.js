@@ -24,7 +24,7 @@ export function getPresetDate({ dayCount = 0, monthCount = 0 }, now) {
   return new Date(year, month, Math.min(now.getDate(), monthLength) + dayCount);
 }
 
-/** Returns the number of calendar days from `now` to `date` on the phone. */
+/** Returns the number of calendar days from `now` to `date` in local time. */
 export function countDaysUntil(date, now) {
   return (
     (Date.parse(toCalendarDate(date)) - Date.parse(toCalendarDate(now))) /

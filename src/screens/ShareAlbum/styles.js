@@ -10,6 +10,7 @@ export const useStyles = createStyleHook(
       flexWrap: 'wrap',
       gap: spacing.small,
     },
+    stackedLinks: { marginTop: spacing.small },
     links: { gap: spacing.medium },
     card: {
       gap: spacing.small,
@@ -30,13 +31,12 @@ export const useStyles = createStyleHook(
       borderStyle: 'dashed',
       borderColor: colors.disabled,
     },
-    notice: {
-      flexDirection: 'row',
-      gap: spacing.medium,
+    credential: {
       padding: spacing.medium,
-      backgroundColor: colors.surface,
+      borderWidth: borderWidths.regular,
+      borderStyle: 'dashed',
+      borderColor: colors.border,
     },
-    noticeTexts: { flex: 1 },
     sheetActions: {
       flexDirection: 'row',
       flexWrap: 'wrap',

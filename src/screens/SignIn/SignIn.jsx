@@ -4,13 +4,18 @@ import {
   MAX_USERNAME_LENGTH,
 } from '@homeroll/common/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
+import Clock from 'lucide-react-native/icons/clock';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { observer } from 'mobx-react-lite';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button, Text } from '@/components/atoms';
-import { FormTextField, RequestErrorMessage } from '@/components/molecules';
+import {
+  FormTextField,
+  Notice,
+  RequestErrorMessage,
+} from '@/components/molecules';
 import { WelcomeLayout } from '@/components/template';
 import {
   useServerInfoQuery,
@@ -92,7 +97,7 @@ export const SignInScreen = observer(function SignInScreen({ navigation }) {
     >
       {error && <RequestErrorMessage error={error} />}
       {hasExpired && !error && (
-        <Text>{t('errors:messages.SESSION_EXPIRED')}</Text>
+        <Notice icon={Clock} message={t('errors:messages.SESSION_EXPIRED')} />
       )}
       <FormTextField
         control={control}

@@ -14,7 +14,7 @@ export const useStyles = createStyleHook(
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.tiny,
-      paddingHorizontal: 9,
+      paddingHorizontal: 7,
       paddingVertical: spacing.tiny,
       borderWidth: borderWidths.regular,
       borderColor: colors.border,

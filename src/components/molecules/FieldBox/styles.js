@@ -5,7 +5,7 @@ export const useStyles = createStyleHook(({ colors, borderWidths }) => ({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    // The padding gives way to the heavy border, so the content does not move.
+    // Padding plus border width is constant, so the content does not move.
     padding: borderWidths.heavy - borderWidths.regular,
     borderWidth: borderWidths.regular,
     borderColor: colors.border,

@@ -5,7 +5,7 @@ import { useStyles } from './styles';
 
 const ROW_WIDTHS = ['55%', '40%', '65%', '35%'];
 
-/** Stands in for ListRows that are loading. */
+/** A placeholder for ListRows that are loading. */
 export function ListSkeleton({ style }) {
   const { t } = useTranslation('common');
   const styles = useStyles();

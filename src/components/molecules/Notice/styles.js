@@ -4,14 +4,17 @@ export const useStyles = createStyleHook(
   ({ colors, spacing, borderWidths }) => ({
     panel: {
       flexDirection: 'row',
-      gap: spacing.small,
-      paddingHorizontal: spacing.medium,
-      paddingTop: spacing.medium,
-      borderWidth: borderWidths.regular,
-      borderColor: colors.border,
+      gap: spacing.medium,
+      padding: spacing.medium,
       backgroundColor: colors.surface,
     },
-    texts: { flex: 1 },
-    action: { alignSelf: 'flex-start' },
+    // The action's touch target provides the bottom padding.
+    panelWithAction: {
+      paddingBottom: 0,
+      borderWidth: borderWidths.regular,
+      borderColor: colors.border,
+    },
+    content: { flex: 1 },
+    action: { alignSelf: 'flex-start', maxWidth: '100%' },
   }),
 );

@@ -7,12 +7,12 @@ import {
   Button,
   Checkbox,
   IconButton,
+  LocalThumbnail,
   ProgressBar,
   RemoteImage,
   Spinner,
   Text,
 } from '@/components/atoms';
-import { LocalThumbnail } from '@/components/atoms/LocalThumbnail/LocalThumbnail';
 import { useCancelUploads } from '@/services';
 import { useStores } from '@/store';
 import { getErrorMessage } from '@/utils/errors';

@@ -24,6 +24,7 @@ export const useStyles = createStyleHook(
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
+      alignContent: 'center',
       columnGap: spacing.large,
     },
     status: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.tiny },

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { Pressable } from 'react-native';
+import { LocalThumbnail } from '@/components/atoms';
 import { DurationBadge } from '@/components/atoms/DurationBadge/DurationBadge';
 import { SelectionMark } from '@/components/atoms/SelectionMark/SelectionMark';
-import { LocalThumbnail } from '@/components/atoms/LocalThumbnail/LocalThumbnail';
 import { useStyles } from './styles';
 
 export const AssetCell = observer(function AssetCell({ asset, selection }) {
