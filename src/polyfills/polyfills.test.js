@@ -102,6 +102,18 @@ describe('HTTP client', () => {
     expect(await outcome).toEqual({ events: [] });
   });
 
+  test.each([
+    [undefined, REQUEST_TIMEOUT_MS],
+    [600_000, 600_000],
+  ])(
+    'for timeout %s sets the native timeout %i',
+    async (timeout, expectedMs) => {
+      const { request } = await startRequest('GET', { timeout });
+
+      expect(request.timeout).toBe(expectedMs);
+    },
+  );
+
   test('encodes search parameters', async () => {
     const searchParams = { q: 'é & $&', cursor: 'a==', year: undefined };
 

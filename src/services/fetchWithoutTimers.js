@@ -3,7 +3,7 @@
  * settles through setTimeout, and Android runs no timer while the app is in the
  * background, so the background poll would wait until the app is next opened.
  */
-export async function fetchWithoutTimers(request) {
+export async function fetchWithoutTimers(request, timeoutMs) {
   const { headers, method, signal, url } = request;
   const body = await request.text();
   signal.throwIfAborted();
@@ -19,6 +19,9 @@ export async function fetchWithoutTimers(request) {
     signal.addEventListener('abort', () => xhr.abort());
 
     xhr.open(method, url);
+    // Without a native timeout, Android waits forever while timers are paused,
+    // and iOS fails any request after 60 s of silence.
+    xhr.timeout = timeoutMs;
     headers.forEach((value, name) => xhr.setRequestHeader(name, value));
     xhr.send(body || null);
   });

@@ -12,14 +12,15 @@ export const REQUEST_TIMEOUT_MS = 15_000;
  * address must not be taken for a refusal.
  */
 export async function sendRequest(method, url, options) {
+  const timeout = options?.timeout ?? REQUEST_TIMEOUT_MS;
   let status;
   let body;
   try {
     const response = await ky(url, {
-      timeout: REQUEST_TIMEOUT_MS,
       ...options,
       method,
-      fetch: fetchWithoutTimers,
+      timeout,
+      fetch: request => fetchWithoutTimers(request, timeout),
       retry: 0,
       throwHttpErrors: false,
     });
