@@ -1,15 +1,23 @@
-import { hashFile } from '../media/storage.js';
+import pLimit from 'p-limit';
+import { copyFile, hasFile, hashFile } from '../media/storage.js';
 import { PHOTO_FILE_COLUMNS } from '../photos/photoFiles.js';
+import { writeAtomically } from './durableOutput.js';
 
 export const ORIGINALS_DIRECTORY = 'originals';
 
 // More would make a hard disk seek between files instead of reading them.
-export const MAX_PARALLEL_FILES = 2;
+const MAX_PARALLEL_READS = 2;
+
+// The files that are not being read wait for a flush, and the file system
+// commits concurrent flushes together.
+export const MAX_PARALLEL_FILES = 16;
 
 export const MISSING = 'missing';
 const CHANGED = 'changed: its checksum differs';
 
 const BATCH_SIZE = 1000;
+
+const limitReads = pLimit(MAX_PARALLEL_READS);
 
 export async function countPhotos(db) {
   const { rows } = await db.query('SELECT count(*) FROM photos');
@@ -33,28 +41,38 @@ export async function* iteratePhotoFiles(db) {
 /** Returns why the file does not have the checksum `sha256`, or null if it has. */
 export async function findDamage(filePath, sha256) {
   try {
-    return (await hashFile(filePath)).equals(sha256) ? null : CHANGED;
+    const actualSha256 = await limitReads(hashFile, filePath);
+    return actualSha256.equals(sha256) ? null : CHANGED;
   } catch (error) {
     return error.code === 'ENOENT' ? MISSING : `unreadable (${error.code})`;
   }
 }
 
-/**
- * Calls `copy` unless the file at `sourcePath` cannot be read, and returns the
- * result of findDamage. A changed file is copied: it may be the last copy.
- */
-export async function copyIfReadable(sourcePath, sha256, copy) {
-  const damage = await findDamage(sourcePath, sha256);
-  if (damage === null || damage === CHANGED) {
-    return copy().then(() => damage, reportMissingFile);
+/** Returns false if the original was deleted before it could be copied. */
+export async function copyOriginal(sourcePath, targetPath) {
+  try {
+    await writeAtomically(targetPath, partialPath =>
+      limitReads(copyFile, sourcePath, partialPath),
+    );
+    return true;
+  } catch (error) {
+    // ENOENT alone does not tell a deleted source from an unmounted target.
+    if (await hasFile(sourcePath)) {
+      throw error;
+    }
+    return false;
   }
-  return damage;
 }
 
-/** A `catch` handler for an original that is deleted while it is being copied. */
-export function reportMissingFile(error) {
-  if (error.code !== 'ENOENT') {
-    throw error;
+/**
+ * Returns `{ isCopied, damage }`, with `damage` as findDamage gives it. A changed
+ * file is copied too: it may be the last copy.
+ */
+export async function copyIfReadable(sourcePath, targetPath, sha256) {
+  const damage = await findDamage(sourcePath, sha256);
+  if (damage !== null && damage !== CHANGED) {
+    return { isCopied: false, damage };
   }
-  return MISSING;
+  const isCopied = await copyOriginal(sourcePath, targetPath);
+  return { isCopied, damage: isCopied ? damage : MISSING };
 }

@@ -2,7 +2,7 @@ import path from 'node:path';
 import pMap from 'p-map';
 import { findPhotoFile } from '../media/queries.js';
 import { getOriginalPath, hasFile } from '../media/storage.js';
-import { listFiles } from './files.js';
+import { iterateFilePaths } from './files.js';
 import {
   countPhotos,
   findDamage,
@@ -19,10 +19,13 @@ export async function verifyOriginals({ config, db }, { progress } = {}) {
   const { dataDirectory } = config;
   // Listed before the rows are read, so that a new upload is not unreferenced.
   // The keys are in NFC because some file systems return names in NFD.
-  const storedPaths = await listFiles(dataDirectory, ORIGINALS_DIRECTORY);
-  const unmatchedPaths = new Map(
-    storedPaths.map(filePath => [filePath.normalize(), filePath]),
-  );
+  const unmatchedPaths = new Map();
+  for await (const filePath of iterateFilePaths(
+    dataDirectory,
+    ORIGINALS_DIRECTORY,
+  )) {
+    unmatchedPaths.set(filePath.normalize(), filePath);
+  }
   const report = { photoCount: 0, problems: [], unreferencedPaths: [] };
 
   async function verifyPhoto(photo) {

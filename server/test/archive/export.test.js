@@ -3,6 +3,8 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { exportLibrary } from '../../src/archive/export/exportLibrary.js';
+import { findPhotoFile } from '../../src/media/queries.js';
+import { getOriginalPath } from '../../src/media/storage.js';
 import {
   createTree,
   importAs,
@@ -12,7 +14,7 @@ import {
 import { createTestAlbum } from '../support/fixtures.js';
 import { createJpeg } from '../support/mediaFixtures.js';
 import { createTestServer } from '../support/testServer.js';
-import { uploadFile } from '../support/uploadClient.js';
+import { uploadPhoto } from '../support/uploadClient.js';
 
 const JOURNEY = {
   stops: [
@@ -28,12 +30,7 @@ after(() => Promise.all([source.close(), target.close()]));
 
 async function uploadJpeg(user, album, fileName = 'a.jpg', exif = {}) {
   const content = await createJpeg(exif);
-  const response = await uploadFile(source.app, user.headers, {
-    content,
-    fileName,
-    albumId: album?.id,
-  });
-  return response.json();
+  return uploadPhoto(source, user, { content, fileName, albumId: album?.id });
 }
 
 /** Returns a new user of `source`, and an album of theirs with one photo. */
@@ -162,6 +159,20 @@ test('exports no album that the user cannot see', async () => {
   assert.deepEqual(await listNames(await exportAs(source.outsider)), []);
 });
 
+test('copies a changed original, and reports it', async () => {
+  const { user, photo } = await createUserWithAlbum();
+  const photoFile = await findPhotoFile(source.db, photo.id);
+  await writeFile(getOriginalPath(source.context.config, photoFile), 'changed');
+  const { fileCount, problems } = await exportLibrary(source.context, {
+    directory: await createTree(),
+    username: user.username,
+  });
+  assert.deepEqual(
+    [fileCount, problems.map(problem => problem.reason)],
+    [1, ['changed: its checksum differs']],
+  );
+});
+
 test('refuses a directory that is not empty', async () => {
   const directory = await createTree({ 'a.jpg': 'kept' });
   await assert.rejects(
@@ -219,7 +230,7 @@ test("adds nothing in the exporting library, not even another member's photos", 
 test('gives the exported people to a photo that the member already has', async () => {
   const { user, photo } = await createUserWithAlbum();
   const targetUser = await target.addUser();
-  await uploadFile(target.app, targetUser.headers, {
+  await uploadPhoto(target, targetUser, {
     content: (await user.get(photo.originalUrl)).rawPayload,
     fileName: 'a.jpg',
   });

@@ -217,6 +217,15 @@ test('keeps directories of one name apart although they share a photo', async ()
   assert.equal((await listOwnAlbums(user)).length, 2);
 });
 
+test('keeps directories of one name and the same photos apart in one run', async () => {
+  const content = await createJpeg();
+  const { user } = await importTree(server, {
+    '2019/Party/a.jpg': content,
+    '2020/Party/a.jpg': content,
+  });
+  assert.equal((await listOwnAlbums(user)).length, 2);
+});
+
 test('continues an interrupted import without duplicates', async () => {
   const controller = new AbortController();
   const progress = {

@@ -16,7 +16,7 @@ import { createEmptyContext } from '../support/backupFixtures.js';
 import { createTestAlbum } from '../support/fixtures.js';
 import { createJpeg, createVideo } from '../support/mediaFixtures.js';
 import { createApiClient, createTestServer } from '../support/testServer.js';
-import { uploadFile } from '../support/uploadClient.js';
+import { uploadPhoto } from '../support/uploadClient.js';
 
 const server = await createTestServer();
 after(() => server.close());
@@ -32,13 +32,8 @@ const album = await createTestAlbum(owner, {
   },
 });
 
-async function addToAlbum(content, fileName) {
-  const response = await uploadFile(server.app, owner.headers, {
-    content,
-    fileName,
-    albumId: album.id,
-  });
-  return response.json();
+function addToAlbum(content, fileName) {
+  return uploadPhoto(server, owner, { content, fileName, albumId: album.id });
 }
 
 const photo = await addToAlbum(

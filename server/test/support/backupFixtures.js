@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { after } from 'node:test';
 import { parseConfig } from '../../src/config.js';
 import { closeContext, createContext } from '../../src/context.js';
+import { findPhotoFile } from '../../src/media/queries.js';
 import { createTree } from './archiveFixtures.js';
 import {
   createDatabase,
@@ -9,6 +10,8 @@ import {
   getDatabaseUrl,
   withMaintenanceClient,
 } from './databases.js';
+import { createJpeg } from './mediaFixtures.js';
+import { uploadPhoto } from './uploadClient.js';
 
 const cleanups = [];
 after(() => Promise.all(cleanups.map(cleanUp => cleanUp())));
@@ -29,4 +32,14 @@ export async function createEmptyContext(files) {
     await withMaintenanceClient(client => dropDatabase(client, databaseName));
   });
   return context;
+}
+
+/** Uploads a photo that is deleted when the test `t` ends, and returns its file. */
+export async function addTemporaryPhoto(t, server) {
+  const { db, owner } = server;
+  const { id } = await uploadPhoto(server, owner, {
+    content: await createJpeg(),
+  });
+  t.after(() => owner.delete(`/photos/${id}`));
+  return findPhotoFile(db, id);
 }

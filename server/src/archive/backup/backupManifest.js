@@ -1,9 +1,11 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import { parseInput } from '../../http/ApiError.js';
+import { flushToDisk } from '../../media/storage.js';
 import { SetupError } from '../../SetupError.js';
-import { formatJson, readJsonFile, writeAtomically } from '../files.js';
+import { writeAtomically } from '../durableOutput.js';
+import { formatJson, readJsonFile } from '../files.js';
 
 // Replacing this file is the one step that turns a run into the current backup.
 const MANIFEST_FILE = 'backup.json';
@@ -15,10 +17,6 @@ const BACKUP_FORMAT_VERSION = 1;
 const MAX_MANIFEST_BYTES = 65_536;
 
 export const SNAPSHOTS_DIRECTORY = 'snapshots';
-
-// A line of sha256sum's output, whose path cannot leave the directory.
-const CHECKSUM_LINE_PATTERN =
-  /^([0-9a-f]{64}) {2}(originals(?:\/[^./][^/]*)+)$/;
 
 const versionSchema = z.object({ formatVersion: z.int().min(1) });
 
@@ -38,29 +36,12 @@ export function getSnapshotPaths(directory, snapshotName) {
   };
 }
 
-export function formatChecksumLine({ sha256, originalPath }) {
-  return `${sha256.toString('hex')}  ${originalPath}\n`;
-}
-
-/** Returns `{ sha256, originalPath }` for each original of a snapshot. */
-export async function readChecksums(checksumsPath) {
-  const lines = (await readFile(checksumsPath, 'utf8')).split('\n');
-  return lines.slice(0, -1).map((line, index) => {
-    const match = CHECKSUM_LINE_PATTERN.exec(line);
-    if (!match) {
-      throw new SetupError(
-        `Line ${index + 1} of ${checksumsPath} is invalid. Restore another copy of the backup.`,
-      );
-    }
-    return { sha256: Buffer.from(match[1], 'hex'), originalPath: match[2] };
-  });
-}
-
-export function writeBackupManifest(directory, fields) {
+export async function writeBackupManifest(directory, fields) {
   const manifest = { formatVersion: BACKUP_FORMAT_VERSION, ...fields };
-  return writeAtomically(path.join(directory, MANIFEST_FILE), partialPath =>
+  await writeAtomically(path.join(directory, MANIFEST_FILE), partialPath =>
     writeFile(partialPath, formatJson(manifest)),
   );
+  await flushToDisk(directory);
 }
 
 export async function readBackupManifest(directory) {

@@ -1,4 +1,4 @@
-import { open, readdir, realpath, rm, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
 import pMap from 'p-map';
 import { v7 as createUuid } from 'uuid';
@@ -9,63 +9,27 @@ import {
   hashFile,
   ignoreMissingFile,
 } from '../../media/storage.js';
-import {
-  readLibraryMarker,
-  writeLibraryMarker,
-} from '../../settings/libraryMarker.js';
 import { getLibraryId } from '../../settings/queries.js';
 import { SetupError } from '../../SetupError.js';
+import { createOutputTree, writeAtomically } from '../durableOutput.js';
 import {
-  copyAtomically,
-  createPrivateDirectory,
-  isInside,
-  isUnusedDirectory,
-  listFiles,
-  writeAtomically,
-} from '../files.js';
-import {
+  copyOriginal,
   countPhotos,
   findDamage,
   iteratePhotoFiles,
   MAX_PARALLEL_FILES,
-  ORIGINALS_DIRECTORY,
-  reportMissingFile,
+  MISSING,
 } from '../originals.js';
-import { foldName } from '../fileNames.js';
 import {
-  formatChecksumLine,
-  getSnapshotPaths,
-  readChecksums,
-  SNAPSHOTS_DIRECTORY,
-  writeBackupManifest,
-} from './backupManifest.js';
+  deleteOtherSnapshots,
+  prepareBackupDirectory,
+  pruneOriginals,
+} from './backupDirectory.js';
+import { getSnapshotPaths, writeBackupManifest } from './backupManifest.js';
+import { writeChecksums } from './checksumList.js';
 import { dumpDatabase } from './postgresTools.js';
 
 const MAX_ATTEMPTS = 10;
-
-async function prepareDirectory(config, directory, libraryId) {
-  await createPrivateDirectory(directory);
-  const dataDirectory = await realpath(config.dataDirectory);
-  if (isInside(await realpath(directory), dataDirectory)) {
-    throw new SetupError(
-      `${directory} is inside DATA_DIR. Pass a directory on another disk.`,
-    );
-  }
-  const markerId = await readLibraryMarker(directory);
-  if (markerId && markerId !== libraryId) {
-    throw new SetupError(
-      `${directory} belongs to library ${markerId}, and this is library ${libraryId}. Pass a new directory.`,
-    );
-  }
-  if (!markerId) {
-    if (!(await isUnusedDirectory(directory))) {
-      throw new SetupError(
-        `${directory} is neither empty nor a backup. Pass a new directory.`,
-      );
-    }
-    await writeLibraryMarker(directory, libraryId);
-  }
-}
 
 /** Makes the transaction of `client` a snapshot, and returns its id for pg_dump. */
 async function exportSnapshot(client) {
@@ -84,27 +48,33 @@ async function exportSnapshot(client) {
 }
 
 /** Returns why the original could not be copied, or null once the backup has it. */
-async function backUpOriginal({ config, directory, report }, photo) {
+async function backUpOriginal(
+  { config, directory, outputTree, report },
+  photo,
+) {
   const targetPath = path.join(directory, photo.originalPath);
+  // Also for an existing copy, whose directory an interrupted run did not flush.
+  await outputTree.createParentDirectory(targetPath);
   const targetStats = await stat(targetPath).catch(ignoreMissingFile);
   if (targetStats?.size === photo.sizeBytes) {
     return null;
   }
   // A changed file is not copied: later runs would accept the copy unread.
   const sourcePath = getOriginalPath(config, photo);
-  const damage =
-    (await findDamage(sourcePath, photo.sha256)) ??
-    (await copyAtomically(sourcePath, targetPath).catch(reportMissingFile));
-  if (!damage) {
-    report.copiedCount += 1;
+  const damage = await findDamage(sourcePath, photo.sha256);
+  if (damage) {
+    return damage;
   }
-  return damage;
+  if (!(await copyOriginal(sourcePath, targetPath))) {
+    return MISSING;
+  }
+  report.copiedCount += 1;
+  return null;
 }
 
 /** Returns false if a photo of the snapshot was deleted before it was copied. */
-async function backUpOriginals(run, client, checksumsPath) {
+async function backUpOriginals(run, client) {
   const { db, progress, report } = run;
-  const checksumsFile = await open(checksumsPath, 'ax');
   let isComplete = true;
 
   async function backUpPhoto(photo) {
@@ -114,64 +84,38 @@ async function backUpOriginals(run, client, checksumsPath) {
     } else if (reason) {
       isComplete = false;
     }
-    await checksumsFile.appendFile(formatChecksumLine(photo));
     progress?.increment();
   }
 
-  try {
-    report.problems = [];
-    report.photoCount = await countPhotos(client);
-    progress?.start(report.photoCount);
-    await pMap(iteratePhotoFiles(client), backUpPhoto, {
-      concurrency: MAX_PARALLEL_FILES,
-    });
-  } finally {
-    await checksumsFile.close();
-  }
+  report.problems = [];
+  report.photoCount = await countPhotos(client);
+  progress?.start(report.photoCount);
+  await pMap(iteratePhotoFiles(client), backUpPhoto, {
+    concurrency: MAX_PARALLEL_FILES,
+  });
   return isComplete;
-}
-
-async function deleteOtherSnapshots(directory, snapshotName) {
-  const snapshotsPath = path.join(directory, SNAPSHOTS_DIRECTORY);
-  for (const name of await readdir(snapshotsPath)) {
-    if (name !== snapshotName) {
-      await rm(path.join(snapshotsPath, name), { recursive: true });
-    }
-  }
-}
-
-/** Deletes the files that the checksum list lacks, and returns their count. */
-async function pruneOriginals(directory, checksumsPath) {
-  const originals = await readChecksums(checksumsPath);
-  const keptKeys = new Set(originals.map(file => foldName(file.originalPath)));
-  const stalePaths = (await listFiles(directory, ORIGINALS_DIRECTORY)).filter(
-    filePath => !keptKeys.has(foldName(filePath)),
-  );
-  for (const filePath of stalePaths) {
-    await rm(path.join(directory, filePath), { force: true });
-  }
-  return stalePaths.length;
 }
 
 /** Returns false, with the previous backup still current, if the snapshot is stale. */
 async function backUpSnapshot(run, client) {
-  const { config, directory, libraryId, report } = run;
+  const { config, directory, libraryId, outputTree, report } = run;
   const createdAt = new Date().toISOString();
   const snapshotId = await exportSnapshot(client);
   const snapshotName = createUuid();
   const { dumpPath, checksumsPath } = getSnapshotPaths(directory, snapshotName);
+  await outputTree.createParentDirectory(dumpPath);
 
   // First, so that a missing or outdated pg_dump fails before hours of copying.
   await writeAtomically(dumpPath, partialPath =>
     dumpDatabase(config, snapshotId, partialPath),
   );
-  let isComplete;
-  await writeAtomically(checksumsPath, async partialPath => {
-    isComplete = await backUpOriginals(run, client, partialPath);
-  });
-  if (!isComplete) {
+  if (!(await backUpOriginals(run, client))) {
     return false;
   }
+  await writeAtomically(checksumsPath, partialPath =>
+    writeChecksums(partialPath, iteratePhotoFiles(client)),
+  );
+  await outputTree.flushDirectories();
   await writeBackupManifest(directory, {
     libraryId,
     snapshotName,
@@ -196,7 +140,7 @@ export async function createBackup(
   { directory, shouldPrune, progress },
 ) {
   const libraryId = await getLibraryId(db);
-  await prepareDirectory(config, directory, libraryId);
+  await prepareBackupDirectory(config, directory, libraryId);
   const report = { copiedCount: 0, prunedCount: 0 };
   const run = {
     config,
@@ -206,6 +150,7 @@ export async function createBackup(
     shouldPrune,
     progress,
     report,
+    outputTree: createOutputTree(directory),
   };
 
   // A repeated attempt copies only the photos added during the one before.

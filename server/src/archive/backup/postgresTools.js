@@ -23,18 +23,24 @@ const PORTABILITY_ARGUMENTS = [
   '--no-comments',
 ];
 
-const URL_PASSWORD_PATTERN = /^([^/]*\/\/[^/:]*):[^/]*@/;
+const USERINFO_PASSWORD_PATTERN = /^([^/]*\/\/[^/:]*):[^/]*@/;
+const PASSWORD_PARAMETER_PATTERN = /(?<=[?&])password=[^&]*&?/g;
+
+/** Every user of the machine can read a process's arguments. */
+export function removePassword(databaseUrl) {
+  return databaseUrl
+    .replace(USERINFO_PASSWORD_PATTERN, '$1@')
+    .replace(PASSWORD_PARAMETER_PATTERN, '');
+}
 
 async function runTool({ databaseUrl }, program, toolArguments) {
   await assertPostgresToolInstalled(program);
-  // Every user of the machine can read a process's arguments.
-  const urlWithoutPassword = databaseUrl.replace(URL_PASSWORD_PATTERN, '$1@');
   const { password } = new pg.Client(databaseUrl);
   try {
     await promisify(execFile)(
       program,
       [
-        `--dbname=${urlWithoutPassword}`,
+        `--dbname=${removePassword(databaseUrl)}`,
         '--no-password',
         ...PORTABILITY_ARGUMENTS,
         ...toolArguments,

@@ -21,18 +21,16 @@ import {
   writeLibraryMarker,
 } from '../../settings/libraryMarker.js';
 import { SetupError } from '../../SetupError.js';
-import { copyAtomically, createPrivateDirectory, isInside } from '../files.js';
+import { createOutputTree, createPrivateDirectory } from '../durableOutput.js';
+import { isInside } from '../files.js';
 import {
   copyIfReadable,
   findDamage,
   MAX_PARALLEL_FILES,
   MISSING,
 } from '../originals.js';
-import {
-  getSnapshotPaths,
-  readBackupManifest,
-  readChecksums,
-} from './backupManifest.js';
+import { getSnapshotPaths, readBackupManifest } from './backupManifest.js';
+import { countChecksums, iterateChecksums } from './checksumList.js';
 import { loadDatabase } from './postgresTools.js';
 
 async function assertSnapshotFile(filePath, sha256Hex) {
@@ -83,27 +81,51 @@ async function restoreOriginal(config, directory, original) {
     return targetDamage && { path: targetPath, reason: targetDamage };
   }
   const sourcePath = path.join(directory, original.originalPath);
-  const reason = await copyIfReadable(sourcePath, original.sha256, () =>
-    copyAtomically(sourcePath, targetPath),
+  const { damage } = await copyIfReadable(
+    sourcePath,
+    targetPath,
+    original.sha256,
   );
-  return reason && { path: sourcePath, reason };
+  return damage && { path: sourcePath, reason: damage };
+}
+
+/** Returns `{ path, reason }` for each damaged original. */
+async function restoreOriginals(
+  config,
+  { directory, checksumsPath, progress },
+) {
+  const outputTree = createOutputTree(config.dataDirectory);
+  const problems = [];
+
+  async function restoreFile(original) {
+    await outputTree.createParentDirectory(getOriginalPath(config, original));
+    const problem = await restoreOriginal(config, directory, original);
+    if (problem) {
+      problems.push(problem);
+    }
+    progress?.increment();
+  }
+
+  await pMap(iterateChecksums(checksumsPath), restoreFile, {
+    concurrency: MAX_PARALLEL_FILES,
+  });
+  await outputTree.flushDirectories();
+  return problems;
 }
 
 // An image's renditions are made on its first request; a video's take too long.
-async function queueMissingVideos({ config, db }) {
-  const { rows: videos } = await db.query(
+async function queueMissingVideos(config, client) {
+  const { rows: videos } = await client.query(
     "SELECT id, kind FROM photos WHERE kind = 'video' ORDER BY id DESC",
   );
   let queuedCount = 0;
   for (const video of videos) {
     const isReady = await hasFile(getRenditionPath(config, video, 'display'));
-    await withLibraryLock(db, async client => {
-      await setDisplayReady(client, video.id, isReady);
-      if (!isReady) {
-        await scheduleDisplayJob(client, video);
-        queuedCount += 1;
-      }
-    });
+    await setDisplayReady(client, video.id, isReady);
+    if (!isReady) {
+      await scheduleDisplayJob(client, video);
+      queuedCount += 1;
+    }
   }
   return queuedCount;
 }
@@ -126,19 +148,16 @@ export async function restoreBackup(context, { directory, progress }) {
   await assertDatabaseReachable(db);
   await assertDatabaseEmpty(db);
   await assertCanCreateTables(db);
-  const originals = await readChecksums(checksumsPath);
+  const photoCount = await countChecksums(checksumsPath);
   await prepareDataDirectory(config, directory, manifest.libraryId);
 
   // The database comes last, so that an interrupted restore can be repeated.
-  progress?.start(originals.length);
-  const problems = await pMap(
-    originals,
-    original =>
-      restoreOriginal(config, directory, original).finally(() =>
-        progress?.increment(),
-      ),
-    { concurrency: MAX_PARALLEL_FILES },
-  );
+  progress?.start(photoCount);
+  const problems = await restoreOriginals(config, {
+    directory,
+    checksumsPath,
+    progress,
+  });
   await loadDatabase(config, dumpPath);
   await migrateDatabase(db);
   await installJobSchema(context);
@@ -147,8 +166,10 @@ export async function restoreBackup(context, { directory, progress }) {
 
   return {
     createdAt: manifest.createdAt,
-    photoCount: originals.length,
-    queuedVideoCount: await queueMissingVideos(context),
-    problems: problems.filter(Boolean),
+    photoCount,
+    queuedVideoCount: await withLibraryLock(db, client =>
+      queueMissingVideos(config, client),
+    ),
+    problems,
   };
 }

@@ -3,19 +3,15 @@ import path from 'node:path';
 import pMap from 'p-map';
 import { getUserByUsername } from '../../accounts/users.js';
 import { findPhotoFile } from '../../media/queries.js';
-import { getOriginalPath } from '../../media/storage.js';
+import { flushToDisk, getOriginalPath } from '../../media/storage.js';
 import { getLibraryId } from '../../settings/queries.js';
 import { SetupError } from '../../SetupError.js';
+import { createPrivateDirectory } from '../durableOutput.js';
 import {
   EXPORT_FORMAT_VERSION,
   EXPORT_MANIFEST_FILE,
 } from '../exportManifest.js';
-import {
-  copyAtomically,
-  createPrivateDirectory,
-  formatJson,
-  isUnusedDirectory,
-} from '../files.js';
+import { formatJson, isUnusedDirectory } from '../files.js';
 import { copyIfReadable, MAX_PARALLEL_FILES } from '../originals.js';
 import { createNameAllocator, splitFileName } from './exportNames.js';
 import {
@@ -28,7 +24,7 @@ import { formatXmpSidecar } from './xmpSidecar.js';
 
 const NO_ALBUM_DIRECTORY = 'Photos in no album';
 
-function nameFiles(photos) {
+function assignFileNames(photos) {
   const allocateName = createNameAllocator();
   return photos.map(photo => ({
     ...photo,
@@ -63,27 +59,35 @@ async function describeAlbum(db, album, photos) {
   };
 }
 
+async function writeSidecar(filePath, photo) {
+  const xmp = formatXmpSidecar(photo);
+  if (xmp) {
+    await writeFile(`${filePath}.xmp`, xmp);
+  }
+}
+
 async function exportPhoto(run, directory, photo) {
   const { config, db, progress, report } = run;
   const sourcePath = getOriginalPath(config, photo);
   const targetPath = path.join(directory, photo.file);
-  const reason = await copyIfReadable(sourcePath, photo.sha256, async () => {
-    await copyAtomically(sourcePath, targetPath);
+  const { isCopied, damage } = await copyIfReadable(
+    sourcePath,
+    targetPath,
+    photo.sha256,
+  );
+  if (isCopied) {
     report.fileCount += 1;
-    const xmp = formatXmpSidecar(photo);
-    if (xmp) {
-      await writeFile(`${targetPath}.xmp`, xmp);
-    }
-  });
+    await writeSidecar(targetPath, photo);
+  }
   // A photo that was deleted during the export is not a problem.
-  if (reason && (await findPhotoFile(db, photo.id))) {
-    report.problems.push({ path: photo.originalPath, reason });
+  if (damage && (await findPhotoFile(db, photo.id))) {
+    report.problems.push({ path: photo.originalPath, reason: damage });
   }
   progress?.increment();
 }
 
 async function exportDirectory(run, directory, album, unnamedPhotos) {
-  const photos = nameFiles(unnamedPhotos);
+  const photos = assignFileNames(unnamedPhotos);
   const manifest = {
     formatVersion: EXPORT_FORMAT_VERSION,
     libraryId: run.libraryId,
@@ -100,6 +104,7 @@ async function exportDirectory(run, directory, album, unnamedPhotos) {
   await pMap(photos, photo => exportPhoto(run, directory, photo), {
     concurrency: MAX_PARALLEL_FILES,
   });
+  await flushToDisk(directory);
 }
 
 /**
@@ -147,5 +152,6 @@ export async function exportLibrary(
       await listPhotosOfAlbum(db, album.id),
     );
   }
+  await flushToDisk(directory);
   return report;
 }

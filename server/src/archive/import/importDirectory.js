@@ -97,7 +97,7 @@ export async function importDirectory(context, options) {
     user: await getUserByUsername(db, options.username),
     memberIds: await getMemberIds(db, options.memberUsernames),
     limitFiles: pLimit(MAX_PARALLEL_FILES),
-    savedAlbumIds: [],
+    savedAlbums: [],
     previewedChecksums: new Set(),
     skip(filePath, reason) {
       report.skipped.push({

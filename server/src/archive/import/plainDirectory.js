@@ -1,13 +1,12 @@
 import path from 'node:path';
-import { readJsonFile } from '../files.js';
 import { foldName } from '../fileNames.js';
+import { readJsonFile } from '../files.js';
 import { getAlbumTitle } from './albumTitle.js';
 import { getSkipReason } from './skipReason.js';
 import { parseTakeoutJson } from './takeoutJson.js';
 import { isYearDirectoryName, matchTakeoutSidecars } from './takeoutNames.js';
 
 const MAX_JSON_SIDECAR_BYTES = 1_000_000;
-const UNMATCHED_REASON = 'A sidecar that matches no file';
 
 async function readTakeoutFiles({ config, skip }, directory, names) {
   const takeoutFiles = [];
@@ -84,7 +83,7 @@ export async function planPlainDirectory(run, directory, names) {
     };
   });
   for (const name of unmatchedNames) {
-    run.skip(path.join(directory, name), UNMATCHED_REASON);
+    run.skip(path.join(directory, name), 'A sidecar that matches no file');
   }
 
   const album = isTakeoutSystemDirectory(directory, albumFile, sidecars)

@@ -77,7 +77,7 @@ async function completeNewAlbum(run, client, albumId, { exported }, photos) {
 
 /** Returns the id of the album that an earlier import made from `album`, or null. */
 export function findExistingAlbumId(run, db, album, photoIds) {
-  const { user, savedAlbumIds } = run;
+  const { user, savedAlbums } = run;
   return album.exported
     ? findExportedAlbumId(db, user.id, album.exported.id)
     : findDirectoryAlbumId(db, {
@@ -85,7 +85,9 @@ export function findExistingAlbumId(run, db, album, photoIds) {
         title: album.title,
         photoIds,
         // Two directories of one name stay two albums.
-        excludedIds: savedAlbumIds,
+        excludedIds: savedAlbums
+          .filter(({ title }) => title === album.title)
+          .map(({ id }) => id),
       });
 }
 
@@ -115,7 +117,7 @@ export function saveAlbum(run, album, photos) {
       await recordAlbumSource(client, albumId, album);
       await completeNewAlbum(run, client, albumId, album, photos);
     }
-    run.savedAlbumIds.push(albumId);
+    run.savedAlbums.push({ id: albumId, title: album.title });
     return !existingId;
   });
 }

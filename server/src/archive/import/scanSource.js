@@ -1,8 +1,8 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { SetupError } from '../../SetupError.js';
-import { isInside } from '../files.js';
 import { isSidecarName, isSystemName } from '../fileNames.js';
+import { isInside } from '../files.js';
 import { describeReadError } from './skipReason.js';
 
 // Puts scan2.jpg before scan10.jpg.
