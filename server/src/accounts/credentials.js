@@ -1,3 +1,4 @@
+import { withTransaction } from '../database/transaction.js';
 import { ApiError } from '../http/ApiError.js';
 import {
   consumeAttempt,
@@ -13,9 +14,9 @@ const MAX_FAILURES_PER_ADDRESS = 50;
 const MAX_FAILURES_PER_USERNAME = 100;
 
 /**
- * Returns the active user with this `username` and `password`, or null. The
- * lowest limit applies to a username and an address together, so that failures
- * from one address do not lock the user out elsewhere.
+ * Returns the active user with this `username` and `password`, including their
+ * `passwordHash`, or null. The lowest limit applies to a username and an address
+ * together, so that failures from one address do not lock the user out elsewhere.
  */
 export async function findUserByCredentials(db, { username, password, ip }) {
   const pairKey = `login:pair:${ip}:${username}`;
@@ -38,8 +39,8 @@ export async function findUserByCredentials(db, { username, password, ip }) {
      FROM users WHERE username = $1 AND is_active`,
     [username],
   );
-  const { passwordHash, ...user } = rows[0] ?? {};
-  if (!(await verifyPassword(passwordHash, password))) {
+  const [user] = rows;
+  if (!(await verifyPassword(user?.passwordHash, password))) {
     return null;
   }
 
@@ -47,6 +48,29 @@ export async function findUserByCredentials(db, { username, password, ip }) {
   await refundAttempt(db, addressKey);
   await refundAttempt(db, usernameKey);
   return user;
+}
+
+// Blocks a password change until the transaction of `client` ends.
+async function lockUnchangedPassword(client, { id, passwordHash }) {
+  const { rowCount } = await client.query(
+    'SELECT FROM users WHERE id = $1 AND password_hash = $2 FOR SHARE',
+    [id, passwordHash],
+  );
+  return rowCount > 0;
+}
+
+/**
+ * Calls `signIn(client, user)` in a transaction, or throws INVALID_CREDENTIALS.
+ * A concurrent password change either refuses the sign-in or ends its session.
+ */
+export async function withVerifiedUser(db, credentials, signIn) {
+  const user = await findUserByCredentials(db, credentials);
+  return withTransaction(db, async client => {
+    if (!user || !(await lockUnchangedPassword(client, user))) {
+      throw new ApiError('INVALID_CREDENTIALS', 'Wrong username or password');
+    }
+    return signIn(client, user);
+  });
 }
 
 /** Like findUserByCredentials, but throws INVALID_CREDENTIALS. */

@@ -14,7 +14,7 @@ import {
   sessionResponseSchema,
   userResponseSchema,
 } from '../http/responseSchemas.js';
-import { findUserByCredentials, verifyCredentials } from './credentials.js';
+import { findUserByCredentials, withVerifiedUser } from './credentials.js';
 import {
   createSession,
   deleteSession,
@@ -45,10 +45,10 @@ export default async function accountRoutes(app, { context }) {
         response: { 200: sessionResponseSchema },
       },
     },
-    async ({ body, ip }) => {
-      const user = await verifyCredentials(db, { ...body, ip });
-      return createSession(db, user.id);
-    },
+    ({ body, ip }) =>
+      withVerifiedUser(db, { ...body, ip }, (client, user) =>
+        createSession(client, user.id),
+      ),
   );
 
   app.post(

@@ -5,6 +5,7 @@ import {
 } from '@homeroll/common/schemas/account';
 import { v7 as createUuid } from 'uuid';
 import { z } from 'zod';
+import { withTransaction } from '../database/transaction.js';
 import { ApiError, parseInput } from '../http/ApiError.js';
 import { hashPassword } from './passwords.js';
 
@@ -63,13 +64,18 @@ export async function listActiveUsers(db) {
 /** Also ends the user's sessions, except `keptSessionId`. */
 export async function setPassword(db, userId, password, keptSessionId = null) {
   parseInput(z.object({ password: newPasswordSchema }), { password });
-  await db.query(
-    `WITH ended_sessions AS (
-       DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $3
-     )
-     UPDATE users SET password_hash = $2 WHERE id = $1`,
-    [userId, await hashPassword(password), keptSessionId],
-  );
+  const passwordHash = await hashPassword(password);
+  await withTransaction(db, async client => {
+    // The UPDATE waits for a sign-in in progress, so the DELETE sees its session.
+    await client.query('UPDATE users SET password_hash = $2 WHERE id = $1', [
+      userId,
+      passwordHash,
+    ]);
+    await client.query(
+      'DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2',
+      [userId, keptSessionId],
+    );
+  });
 }
 
 export async function hasPassword(db, userId) {

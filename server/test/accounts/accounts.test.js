@@ -4,6 +4,7 @@ import { createSession } from '../../src/accounts/sessions.js';
 import { hashToken } from '../../src/accounts/tokens.js';
 import { assertApiError } from '../support/fixtures.js';
 import { createApiClient, createTestServer } from '../support/testServer.js';
+import { waitUntilBlocked } from '../support/waitUntilBlocked.js';
 
 const PROXY_ADDRESS = '10.0.0.254';
 const PASSWORD = 'café au lait';
@@ -68,6 +69,21 @@ describe('login', async () => {
   });
 });
 
+test('refuses a login whose password changes while it is verified', async () => {
+  const user = await addUser({ password: PASSWORD });
+  const client = await db.connect();
+  await client.query('BEGIN');
+  await client.query('UPDATE users SET password_hash = NULL WHERE id = $1', [
+    user.id,
+  ]);
+  const login = logIn(user.username, PASSWORD);
+  await waitUntilBlocked(db).finally(async () => {
+    await client.query('COMMIT');
+    client.release();
+  });
+  assertApiError(await login, 401, 'INVALID_CREDENTIALS');
+});
+
 describe('after 10 failed logins', async () => {
   const { username } = await addLockedOutUser('10.0.0.1');
 
@@ -126,6 +142,15 @@ describe('refresh', () => {
   test('refuses a token whose successor was used', async () => {
     const { session } = await addUser();
     await refreshSession((await refreshSession(session)).json());
+    assertApiError(await refreshSession(session), 401, 'UNAUTHENTICATED');
+  });
+
+  test('refuses a token that was not used for a year', async () => {
+    const { id, session } = await addUser();
+    await db.query(
+      "UPDATE sessions SET refreshed_at = now() - interval '1 year' WHERE user_id = $1",
+      [id],
+    );
     assertApiError(await refreshSession(session), 401, 'UNAUTHENTICATED');
   });
 
