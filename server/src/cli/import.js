@@ -27,7 +27,7 @@ function printSummary(report, isDryRun) {
 
 export default async function runImport(context, directory, options) {
   const { username, audience, members, timeZone, dryRun: isDryRun } = options;
-  if ((audience === 'members') !== Boolean(members)) {
+  if ((audience === 'members') !== members?.length > 0) {
     throw new SetupError(
       '--audience members and --members go together, as in --audience members --members anna,ben.',
     );

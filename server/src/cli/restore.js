@@ -1,7 +1,9 @@
 import { restoreBackup } from '../archive/backup/restoreBackup.js';
 import { formatCount, reportProblems, withProgressBar } from './output.js';
+import { assertSystemUser } from './systemUser.js';
 
 export default async function runRestore(context, directory) {
+  await assertSystemUser(context.config);
   const { createdAt, photoCount, queuedVideoCount, problems } =
     await withProgressBar(progress =>
       restoreBackup(context, { directory, progress }),

@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { chown } from 'node:fs/promises';
+import path from 'node:path';
 import { after, test } from 'node:test';
-import { assertSystemUser } from '../../src/cli/systemUser.js';
+import runRestore from '../../src/cli/restore.js';
+import { getLibraryId } from '../../src/settings/queries.js';
 import { createTree } from '../support/archiveFixtures.js';
+import { createEmptyContext } from '../support/backupFixtures.js';
 import { runCli } from '../support/cli.js';
 import { insertTestPhoto } from '../support/fixtures.js';
 import { createJpeg } from '../support/mediaFixtures.js';
@@ -71,10 +74,48 @@ test('import reads a directory relative to where npm ran, and prints a summary',
   ]);
 });
 
-test('verify-originals names a missing original and exits with 1', async () => {
-  await insertTestPhoto(server.db, server.owner, {
+test('import refuses --audience members with an empty list of members', async () => {
+  await assert.rejects(
+    runCli(environment, [
+      'import',
+      await createTree(),
+      '--username=owner',
+      '--audience=members',
+      '--members=',
+    ]),
+    { code: 1, stderr: /--audience members and --members go together/ },
+  );
+});
+
+test('export prints what it wrote', async () => {
+  const directory = await createTree();
+  const { stdout } = await runCli(environment, [
+    'export',
+    directory,
+    '--username=outsider',
+  ]);
+  assert.equal(stdout, `Exported 0 albums and 0 files to ${directory}.\n`);
+});
+
+test('restore loads the directory that backup wrote', async () => {
+  const directory = await createTree();
+  const { config, db } = await createEmptyContext();
+  await runCli(environment, ['backup', directory]);
+  await runCli(
+    {
+      DATABASE_URL: config.databaseUrl,
+      DATA_DIR: path.join(config.dataDirectory, 'new'),
+    },
+    ['restore', directory],
+  );
+  assert.equal(await getLibraryId(db), await getLibraryId(server.db));
+});
+
+test('verify-originals names a missing original and exits with 1', async t => {
+  const photoId = await insertTestPhoto(server.db, server.owner, {
     originalPath: 'originals/absent.jpg',
   });
+  t.after(() => server.owner.delete(`/photos/${photoId}`));
   await assert.rejects(runCli(environment, ['verify-originals']), {
     code: 1,
     stdout: /originals\/absent\.jpg: missing/,
@@ -90,9 +131,12 @@ test('run-worker runs until SIGTERM, then exits with 0', async () => {
   assert.match((await execution).stdout, /Running jobs/);
 });
 
-test("refuses root in another user's DATA_DIR", async t => {
+test("restore refuses root in another user's DATA_DIR", async t => {
   const dataDirectory = await createTree();
   await chown(dataDirectory, process.getuid() || 1000, -1);
   t.mock.method(process, 'getuid', () => 0);
-  await assert.rejects(assertSystemUser({ dataDirectory }), /sudo -u '#\d+'/);
+  await assert.rejects(
+    runRestore({ config: { dataDirectory } }, await createTree()),
+    /sudo -u '#\d+'/,
+  );
 });
