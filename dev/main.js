@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { createServer } from 'vite';
+import { waitForShutdownSignal } from '../server/src/lifecycle.js';
 import { getAdvertisedHost, printBanner } from './banner.js';
 import { prepareDevLibrary } from './devLibrary.js';
 import { createLibraryConfig } from './library.js';
@@ -27,13 +28,6 @@ async function startPreview(port) {
   return preview.listen();
 }
 
-// The listeners stay, because npm forwards Ctrl-C as a second SIGINT.
-function waitForStopSignal() {
-  return new Promise(resolve => {
-    process.on('SIGINT', resolve).on('SIGTERM', resolve);
-  });
-}
-
 await runCommand(async () => {
   const { values } = parseArgs({ options: { reset: { type: 'boolean' } } });
   const ports = await getPorts();
@@ -55,7 +49,7 @@ await runCommand(async () => {
   const metro = await startMetro({ host, port: ports.metro });
   printBanner({ serverUrl, ports });
 
-  await waitForStopSignal();
+  await waitForShutdownSignal();
   await Promise.all(
     [metro, preview, provider, server].map(service => service.close()),
   );

@@ -1,8 +1,8 @@
-import { albumSchema } from '@homeroll/common/schemas/album';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createAlbum } from '../../server/src/albums/mutations.js';
+import { setAlbumCreationTime } from '../../server/src/archive/import/queries.js';
 import { withLibraryLock } from '../../server/src/database/transaction.js';
 import { listJobs } from '../../server/src/jobs/queue.js';
 import { startWorker } from '../../server/src/jobs/worker.js';
@@ -17,27 +17,20 @@ const TRANSCODE_TIMEOUT_MS = 180_000;
 
 function insertAlbum({ db }, album, userIds) {
   const { owner, members = [], stops = [], legModes = [] } = album;
-  const fields = albumSchema.parse({
+  const fields = {
     title: album.title,
     audience: album.audience,
     memberIds: members.map(username => userIds[username]),
     placeName: album.placeName,
-    journey: {
-      stops: stops.map(({ name, country, lat, lon }) => ({
-        name,
-        country,
-        lat,
-        lon,
-      })),
-      legModes,
-    },
-  });
+    journey: { stops, legModes },
+  };
   return withLibraryLock(db, async client => {
     const albumId = await createAlbum(client, userIds[owner], fields);
-    await client.query('UPDATE albums SET created_at = $2 WHERE id = $1', [
+    await setAlbumCreationTime(
+      client,
       albumId,
       album.createdAt ?? album.days[0].date,
-    ]);
+    );
     return albumId;
   });
 }

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import Provider from 'oidc-provider';
-
 import { TEST_IDENTITIES } from './identities.js';
 import { LOGIN_PAGE } from './loginPage.js';
 import { MemoryAdapter } from './MemoryAdapter.js';

@@ -1,7 +1,7 @@
+import { APP_REDIRECT_URI } from '../../server/src/sso/signInFlow.js';
 import { resolveUrl } from '../../server/src/web/urls.js';
 import { PREVIEW_STATE_PREFIX } from '../ssoState.js';
 
-const APP_REDIRECT_PREFIX = 'org.homeroll.app:';
 const POPUP_PATH = '/dev/sso-redirect';
 const POPUP_PAGE =
   '<!doctype html><link rel="icon" href="data:,"><script>opener.postMessage(location.href, "*")</script>';
@@ -31,7 +31,7 @@ function allowCrossOriginRequests(app) {
 function redirectSsoToPopup(app) {
   app.addHook('onSend', async (request, reply) => {
     const location = reply.getHeader('location');
-    if (location?.startsWith(APP_REDIRECT_PREFIX)) {
+    if (location?.startsWith(APP_REDIRECT_URI)) {
       const { search, searchParams } = new URL(location);
       if (searchParams.get('state')?.startsWith(PREVIEW_STATE_PREFIX)) {
         reply.header('location', resolveUrl(request, POPUP_PATH) + search);

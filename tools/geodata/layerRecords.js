@@ -6,7 +6,7 @@ import {
 import { getRingArea } from './geometry.js';
 
 // In square record units, of which 64 are one square point. Smaller rings
-// would be specks; the deepest records are magnified, so they keep more.
+// would be barely visible; the deepest records are magnified, so they keep more.
 const MIN_RING_AREAS = { seas: 180, lakes: 1100 };
 const MIN_DEEPEST_RING_AREAS = { seas: 60, lakes: 200 };
 

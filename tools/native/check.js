@@ -1,7 +1,6 @@
 // Runs the steps of a native release build that need no SDK.
 import { rm } from 'node:fs/promises';
 import { resolve } from 'node:path';
-
 import { checkBundle } from './checkBundle.js';
 import { checkLinking } from './checkLinking.js';
 

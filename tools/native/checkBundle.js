@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFile, stat } from 'node:fs/promises';
 import { join, resolve, sep } from 'node:path';
-
 import { MAP_LIBRARIES_BY_PLATFORM } from './mapLibraries.js';
 import { REACT_NATIVE_CLI, runCommand, runNodeScript } from './runCommand.js';
 

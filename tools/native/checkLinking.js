@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { mkdir, readFile, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-
 import { MAP_LIBRARIES_BY_PLATFORM } from './mapLibraries.js';
 import { REACT_NATIVE_CLI, runNodeScript } from './runCommand.js';
 

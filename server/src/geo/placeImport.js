@@ -67,7 +67,7 @@ async function replacePlaces(client, lines, signal) {
   await insertPlaces(client, batch);
 }
 
-async function findImport(db, dataVersion) {
+async function findPlaceImport(db, dataVersion) {
   const { rows } = await db.query(
     'SELECT is_complete FROM place_imports WHERE data_version = $1',
     [dataVersion],
@@ -81,13 +81,13 @@ async function findImport(db, dataVersion) {
  */
 export async function importPlaces(db, lines, signal) {
   const dataVersion = `${(await getGeodataVersions()).places}-${ISLANDS_VERSION}`;
-  if ((await findImport(db, dataVersion))?.is_complete) {
+  if ((await findPlaceImport(db, dataVersion))?.is_complete) {
     return;
   }
   await withTransaction(db, async client => {
     // A second process waits here, then finds the first one's row.
     await client.query('LOCK TABLE place_imports IN EXCLUSIVE MODE');
-    if (!(await findImport(client, dataVersion))) {
+    if (!(await findPlaceImport(client, dataVersion))) {
       await replacePlaces(client, lines, signal);
       await client.query('DELETE FROM place_imports');
       await client.query('INSERT INTO place_imports VALUES ($1)', [

@@ -6,7 +6,7 @@ const MAX_TOWN_EDGE_DISTANCE_KM = 30;
 const MAX_OUTSKIRTS_WIDTH_KM = 4;
 const NEARBY_TOWN_COUNT = 16;
 
-const RESULT_COUNT = 10;
+const MAX_SEARCH_RESULTS = 10;
 const SEARCH_CANDIDATE_COUNT = 200;
 const EXACT_MATCH_FACTOR = 12;
 const MAX_QUALIFIER_WORDS = 4;
@@ -80,7 +80,7 @@ async function listPlacesByPrefix(db, prefix, qualifierWords) {
      JOIN places ON places.id = candidate.place_id
      WHERE ' ' || qualifier_key LIKE ALL ($3)
      ORDER BY score DESC, place_id
-     LIMIT ${RESULT_COUNT}`,
+     LIMIT ${MAX_SEARCH_RESULTS}`,
     // A search key has only letters, digits and spaces: no LIKE wildcard.
     [prefix, upperBound, qualifierWords.map(word => `% ${word}%`)],
   );

@@ -37,7 +37,7 @@ export function expectForAudience(status) {
   return expectForMembers(404, { owner: status, member: status });
 }
 
-/** The owner gets `status`; the rest of the audience may only look. */
+/** The owner gets `status`; the rest of the audience may only read. */
 export function expectForOwner(status) {
   return expectForMembers(404, { owner: status, member: 403 });
 }

@@ -6,7 +6,7 @@ import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { evictOldestTiles } from '../../src/geo/tiles/tileCache.js';
 import { assertApiError } from '../support/fixtures.js';
-import { createTestServer } from '../support/testServer.js';
+import { createApiClient, createTestServer } from '../support/testServer.js';
 import { createTileClient } from '../support/tileClient.js';
 
 const ATLANTIC_TILE = '6/24/26';
@@ -93,6 +93,13 @@ test('refuses an access token in place of the tile token', async () => {
   const response = await server.anonymous.get(
     `/tiles/${accessToken}/light/0/0/0.png`,
   );
+  assertApiError(response, 401, 'UNAUTHENTICATED');
+});
+
+test('refuses the tile token in place of an access token', async () => {
+  const { tileUrlTemplate } = (await server.member.get('/me')).json();
+  const [, tileToken] = /tiles\/([^/]+)/.exec(tileUrlTemplate);
+  const response = await createApiClient(server.app, tileToken).get('/me');
   assertApiError(response, 401, 'UNAUTHENTICATED');
 });
 

@@ -81,7 +81,7 @@ describe('stops', () => {
     assert.deepEqual(names, ['Lisbon', 'Porto', 'Lisbon']);
   });
 
-  test('ignore one stray coordinate', async () => {
+  test('ignore one outlying coordinate', async () => {
     const names = await suggestStopNames([
       [LISBON, '10T10:00'],
       [TOKYO, '12T10:00', 1],
@@ -99,7 +99,7 @@ describe('stops', () => {
     assert.deepEqual(names, ['Lisbon', 'Coimbra', 'Porto']);
   });
 
-  test('ignore a stray among single photos', async () => {
+  test('ignore an outlier among single photos', async () => {
     const names = await suggestStopNames([
       [LISBON, '10T10:00', 1],
       [TOKYO, '10T21:00', 1],

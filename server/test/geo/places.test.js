@@ -57,8 +57,11 @@ describe('place search', () => {
     assert.match((await findFirstPlace('KEF')).name, /^Keflav.k .*Airport$/);
   });
 
-  test('narrows equal names by a trailing country', async () => {
+  test('ranks the most populous of equal names first', async () => {
     assert.equal((await findFirstPlace('Lagos')).country, 'Nigeria');
+  });
+
+  test('narrows equal names by a trailing country', async () => {
     assert.equal((await findFirstPlace('Lagos port')).country, 'Portugal');
   });
 

@@ -37,7 +37,10 @@ test('lists an unknown identity with its name and email', async () => {
 
   const { body } = await administrator.get('/admin/sso');
 
-  assert.match(body, /Waiting for approval.*Cousin Léa.*lea@family\.test/s);
+  assert.match(
+    body.replaceAll('<wbr />', ''),
+    /Waiting for approval.*Cousin Léa.*lea@family\.test/s,
+  );
 });
 
 test('escapes the claims of an identity', async () => {
@@ -171,17 +174,17 @@ test('keeps the saved clientSecret when the field is empty', async () => {
 test('requires clientSecret for another issuerUrl', async () => {
   const response = await administrator.submit('/admin/sso', {
     ...providerSettings,
-    issuerUrl: 'https://other.test',
+    issuerUrl: `${providerSettings.issuerUrl}/other`,
     clientSecret: '',
   });
 
   assert.match(response.body, /Enter the secret for this provider/);
 });
 
-test('refuses a plain HTTP issuerUrl outside loopback', async () => {
+test('refuses a plain HTTP issuerUrl on a host that is not in LOOPBACK_HOSTNAMES', async () => {
   const response = await administrator.submit('/admin/sso', {
     ...providerSettings,
-    issuerUrl: 'http://other.test',
+    issuerUrl: 'http://127.0.0.2',
   });
 
   assert.match(response.body, /starts with https/);

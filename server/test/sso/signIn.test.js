@@ -140,7 +140,7 @@ test('gives no session to an unknown identity with the username of a member', as
 
 test('does not match the same subject at another issuer', async () => {
   await linkIdentity(server.db, {
-    issuer: 'https://other.test',
+    issuer: `${issuer}/other`,
     subject: 'dad',
     userId: server.owner.id,
   });

@@ -6,13 +6,13 @@ import {
   getTravelHours,
   keepLargestVisits,
   mergeNearbyVisits,
-  removeStrayVisits,
+  removeOutlierVisits,
 } from './visits.js';
 
 const MAX_SUGGESTED_STOPS = 20;
 const MAX_TOWN_LOOKUPS = 300;
 const TOWN_LOOKUP_CONCURRENCY = 4;
-const SAME_SPOT_KM = 1.5;
+const SAME_POSITION_KM = 1.5;
 
 // Towns closer than this fraction of the journey's extent become one stop,
 // because their pins would overlap. Tokyo's suburbs merge; Kyoto stays apart.
@@ -76,12 +76,12 @@ export async function suggestJourney(
   albumId,
   { concurrency = TOWN_LOOKUP_CONCURRENCY } = {},
 ) {
-  const spots = mergeNearbyVisits(
+  const visits = mergeNearbyVisits(
     await listPhotoVisits(db, albumId),
-    SAME_SPOT_KM,
+    SAME_POSITION_KM,
   );
   const stops = selectStops(
-    removeStrayVisits(await moveVisitsToTowns(db, spots, concurrency)),
+    removeOutlierVisits(await moveVisitsToTowns(db, visits, concurrency)),
   );
   const legModes = [];
   for (const [index, to] of stops.slice(1).entries()) {

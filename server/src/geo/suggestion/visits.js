@@ -6,8 +6,8 @@ import { getDistanceKm } from '@homeroll/common/journey/distance';
 const MS_PER_HOUR = 3_600_000;
 const MAX_TRAVEL_KMH = 1100;
 
-// A lone photo is a stray when reaching it multiplies the distance by this.
-const STRAY_DETOUR_FACTOR = 5;
+// A single photo is an outlier when reaching it multiplies the distance by this.
+const OUTLIER_DETOUR_FACTOR = 5;
 
 export function getTravelHours(from, to) {
   return (to.arrivalMs - from.departureMs) / MS_PER_HOUR;
@@ -52,9 +52,9 @@ function isOffRoute(visits, index) {
   if (previous && next) {
     const detourKm =
       getDistanceKm(previous, visit) + getDistanceKm(visit, next);
-    return detourKm > STRAY_DETOUR_FACTOR * getDistanceKm(previous, next);
+    return detourKm > OUTLIER_DETOUR_FACTOR * getDistanceKm(previous, next);
   }
-  // An unreachable first or last visit is the stray only if a third visit
+  // An unreachable first or last visit is the outlier only if a third visit
   // shows that its neighbour is not.
   if (visits.length < 3) {
     return false;
@@ -65,10 +65,10 @@ function isOffRoute(visits, index) {
 }
 
 /**
- * Removes visits that rest on a single coordinate. In an album that has about
+ * Removes visits that have a single photo. In an album that has about
  * one photo a town, it removes only those that are off the route.
  */
-export function removeStrayVisits(visits) {
+export function removeOutlierVisits(visits) {
   const confirmedVisits = visits.filter(visit => visit.photoCount > 1);
   const confirmedPhotoCount = confirmedVisits.reduce(
     (sum, visit) => sum + visit.photoCount,

@@ -8,7 +8,7 @@ import {
   stat,
   writeFile,
 } from 'node:fs/promises';
-import { join } from 'node:path';
+import path from 'node:path';
 import { ignoreMissingFile } from '../../media/storage.js';
 
 // About 300 MB. Without a limit, a client could store all 45 million tiles.
@@ -18,13 +18,13 @@ const WRITES_PER_EVICTION = 250;
 let writeCount = 0;
 
 function getCacheDirectory(config) {
-  return join(config.dataDirectory, 'cache', 'tiles');
+  return path.join(config.dataDirectory, 'cache', 'tiles');
 }
 
 /** Returns `{ content, ageMs }`, or null when `key` is not cached. */
 export function readCachedTile(config, key) {
-  const path = join(getCacheDirectory(config), key);
-  return Promise.all([readFile(path), stat(path)]).then(
+  const filePath = path.join(getCacheDirectory(config), key);
+  return Promise.all([readFile(filePath), stat(filePath)]).then(
     ([content, { mtimeMs }]) => ({ content, ageMs: Date.now() - mtimeMs }),
     ignoreMissingFile,
   );
@@ -39,25 +39,25 @@ export async function evictOldestTiles(config, maxTileCount) {
   }
   const files = [];
   for (const fileName of fileNames) {
-    const path = join(directory, fileName);
+    const filePath = path.join(directory, fileName);
     // Another process may evict a file at any time.
-    const stats = await stat(path).catch(ignoreMissingFile);
-    files.push({ path, mtimeMs: stats?.mtimeMs ?? 0 });
+    const stats = await stat(filePath).catch(ignoreMissingFile);
+    files.push({ filePath, mtimeMs: stats?.mtimeMs ?? 0 });
   }
   files.sort((a, b) => b.mtimeMs - a.mtimeMs);
-  for (const { path } of files.slice(maxTileCount)) {
-    await rm(path, { force: true });
+  for (const { filePath } of files.slice(maxTileCount)) {
+    await rm(filePath, { force: true });
   }
 }
 
 /** Stores a tile atomically, so that a reader never sees part of a file. */
 export async function writeCachedTile(config, key, content) {
   const directory = getCacheDirectory(config);
-  const temporaryPath = join(directory, `${randomUUID()}.tmp`);
+  const temporaryPath = path.join(directory, `${randomUUID()}.tmp`);
   await mkdir(directory, { recursive: true });
   try {
     await writeFile(temporaryPath, content, { flush: true });
-    await rename(temporaryPath, join(directory, key));
+    await rename(temporaryPath, path.join(directory, key));
   } finally {
     await rm(temporaryPath, { force: true });
   }
