@@ -20,7 +20,7 @@ export async function fetchWithoutTimers(request, timeoutMs) {
 
     xhr.open(method, url);
     // Without a native timeout, Android waits forever while timers are paused,
-    // and iOS fails any request after 60 s of silence.
+    // and iOS fails any request after 60 s without data.
     xhr.timeout = timeoutMs;
     headers.forEach((value, name) => xhr.setRequestHeader(name, value));
     xhr.send(body || null);

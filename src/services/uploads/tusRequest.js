@@ -1,7 +1,7 @@
 import { ApiError } from '@/utils/errors';
 import { parseJson } from '@/utils/json';
 
-// A limit on silence, not on duration: a slow connection may take any time.
+// An inactivity timeout, not a total one: a slow connection may take any time.
 export const STALL_TIMEOUT_MS = 30_000;
 
 // A proxy's refusal and a HEAD response have no error code in their body.
