@@ -13,16 +13,19 @@ const ALBUM_COLUMNS = `albums.id, title, place_name, place_lat, place_lon,
   owner_id, audience, to_json(member_ids) AS member_ids, covers, photo_count,
   albums.created_at, updated_at, users.display_name AS owner_name`;
 
+const VISIBLE_ALBUM_SQL = `SELECT ${ALBUM_COLUMNS}
+  FROM albums JOIN users ON users.id = owner_id
+  WHERE albums.id = $2 AND ${buildAlbumVisibilitySql('$1')}`;
+
 /** Albums are numbered in descending order of this key. */
 function buildSortKeySql(table) {
   return `(coalesce(${table}.custom_start_date, ${table}.first_photo_date,
     ${table}.created_at AT TIME ZONE 'UTC'), ${table}.id)`;
 }
 
-function formatAlbum(row, number) {
+function formatAlbum(row) {
   return {
     id: row.id,
-    number,
     title: row.title,
     placeName: row.place_name,
     placeLat: row.place_lat,
@@ -59,31 +62,38 @@ export async function listVisibleAlbums(db, userId) {
            ORDER BY ${buildSortKeySql('albums')} DESC`,
     values: [userId],
   });
-  return rows.map((row, index) => formatAlbum(row, index + 1));
+  return rows.map((row, index) => ({ ...formatAlbum(row), number: index + 1 }));
 }
 
+async function getAlbumRow(db, statement, { userId, albumId }) {
+  const { rows } = await db.query({ ...statement, values: [userId, albumId] });
+  if (rows.length === 0) {
+    throw createNotFoundError(albumId);
+  }
+  return rows[0];
+}
+
+/** Returns the album without its `number`. */
 export async function getVisibleAlbum(db, userId, albumId) {
-  const { rows } = await db.query({
-    name: 'getVisibleAlbum',
+  const statement = { name: 'getVisibleAlbum', text: VISIBLE_ALBUM_SQL };
+  return formatAlbum(await getAlbumRow(db, statement, { userId, albumId }));
+}
+
+/** Like getVisibleAlbum, but also reads every album to compute `number`. */
+export async function getNumberedAlbum(db, userId, albumId) {
+  const statement = {
+    name: 'getNumberedAlbum',
     text: `SELECT target.*, (
              SELECT count(*) FROM albums
              WHERE ${buildAlbumVisibilitySql('$1')}
                AND ${buildSortKeySql('albums')} >= ${buildSortKeySql('target')}
            ) AS number
-           FROM (
-             SELECT ${ALBUM_COLUMNS}
-             FROM albums JOIN users ON users.id = owner_id
-             WHERE albums.id = $2 AND ${buildAlbumVisibilitySql('$1')}
-           ) AS target`,
-    values: [userId, albumId],
-  });
-  if (rows.length === 0) {
-    throw createNotFoundError(albumId);
-  }
-  return formatAlbum(rows[0], rows[0].number);
+           FROM (${VISIBLE_ALBUM_SQL}) AS target`,
+  };
+  const row = await getAlbumRow(db, statement, { userId, albumId });
+  return { ...formatAlbum(row), number: row.number };
 }
 
-/** Cheaper than getVisibleAlbum, which also computes the album's number. */
 export async function isAlbumVisible(db, userId, albumId) {
   const { rowCount } = await db.query({
     name: 'isAlbumVisible',

@@ -19,12 +19,13 @@ import { albumPhotoRoutes } from './albumPhotoRoutes.js';
 import { createAlbum, deleteAlbum, updateAlbum } from './mutations.js';
 import {
   assertAlbumOwner,
+  getNumberedAlbum,
   getVisibleAlbum,
   listVisibleAlbums,
 } from './queries.js';
 
 async function getAlbumWithJourney(db, userId, albumId) {
-  const album = await getVisibleAlbum(db, userId, albumId);
+  const album = await getNumberedAlbum(db, userId, albumId);
   return { ...album, ...(await getJourney(db, albumId)) };
 }
 

@@ -1,5 +1,6 @@
-// Who sees what. Each function returns an SQL condition on the table `albums`
-// or `photos`; `userIdSql` is a placeholder such as '$1', or a column.
+// The visibility rules. Each function returns an SQL condition on the table
+// `albums` or `photos`; `userIdSql` is a placeholder such as '$1', or a
+// column.
 
 export function buildAlbumVisibilitySql(userIdSql) {
   return `(albums.audience = 'everyone' OR albums.owner_id = ${userIdSql}

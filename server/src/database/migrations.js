@@ -22,8 +22,11 @@ export async function assertCanCreateTables(db) {
   }
 }
 
-/** Applies all pending migrations or none. Concurrent callers take turns. */
-export function migrateDatabase(db) {
+/**
+ * Applies all pending migrations up to `targetVersion`, or none. A lock
+ * serializes concurrent callers.
+ */
+export function migrateDatabase(db, targetVersion = 'max') {
   return withTransaction(db, async client => {
     await client.query(
       "SELECT pg_advisory_xact_lock(hashtext('homeroll.migrations'))",
@@ -43,6 +46,6 @@ export function migrateDatabase(db) {
         `The database has schema version ${databaseVersion}, but this server supports up to ${maxVersion}. Update Homeroll.`,
       );
     }
-    await postgrator.migrate();
+    await postgrator.migrate(targetVersion);
   });
 }

@@ -11,8 +11,8 @@ const SESSION_SETTINGS = [
   'DateStyle=ISO',
   // JIT compilation takes longer than any of this server's queries.
   'jit=off',
-  // The default of 4 assumes uncached indexes, and makes search totals scan the
-  // photos table instead of a covering index.
+  // The default of 4 assumes uncached indexes on a rotating disk, and so favours
+  // scans of the photos table.
   'random_page_cost=1.1',
 ];
 

@@ -1,5 +1,6 @@
 import { idSchema } from '@homeroll/common/schemas/fields';
 import { takenAtSchema } from '@homeroll/common/schemas/photo';
+import { NIL as NIL_UUID } from 'uuid';
 import { z } from 'zod';
 import { ApiError } from '../http/ApiError.js';
 
@@ -15,72 +16,80 @@ function encodeCursor(row) {
   return Buffer.from(position).toString('base64url');
 }
 
-export function createInvalidCursorError() {
-  return new ApiError('INVALID_INPUT', 'cursor is not a nextCursor value');
-}
-
 function decodeCursor(cursor) {
   const position = Buffer.from(cursor, 'base64url').toString();
   const { data } = positionSchema.safeParse(position.split(CURSOR_SEPARATOR));
   if (!data) {
-    throw createInvalidCursorError();
+    throw new ApiError('INVALID_INPUT', 'cursor is not a nextCursor value');
   }
   return { id: data[0], takenAt: data[1] };
+}
+
+// The cursor's takenAt and id are the two parameters after `query.values`.
+function buildAfterCursorSql(query) {
+  const { takenAtColumn, idColumn, values, isNewestFirst, datedQuery } = query;
+  const operator = isNewestFirst ? '<' : '>';
+  const takenAtSql = `$${values.length + 1}::timestamp`;
+  const idSql = `$${values.length + 2}`;
+  const positionSql = `(${takenAtColumn}, ${idColumn}) ${operator} (${takenAtSql}, ${idSql})`;
+  return datedQuery
+    ? `${positionSql} AND ${datedQuery.dayColumn} ${operator}= ${takenAtSql}::date`
+    : positionSql;
+}
+
+async function listDatedRows(db, query, { after, limit }) {
+  const { takenAtColumn, idColumn, isNewestFirst } = query;
+  const { selectSql, dayColumn } = query.datedQuery ?? query;
+  const values = [...query.values, ...(after ? [after.takenAt, after.id] : [])];
+  const orderSql = [dayColumn, takenAtColumn, idColumn]
+    .filter(Boolean)
+    .map(column => `${column} ${isNewestFirst ? 'DESC' : 'ASC'}`)
+    .join(', ');
+  const { rows } = await db.query(
+    `${selectSql}
+       AND ${after ? buildAfterCursorSql(query) : `${takenAtColumn} IS NOT NULL`}
+     ORDER BY ${orderSql} LIMIT $${values.length + 1}`,
+    [...values, limit],
+  );
+  return rows;
+}
+
+async function listUndatedRows(db, query, { after, limit }) {
+  const { selectSql, values, takenAtColumn, idColumn } = query;
+  const { rows } = await db.query(
+    `${selectSql} AND ${takenAtColumn} IS NULL
+       AND ${idColumn} > $${values.length + 1}
+     ORDER BY ${takenAtColumn}, ${idColumn} LIMIT $${values.length + 2}`,
+    [...values, after?.id ?? NIL_UUID, limit],
+  );
+  return rows;
 }
 
 /**
  * Returns `{ rows, nextCursor }`: one keyset page of dated photos by capture
  * time, followed by undated photos in upload order.
  *
- * `selectSql` must end in a WHERE clause and select `id` and `taken_at`.
- * `takenAtColumn` and `idColumn` name the indexed columns to sort by. The first
- * page skips the index entries after `maxTakenAt`.
+ * `query` is `{ selectSql, values, takenAtColumn, idColumn, isNewestFirst,
+ * datedQuery? }`. `selectSql` must end in a WHERE clause and select `id` and
+ * `taken_at`. `takenAtColumn` and `idColumn` name the indexed columns to sort
+ * by. `datedQuery` is `{ selectSql, dayColumn }`: another way to select the
+ * dated photos, from an index on `dayColumn`, the date of `takenAtColumn`.
  */
 export async function queryPhotoPage(db, query, { cursor, limit }) {
-  const { selectSql, values, takenAtColumn, idColumn, isNewestFirst } = query;
-  const maxTakenAt = query.maxTakenAt ?? 'infinity';
   const after = cursor ? decodeCursor(cursor) : null;
-  const [firstParameter, secondParameter] = [1, 2].map(
-    offset => `$${values.length + offset}`,
-  );
+  const isAfterUndatedPhoto = after?.takenAt === '';
   // The extra row shows whether another page follows.
   const rowLimit = limit + 1;
-  const rows = [];
 
-  async function appendRows(condition, conditionValues, order) {
-    const result = await db.query(
-      `${selectSql} AND ${condition}
-       ORDER BY ${takenAtColumn} ${order}, ${idColumn} ${order}
-       LIMIT $${values.length + conditionValues.length + 1}`,
-      [...values, ...conditionValues, rowLimit - rows.length],
-    );
-    rows.push(...result.rows);
-  }
-
-  const direction = isNewestFirst ? 'DESC' : 'ASC';
-  if (!after) {
-    await appendRows(
-      `${takenAtColumn} <= ${firstParameter}`,
-      [maxTakenAt],
-      direction,
-    );
-  } else if (after.takenAt) {
-    await appendRows(
-      `(${takenAtColumn}, ${idColumn}) ${isNewestFirst ? '<' : '>'}
-       (${firstParameter}, ${secondParameter})`,
-      [after.takenAt, after.id],
-      direction,
-    );
-  }
-
-  if (after && !after.takenAt) {
-    await appendRows(
-      `${takenAtColumn} IS NULL AND ${idColumn} > ${firstParameter}`,
-      [after.id],
-      'ASC',
-    );
-  } else if (rows.length < rowLimit) {
-    await appendRows(`${takenAtColumn} IS NULL`, [], 'ASC');
+  const rows = isAfterUndatedPhoto
+    ? []
+    : await listDatedRows(db, query, { after, limit: rowLimit });
+  if (rows.length < rowLimit) {
+    const undatedRows = await listUndatedRows(db, query, {
+      after: isAfterUndatedPhoto ? after : null,
+      limit: rowLimit - rows.length,
+    });
+    rows.push(...undatedRows);
   }
 
   return {

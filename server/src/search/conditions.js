@@ -11,7 +11,7 @@ const MAX_ALBUMS_FOR_INDEX_MATCH = 50;
  * Returns `[{ prefixQuery, albumIds }]`, one for each word of `text`, where
  * `albumIds` are the visible albums whose title matches that word.
  */
-export async function resolveSearchTerms(db, userId, text = '') {
+async function resolveSearchTerms(db, userId, text = '') {
   // The words hold only letters and digits, so none ends its tsquery quotes.
   const prefixQueries = splitSearchWords(text).map(word => `'${word}':*`);
   if (prefixQueries.length === 0) {
@@ -30,6 +30,12 @@ export async function resolveSearchTerms(db, userId, text = '') {
   return rows;
 }
 
+/** Returns `{ userId, filters, terms }`, which other modules name `search`. */
+export async function resolveSearch(db, userId, filters) {
+  const terms = await resolveSearchTerms(db, userId, filters.q);
+  return { userId, filters, terms };
+}
+
 // `&&` can use an index, but compares a scanned photo with every album in turn.
 // `= ANY` uses no index here, but looks the album up in a hash table.
 // Most photos are in one album, which needs no subquery.
@@ -43,51 +49,65 @@ function buildAlbumMatchSql(albumIdsSql, albumCount) {
        ))`;
 }
 
+function buildTermSql({ prefixQuery, albumIds }, addValue) {
+  const wordMatchSql = `search_words @@ ${addValue(prefixQuery)}::tsquery`;
+  return albumIds.length === 0
+    ? wordMatchSql
+    : `(${wordMatchSql}
+        OR ${buildAlbumMatchSql(addValue(albumIds), albumIds.length)})`;
+}
+
 /**
- * Returns `{ whereSql, values }`: the condition for photos that `userId` (which
- * is $1) can see and that match `filters` and all `terms`.
+ * Returns `{ photoSql, daySql, values }`. `photoSql` is the condition for the
+ * photos that `userId` (which is $1) can see and that match `filters` and all
+ * `terms`. `daySql` holds for the row of photo_days of every such photo.
  */
 export function buildSearchCondition({ userId, filters, terms }) {
   const { q, place, year, camera, person, hasAlbum } = filters;
   const values = [userId];
-  const conditions = [buildPhotoVisibilitySql('$1')];
+  const photoConditions = [];
+  const dayConditions = [];
 
   function addValue(value) {
     return `$${values.push(value)}`;
   }
 
-  for (const { prefixQuery, albumIds } of terms) {
-    const wordMatch = `search_words @@ ${addValue(prefixQuery)}::tsquery`;
-    if (albumIds.length === 0) {
-      conditions.push(wordMatch);
-    } else {
-      const titleMatch = buildAlbumMatchSql(
-        addValue(albumIds),
-        albumIds.length,
-      );
-      conditions.push(`(${wordMatch} OR ${titleMatch})`);
-    }
+  function addCondition(photoSql, daySql = photoSql) {
+    photoConditions.push(photoSql);
+    dayConditions.push(daySql);
+  }
+
+  addCondition(buildPhotoVisibilitySql('$1'), 'true');
+  for (const term of terms) {
+    addCondition(buildTermSql(term, addValue));
   }
   if (q && terms.length === 0) {
-    conditions.push('false');
+    addCondition('false');
   }
   if (place) {
-    conditions.push(`place_name = ${addValue(place)}`);
+    const placeSql = addValue(place);
+    addCondition(`place_name = ${placeSql}`, `${placeSql} = ANY (place_names)`);
   }
   if (camera) {
-    conditions.push(`camera = ${addValue(camera)}`);
+    const cameraSql = addValue(camera);
+    addCondition(`camera = ${cameraSql}`, `${cameraSql} = ANY (cameras)`);
   }
   if (person) {
-    conditions.push(`people @> ${addValue([person])}`);
+    addCondition(`people @> ${addValue([person])}`);
   }
   if (year) {
-    conditions.push(
-      `taken_at >= make_date(${addValue(year)}, 1, 1)`,
-      `taken_at < make_date(${addValue(year + 1)}, 1, 1)`,
-    );
+    const startSql = `make_date(${addValue(year)}, 1, 1)`;
+    const endSql = `make_date(${addValue(year + 1)}, 1, 1)`;
+    addCondition(`taken_at >= ${startSql}`, `day >= ${startSql}`);
+    addCondition(`taken_at < ${endSql}`, `day < ${endSql}`);
   }
   if (hasAlbum !== undefined) {
-    conditions.push(`${hasAlbum ? 'NOT' : ''} ${buildNoVisibleAlbumSql('$1')}`);
+    const noAlbumSql = buildNoVisibleAlbumSql('$1');
+    addCondition(hasAlbum ? `NOT ${noAlbumSql}` : noAlbumSql, 'true');
   }
-  return { whereSql: conditions.join(' AND '), values };
+  return {
+    photoSql: photoConditions.join(' AND '),
+    daySql: dayConditions.join(' AND '),
+    values,
+  };
 }

@@ -5,8 +5,21 @@ import {
   coverResponseSchema,
   photoPageResponseSchema,
 } from '../http/responseSchemas.js';
-import { getSearchFacets, getSearchSuggestions } from './facets.js';
-import { searchPhotos } from './queries.js';
+import { getSearchFacets } from './facets.js';
+import { searchPhotos } from './searchPhotos.js';
+import { getSearchSuggestions } from './suggestions.js';
+
+const searchQuerySchema = searchFiltersSchema.extend({
+  ...pageQuerySchema.shape,
+  includeTotalCount: z.stringbool().default(true),
+});
+
+const searchResponseSchema = photoPageResponseSchema.extend({
+  totalCount: z
+    .int()
+    .optional()
+    .describe('Present unless includeTotalCount is false'),
+});
 
 function createFacetSchema(valueSchema, extraFields) {
   return z.array(
@@ -35,10 +48,8 @@ export default async function searchRoutes(app, { context }) {
     {
       schema: {
         summary: 'Search the visible photos, newest first',
-        querystring: searchFiltersSchema.extend(pageQuerySchema.shape),
-        response: {
-          200: photoPageResponseSchema.extend({ totalCount: z.int() }),
-        },
+        querystring: searchQuerySchema,
+        response: { 200: searchResponseSchema },
       },
     },
     ({ query, user }) => searchPhotos(db, user.id, query),

@@ -36,7 +36,7 @@ export async function writeLibraryMarker(directory, libraryId) {
 /**
  * Pairs a new database with a new DATA_DIR, and refuses any other combination
  * than that pair: on the wrong directory, or on the mount point of an absent
- * disk, the server would store originals where nobody looks for them.
+ * disk, the server would store new originals apart from the library.
  */
 export function verifyDataDirectory({ config, db }) {
   const { dataDirectory } = config;

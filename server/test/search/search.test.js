@@ -49,7 +49,7 @@ await owner.post(`/albums/${surprise.id}/photos`, {
   photoIds: [photoIds.lisbon],
 });
 
-async function searchNames(user, query) {
+async function listMatchNames(user, query) {
   const ids = await listAllPhotoIds(user, '/search', query);
   return ids.map(id =>
     Object.keys(photoIds).find(name => photoIds[name] === id),
@@ -77,11 +77,22 @@ describe('a search', () => {
     ['the wall-clock year', { year: 2019 }, ['tromso']],
     ['the camera filter', { camera: 'Apple iPhone 13' }, ['lisbon']],
     ['the person filter', { person: 'Mum' }, ['lisbon', 'tromso']],
+    [
+      'a place with a camera',
+      { place: 'Tromsø', camera: 'Canon EOS 80D' },
+      ['tromso'],
+    ],
+    ['a person in a year', { person: 'Mum', year: 2023 }, ['lisbon']],
     ['a filter with text', { person: 'Mum', q: 'canon' }, ['tromso']],
   ];
   for (const [name, query, expected] of cases) {
     test(`matches ${name}`, async () => {
-      assert.deepEqual(await searchNames(member, query), expected);
+      assert.deepEqual(await listMatchNames(member, query), expected);
+    });
+
+    test(`counts ${name}`, async () => {
+      const response = await member.get('/search', { query });
+      assert.equal(response.json().totalCount, expected.length);
     });
   }
 
@@ -90,7 +101,7 @@ describe('a search', () => {
   });
 
   test('pages newest first, then undated photos in upload order', async () => {
-    assert.deepEqual(await searchNames(owner, { limit: 1 }), [
+    assert.deepEqual(await listMatchNames(owner, { limit: 1 }), [
       'hidden',
       'lisbon',
       'tromso',
@@ -103,7 +114,9 @@ describe('a search', () => {
     for (let index = 0; index < 50; index += 1) {
       await createTestAlbum(owner, { title: `Mer ${index}` });
     }
-    assert.deepEqual(await searchNames(member, { q: 'mer 2019' }), ['tromso']);
+    assert.deepEqual(await listMatchNames(member, { q: 'mer 2019' }), [
+      'tromso',
+    ]);
   });
 
   test('counts the visible matches beyond the page', async () => {
@@ -118,6 +131,28 @@ describe('a search', () => {
     assert.equal(response.json().totalCount, 2);
   });
 
+  test('omits the count on request', async () => {
+    const response = await member.get('/search?includeTotalCount=false');
+    assert.deepEqual(Object.keys(response.json()), ['photos', 'nextCursor']);
+  });
+
+  test('pages through a word without the count', async () => {
+    const query = { q: 'ete', limit: 1, includeTotalCount: false };
+    assert.deepEqual(await listMatchNames(member, query), [
+      'lisbon',
+      'tromso',
+      'scan',
+    ]);
+  });
+
+  test('counts on a later page if the first page did not', async () => {
+    const path = '/search?person=Mum&limit=1';
+    const firstPage = await member.get(`${path}&includeTotalCount=false`);
+    const cursor = firstPage.json().nextCursor;
+    const response = await member.get(`${path}&cursor=${cursor}`);
+    assert.equal(response.json().totalCount, 2);
+  });
+
   test('refuses a malformed cursor', async () => {
     const response = await member.get('/search?cursor=abc');
     assert.equal(response.statusCode, 400);
@@ -127,29 +162,29 @@ describe('a search', () => {
     for (let index = 0; index < 50; index += 1) {
       await createTestAlbum(owner, { title: `${surprise.title} ${index}` });
     }
-    assert.deepEqual(await searchNames(owner, { q: 'surprise lisbon' }), [
+    assert.deepEqual(await listMatchNames(owner, { q: 'surprise lisbon' }), [
       'lisbon',
     ]);
   });
 
   test('does not find a hidden photo', async () => {
-    assert.deepEqual(await searchNames(member, { q: 'magician' }), []);
+    assert.deepEqual(await listMatchNames(member, { q: 'magician' }), []);
   });
 
   test("does not match a visible photo by a hidden album's title", async () => {
-    assert.deepEqual(await searchNames(member, { q: 'surprise' }), []);
+    assert.deepEqual(await listMatchNames(member, { q: 'surprise' }), []);
   });
 });
 
 describe('hasAlbum=false', () => {
   test('lists an own photo whose only album is hidden', async () => {
-    assert.deepEqual(await searchNames(member, { hasAlbum: false }), [
+    assert.deepEqual(await listMatchNames(member, { hasAlbum: false }), [
       'contributed',
     ]);
   });
 
   test('omits photos in an own private album', async () => {
-    assert.deepEqual(await searchNames(owner, { hasAlbum: false }), []);
+    assert.deepEqual(await listMatchNames(owner, { hasAlbum: false }), []);
   });
 });
 
@@ -179,6 +214,19 @@ describe('facets', () => {
   test('narrow by the other filters', async () => {
     const { years } = await getFacets(member, { place: 'Lisbon' });
     assert.deepEqual(years, [{ value: 2023, photoCount: 1 }]);
+  });
+
+  test("count one person's photos", async () => {
+    const { places } = await getFacets(member, { person: 'Leo' });
+    assert.deepEqual(places, [{ value: 'Lisbon', photoCount: 1 }]);
+  });
+
+  test('narrow by text', async () => {
+    const { people } = await getFacets(member, { q: 'portugal' });
+    assert.deepEqual(people, [
+      { value: 'Leo', photoCount: 1 },
+      { value: 'Mum', photoCount: 1 },
+    ]);
   });
 
   test('ignore their own filter', async () => {
