@@ -94,6 +94,11 @@ test('serves the thumbnails of a restored photo and video', async () => {
   }
 });
 
+test('marks a restored video as not ready', async () => {
+  const response = await restoredOwner.get(`/photos/${video.id}`);
+  assert.equal(response.json().isDisplayReady, false);
+});
+
 test('converts a restored video without being asked', async t => {
   const worker = startWorker(restoredContext);
   t.after(() => worker.stop());

@@ -9,7 +9,6 @@ import { assertDatabaseReachable } from '../../database/pool.js';
 import { withLibraryLock } from '../../database/transaction.js';
 import { installJobSchema } from '../../jobs/queue.js';
 import { scheduleDisplayJob } from '../../media/displayJobs.js';
-import { setDisplayReady } from '../../media/queries.js';
 import {
   getOriginalPath,
   getRenditionPath,
@@ -114,20 +113,28 @@ async function restoreOriginals(
 }
 
 // An image's renditions are made on its first request; a video's take too long.
-async function queueMissingVideos(config, client) {
-  const { rows: videos } = await client.query(
+async function queueMissingVideos({ config, db }) {
+  const { rows: videos } = await db.query(
     "SELECT id, kind FROM photos WHERE kind = 'video' ORDER BY id DESC",
   );
-  let queuedCount = 0;
+  const missingVideos = [];
   for (const video of videos) {
-    const isReady = await hasFile(getRenditionPath(config, video, 'display'));
-    await setDisplayReady(client, video.id, isReady);
-    if (!isReady) {
-      await scheduleDisplayJob(client, video);
-      queuedCount += 1;
+    if (!(await hasFile(getRenditionPath(config, video, 'display')))) {
+      missingVideos.push(video);
     }
   }
-  return queuedCount;
+  await withLibraryLock(db, async client => {
+    // One statement, because the triggers of photos run once for each.
+    await client.query(
+      `UPDATE photos SET is_display_ready = NOT (id = ANY ($1))
+       WHERE kind = 'video'`,
+      [missingVideos.map(video => video.id)],
+    );
+    for (const video of missingVideos) {
+      await scheduleDisplayJob(client, video);
+    }
+  });
+  return missingVideos.length;
 }
 
 /**
@@ -161,15 +168,14 @@ export async function restoreBackup(context, { directory, progress }) {
   await loadDatabase(config, dumpPath);
   await migrateDatabase(db);
   await installJobSchema(context);
+  const queuedVideoCount = await queueMissingVideos(context);
   // A dump has no planner statistics, and no visibility map for index-only scans.
-  await db.query('VACUUM ANALYZE photos, albums, album_photos');
+  await db.query('VACUUM ANALYZE');
 
   return {
     createdAt: manifest.createdAt,
     photoCount,
-    queuedVideoCount: await withLibraryLock(db, client =>
-      queueMissingVideos(config, client),
-    ),
+    queuedVideoCount,
     problems,
   };
 }
