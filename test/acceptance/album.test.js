@@ -55,10 +55,16 @@ function scrollToEnd(page, isDone) {
   });
 }
 
-// Until it is at rest, the list mounts extra rows in proportion to its velocity.
-function waitUntilFewCellsMounted(page) {
-  const cells = page.getByTestId('photo-cell');
-  return waitUntil(async () => (await cells.count()) <= MAX_MOUNTED_CELL_COUNT);
+/** Returns a handle of `{ peak }`, the most cells that the DOM has held. */
+function observeCellCount(page) {
+  return page.evaluateHandle(() => {
+    const cellCount = { peak: 0 };
+    new MutationObserver(() => {
+      const cells = document.querySelectorAll('[data-testid="photo-cell"]');
+      cellCount.peak = Math.max(cellCount.peak, cells.length);
+    }).observe(document.body, { childList: true, subtree: true });
+    return cellCount;
+  });
 }
 
 // The subtests share one server and one app, which cost the most to start.
@@ -76,20 +82,24 @@ test('an album of 5,000 photos', async t => {
   await getNumberedCell(page, 1).waitFor();
 
   await t.test(
-    'pages to the end with a bounded number of mounted cells',
+    'pages to the end with at most 100 cells mounted at any time',
     async () => {
       const countPageRequests = () =>
         requestedUrls.filter(url => url.includes(`${album.id}/photos?`)).length;
+      const cellCount = await observeCellCount(page);
 
       for (let pageNumber = 1; pageNumber <= PAGE_COUNT; pageNumber += 1) {
         await scrollToEnd(page, () => countPageRequests() >= pageNumber);
-        await waitUntilFewCellsMounted(page);
       }
       await scrollToEnd(page, () =>
         getNumberedCell(page, LARGE_PHOTO_COUNT).isVisible(),
       );
-      await waitUntilFewCellsMounted(page);
 
+      const { peak } = await cellCount.jsonValue();
+      assert.ok(
+        peak <= MAX_MOUNTED_CELL_COUNT,
+        `The peak cell count is ${peak}`,
+      );
       assert.equal(countPageRequests(), PAGE_COUNT);
     },
   );

@@ -55,6 +55,14 @@ export const scenarios = [
     },
   },
   {
+    name: 'non-owner',
+    async run({ openApp, capture }) {
+      const app = await openApp({ username: 'dad' });
+      await app.openAlbum('Coast 2023');
+      await capture(app.page, 'album-non-owner');
+    },
+  },
+  {
     name: 'loading',
     async run({ server, openApp, capture }) {
       const { app, page, albumPath } = await openAlbumList({ server, openApp });

@@ -8,6 +8,10 @@ async function openSearch({ openApp, t }) {
   return { app, page: app.page, field };
 }
 
+function openFilter(page, name) {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
 export const scenarios = [
   {
     name: 'results',
@@ -16,9 +20,7 @@ export const scenarios = [
       await capture(page, 'search-suggestions');
 
       await page.getByRole('button', { name: /^Mum,/ }).tap();
-      await page
-        .getByRole('button', { name: t('search:filters.place'), exact: true })
-        .tap();
+      await openFilter(page, t('search:filters.place'));
       await page.getByLabel(t('search:find.place')).fill('o');
       await capture(page, 'search-filter');
 
@@ -43,6 +45,10 @@ export const scenarios = [
     async run({ server, openApp, capture, t }) {
       const { app, page, field } = await openSearch({ openApp, t });
       await capture(page, 'search-empty-library');
+
+      await openFilter(page, t('search:filters.camera'));
+      await capture(page, 'search-filter-empty');
+      await page.getByRole('button', { name: t('common:close') }).tap();
 
       server.faults.set({ kind: 'failed', path: SEARCH_PATH });
       await field.fill('porto');

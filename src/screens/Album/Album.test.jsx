@@ -122,12 +122,22 @@ test('keeps the album when the deletion is cancelled', async () => {
   expect(server.getRequests('DELETE /albums/:id')).toEqual([]);
 });
 
-test('disables "Add photos" while offline', async () => {
+test('disables every change to the album while offline', async () => {
   const { platform } = await renderAlbum({ photos: [buildPhoto()] });
 
   act(() => platform.network.setConnected(false));
 
-  expect(screen.getByRole('button', { name: 'Add photos' })).toBeDisabled();
+  expect(
+    screen
+      .getAllByRole('button', { disabled: true })
+      .map(button => button.props.accessibilityLabel),
+  ).toEqual([
+    'Share album',
+    'Edit album',
+    'Delete album',
+    'Add a journey',
+    'Add photos',
+  ]);
 });
 
 test('says that a deleted or hidden album is gone', async () => {

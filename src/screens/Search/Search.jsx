@@ -10,15 +10,16 @@ import { SearchResults } from './SearchResults/SearchResults';
 import { Suggestions } from './Suggestions/Suggestions';
 import { useSearchFilters } from './useSearchFilters';
 
+// In a shorter window, the title and the keyboard would hide the results.
+const TITLE_MIN_WINDOW_HEIGHT = 600;
+
 export function SearchScreen({ route }) {
   const { t } = useTranslation('search');
-  const { isLandscape, isTablet } = useWindowLayout();
+  const { height } = useWindowLayout();
   const { text, filters, setFilter, clearSearch } = useSearchFilters(
     route.params?.filters,
   );
   const [openFilterName, setOpenFilterName] = useState(null);
-  // A phone in landscape has no height to spare for the title.
-  const hasTitle = isTablet || !isLandscape;
 
   function openFilter(filterName) {
     Keyboard.dismiss();
@@ -35,7 +36,7 @@ export function SearchScreen({ route }) {
     <Screen
       header={
         <>
-          {hasTitle && <Header title={t('title')} />}
+          {height >= TITLE_MIN_WINDOW_HEIGHT && <Header title={t('title')} />}
           <SearchControls
             text={text}
             filters={filters}

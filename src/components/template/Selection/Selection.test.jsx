@@ -137,6 +137,17 @@ test.each([
   },
 );
 
+test('disables every action while offline', async () => {
+  const { platform } = await renderAlbum({ photos: buildPhotos(1) });
+  selectCells(0);
+
+  act(() => platform.network.setConnected(false));
+
+  expect(
+    screen.getAllByRole('button', { name: ACTION_NAMES, disabled: true }),
+  ).toHaveLength(5);
+});
+
 test('takes removed photos out of the grid', async () => {
   await renderAlbum({
     photos: buildPhotos(3),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AlbumNumber, Button, Text } from '@/components/atoms';
 import { DetailList } from '@/components/molecules/DetailList/DetailList';
-import { useAddPhotos } from '@/components/template/AddPhotos/useAddPhotos';
+import { useAddPhotos } from '@/components/template';
 import { useIsOffline, useStores } from '@/store';
 import { useWindowLayout } from '@/theme';
 import { useFormatters } from '@/utils/useFormatters';
