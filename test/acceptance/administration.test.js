@@ -84,7 +84,7 @@ for (const [accessMode, openPage] of [
 
 test('has no accessibility violation on the administration pages at 320 px', async () => {
   const identityId = await recordIdentity(server.db, {
-    issuer: 'https://auth.family.test',
+    issuer: 'http://127.0.0.1:1',
     subject: 'cousin',
   });
 

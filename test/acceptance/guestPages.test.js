@@ -1,96 +1,46 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
-import { startWorker } from '../../server/src/jobs/worker.js';
-import { startPrefixProxy } from '../../server/test/support/prefixProxy.js';
+import { test } from 'node:test';
+import { createTestAlbum } from '../../server/test/support/fixtures.js';
+import { createJpeg } from '../../server/test/support/mediaFixtures.js';
 import {
   createTestShareLink,
   SHARE_PASSWORD,
 } from '../../server/test/support/shareLinks.js';
-import { createTestServer } from '../../server/test/support/testServer.js';
+import { uploadPhoto } from '../../server/test/support/uploadClient.js';
 import { findAccessibilityViolations } from '../support/accessibility.js';
-import { createProfile, launchBrowser } from '../support/browser.js';
 import {
   createAlbumWithoutFiles,
   createJourneyAlbum,
-  createMediaAlbum,
 } from '../support/guestAlbums.js';
+import { startGuestHarness } from '../support/guestHarness.js';
 import {
-  blockPhotos,
   getCells,
-  getSlide,
   openViewer,
   submitGuestPassword,
 } from '../support/guestPage.js';
-import { VARIANTS } from '../support/variants.js';
-import { waitUntil } from '../support/waitUntil.js';
 
 const PAGE_SIZE = 120;
 const LONG_ALBUM_SIZE = 2 * PAGE_SIZE + 1;
-const SLIDE_DURATION_MS = 5000;
 
-// Every test runs behind the path prefix, the stricter of the two setups.
-const browser = await launchBrowser();
-const proxy = await startPrefixProxy();
-const server = await createTestServer({
-  environment: { PUBLIC_URL: proxy.baseUrl },
-});
-proxy.setTarget(await server.listen());
-const worker = await startWorker(server.context);
+const { browser, openAlbum, openLink, server } = await startGuestHarness();
 const { owner } = server;
 
-// A CSP violation is a console error, so it fails the test that caused it.
-const pageErrors = [];
-const profile = await createProfile(browser, {
-  variant: { ...VARIANTS.small, deviceScaleFactor: 1 },
-  language: 'en-GB',
-  onError: error => pageErrors.push(error),
+const photo = await uploadPhoto(server, owner, {
+  albumId: (await createTestAlbum(owner)).id,
+  content: await createJpeg(),
 });
-
-after(async () => {
-  await browser.close();
-  await worker.stop();
-  await proxy.close();
-  await server.close();
-});
-
-const { album, firstPhoto, video, lastPhoto } = await createMediaAlbum(server);
-const journeyAlbum = await createJourneyAlbum(server, firstPhoto);
+const journeyAlbum = await createJourneyAlbum(server, photo);
 const longAlbum = await createAlbumWithoutFiles(server, LONG_ALBUM_SIZE);
-const albumLink = await createTestShareLink(owner, album.id);
 const longAlbumLink = await createTestShareLink(owner, longAlbum.id);
 
-async function openLink(t, link, context = profile) {
-  const page = await context.newPage();
-  t.after(async () => {
-    await page.close();
-    assert.deepEqual(pageErrors.splice(0), []);
-  });
-  if (link === longAlbumLink) {
-    await blockPhotos(page);
-  }
-  await page.goto(link.url);
-  return page;
-}
-
-/** Opens `link` with its password cookie, which spares two page loads. */
-async function openAlbum(t, link = albumLink) {
-  await profile.request.post(link.url, {
-    form: { password: SHARE_PASSWORD },
-    maxRedirects: 0,
-  });
-  return openLink(t, link);
+function openLongAlbum(t) {
+  return openAlbum(t, longAlbumLink, { hasFiles: false });
 }
 
 /** Scrolls to the end of the first page, and waits for the second. */
 async function scrollToPageEnd(page) {
   await page.getByRole('contentinfo').evaluate(end => end.scrollIntoView());
   await getCells(page).nth(PAGE_SIZE).waitFor();
-}
-
-async function startSlideshow(page) {
-  await page.clock.install();
-  await page.getByRole('button', { name: 'Slideshow' }).press('Enter');
-  await getSlide(page, firstPhoto).waitFor();
 }
 
 test('draws the journey over tiles from below the link', async t => {
@@ -107,106 +57,21 @@ test('draws the journey over tiles from below the link', async t => {
   assert.ok(await map.getByText('Porto').isVisible());
 });
 
-test('moves through the viewer by keyboard and returns focus to the grid', async t => {
-  const page = await openAlbum(t);
-  await openViewer(page, getCells(page).last());
-
-  await page.keyboard.press('ArrowLeft');
-  await page.getByText('2 / 3').waitFor();
-  await page.keyboard.press('Escape');
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-
-  assert.match(await page.locator(':focus img').getAttribute('alt'), /^Video/);
-});
-
-test('closes the viewer on Back and stays in the album', async t => {
-  const page = await openAlbum(t);
-  await openViewer(page, getCells(page).first());
-
-  await page.goBack();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-
-  assert.equal(await getCells(page).count(), 3);
-});
-
-test('plays a portrait video in portrait', async t => {
-  await waitUntil(
-    async () => (await owner.get(`/photos/${video.id}`)).json().isDisplayReady,
-  );
-  const page = await openAlbum(t);
-  await openViewer(page, getCells(page).nth(1));
-
-  await page.waitForFunction(() => document.querySelector('video').currentTime);
-
-  const { width, height } = await page.locator('video').boundingBox();
-  assert.ok(height > width);
-});
-
-test('loads a failed photo again on request', async t => {
-  const page = await openAlbum(t);
-  await page.route('**/display', route => route.abort());
-  await openViewer(page, getCells(page).first());
-  const retryButton = page.getByRole('button', { name: 'Try again' });
-  await retryButton.waitFor();
-  await page.unroute('**/display');
-
-  await retryButton.tap();
-
-  const slide = page.locator(`img[src$="${firstPhoto.id}/display"]`);
-  await slide.evaluate(image => image.decode());
-  assert.equal(await retryButton.count(), 0);
-});
-
-test('shows the 410 page when a photo is opened after revocation', async t => {
-  const link = await createTestShareLink(owner, album.id);
+test('returns the focus from the full-screen map to its button', async t => {
+  const link = await createTestShareLink(owner, journeyAlbum.id);
   const page = await openAlbum(t, link);
-  await owner.delete(`/share-links/${link.id}`);
+  await page.locator('[data-map-canvas]').tap();
 
-  await getCells(page).first().click();
+  await page.getByRole('dialog', { name: 'Map' }).press('Escape');
 
-  await page.getByRole('heading', { name: 'This link has ended' }).waitFor();
-  assert.equal(await getCells(page).count(), 0);
-});
-
-test('skips the video in the slideshow', async t => {
-  const page = await openAlbum(t);
-  await startSlideshow(page);
-
-  await page.clock.fastForward(SLIDE_DURATION_MS);
-  await getSlide(page, lastPhoto).waitFor();
-
-  assert.equal(await getSlide(page, video).count(), 0);
-});
-
-test('keeps the current slide until the next image has loaded', async t => {
-  const page = await openAlbum(t);
-  const heldRoutes = [];
-  await page.route(`**/${lastPhoto.id}/display`, route =>
-    heldRoutes.push(route),
+  assert.equal(
+    await page.locator(':focus').getAttribute('aria-label'),
+    'Open the map full screen',
   );
-  await startSlideshow(page);
-
-  await page.clock.fastForward(2 * SLIDE_DURATION_MS);
-  assert.equal(await getSlide(page, lastPhoto).count(), 0);
-
-  await waitUntil(() => heldRoutes.length > 0);
-  await heldRoutes[0].continue();
-  await getSlide(page, lastPhoto).waitFor();
-});
-
-test('pauses the slideshow on a tap', async t => {
-  const page = await openAlbum(t);
-  await startSlideshow(page);
-
-  await getSlide(page, firstPhoto).tap();
-  await page.clock.fastForward(2 * SLIDE_DURATION_MS);
-
-  assert.ok(await page.getByText('Paused').isVisible());
-  assert.equal(await getSlide(page, lastPhoto).count(), 0);
 });
 
 test('appends the next page when the grid is scrolled to its end', async t => {
-  const page = await openAlbum(t, longAlbumLink);
+  const page = await openLongAlbum(t);
 
   await scrollToPageEnd(page);
 
@@ -214,7 +79,7 @@ test('appends the next page when the grid is scrolled to its end', async t => {
 });
 
 test('keeps the scroll position when it appends a page', async t => {
-  const page = await openAlbum(t, longAlbumLink);
+  const page = await openLongAlbum(t);
   // With no cell in view, the browser would anchor the viewport to the footer.
   const height = 150;
   await page.setViewportSize({ width: 320, height });
@@ -226,7 +91,7 @@ test('keeps the scroll position when it appends a page', async t => {
 });
 
 test('keeps appending pages while the end of the grid stays in view', async t => {
-  const page = await openAlbum(t, longAlbumLink);
+  const page = await openLongAlbum(t);
 
   await page.setViewportSize({ width: 320, height: 10_000 });
   await page.locator('[data-pager]').waitFor({ state: 'hidden' });
@@ -235,7 +100,7 @@ test('keeps appending pages while the end of the grid stays in view', async t =>
 });
 
 test('continues into the next page in the viewer', async t => {
-  const page = await openAlbum(t, longAlbumLink);
+  const page = await openLongAlbum(t);
   await scrollToPageEnd(page);
   const heldRoutes = [];
   await page.route(/cursor=/, route => heldRoutes.push(route));
@@ -250,7 +115,7 @@ test('continues into the next page in the viewer', async t => {
 
 test('pages through the photos without JavaScript', async t => {
   const context = await browser.newContext({ javaScriptEnabled: false });
-  const page = await openLink(t, longAlbumLink, context);
+  const page = await openLink(t, longAlbumLink, { context, hasFiles: false });
   await submitGuestPassword(page, SHARE_PASSWORD);
 
   for (let pageIndex = 1; pageIndex <= 2; pageIndex += 1) {

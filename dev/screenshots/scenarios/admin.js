@@ -7,6 +7,8 @@ import { recordIdentity } from '../../../server/src/sso/identities.js';
 import { getSsoSettings } from '../../../server/src/sso/settings.js';
 import { TEST_PASSWORD } from '../../demo/members.js';
 
+const LONG_NAME = 'Great-aunt Wilhelmina Featherstonehaugh-Cholmondeley';
+
 /** Returns the steps that the scenarios share, on a page opened at /admin. */
 async function openAdministration({ server, openPage, capture }) {
   const page = await openPage(`${server.baseUrl}/admin`);
@@ -26,6 +28,7 @@ async function openAdministration({ server, openPage, capture }) {
   }
 
   return {
+    page,
     submitForm,
     capturePage: name => capture(page, `admin-${name}`, { fullPage: true }),
     followLink: name => clickAndWaitForLoad('link', name),
@@ -85,12 +88,14 @@ export const scenarios = [
         Password: TEST_PASSWORD,
       });
       await capturePage('status-empty');
+      await openPath('/admin/sso');
+      await capturePage('sso-empty');
     },
   },
   {
     name: 'status',
     async run(tools) {
-      const { capturePage, followLink, openPath, signIn } =
+      const { capturePage, followLink, openPath, page, signIn, submitForm } =
         await openAdministration(tools);
       await capturePage('sign-in');
       await signIn('wrong password');
@@ -99,11 +104,18 @@ export const scenarios = [
       await signIn();
       await capturePage('status');
       await withFullDisk(() => openPath('/admin'));
+      await page.getByText('Error after').click();
       await capturePage('status-disk-full');
       await followLink('Site');
       await capturePage('site');
       await openPath('/admin/unknown');
       await capturePage('not-found');
+      await openPath('/admin');
+      await submitForm('Sign out');
+      await capturePage('signed-out');
+      await page.context().clearCookies();
+      await signIn();
+      await capturePage('form-expired');
     },
   },
   {
@@ -117,7 +129,7 @@ export const scenarios = [
       await followLink('Add member');
       await capturePage('new-member');
       await submitForm('Add member', {
-        Name: 'Great-aunt Wilhelmina Featherstonehaugh-Cholmondeley',
+        Name: LONG_NAME,
         Username: 'wilhelmina',
         Password: 'short',
       });
@@ -136,6 +148,29 @@ export const scenarios = [
       await followLink('Deactivate');
       await submitForm('Deactivate');
       await capturePage('last-administrator');
+    },
+  },
+  {
+    name: 'long-names',
+    library: 'empty',
+    async run(tools) {
+      const { capturePage, followLink, signIn, submitForm } =
+        await openAdministration(tools);
+      await signIn();
+      await followLink('Site');
+      await submitForm('Save', {
+        'Library name': `The photographs of ${LONG_NAME}`,
+      });
+      await followLink('Members');
+      await followLink('Leo');
+      await submitForm('Save', { Name: LONG_NAME });
+      await capturePage('member-long-name');
+      await followLink('Deactivate');
+      await capturePage('deactivate-long-name');
+      await followLink('Status');
+      await capturePage('status-long-names');
+      await submitForm('Sign out');
+      await capturePage('sign-in-long-name');
     },
   },
   {

@@ -1,9 +1,13 @@
 import { rm } from 'node:fs/promises';
 import { getRenditionPath } from '../../../server/src/media/storage.js';
 import { findPhotoFile } from '../../../server/src/media/queries.js';
+import { setSiteName } from '../../../server/src/settings/queries.js';
+import { insertTestPhoto } from '../../../server/test/support/fixtures.js';
+import { blockPhotos } from '../../../test/support/guestPage.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
 
 const PASSWORD = 'sardines';
+const PAGE_SIZE = 120;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 async function shareAlbum(server, title) {
@@ -134,6 +138,49 @@ export const scenarios = [
         const page = await openSharedAlbum(tools, title);
         await tools.capture(page, `guest-album-${name}`);
       }
+    },
+  },
+  {
+    name: 'long-site-name',
+    async run({ server, openPage, capture }) {
+      await setSiteName(
+        server.context.db,
+        'The photographs of the Featherstonehaugh and Cholmondeley families, since 1952',
+      );
+      const page = await openPage((await shareAlbum(server, 'Coast 2023')).url);
+      await capture(page, 'guest-password-long-site-name');
+      await submitPassword(page, PASSWORD);
+      await capture(page, 'guest-album-long-site-name');
+    },
+  },
+  {
+    name: 'loading',
+    async run(tools) {
+      const { capture, server } = tools;
+      const page = await openSharedAlbum(tools, 'Coast 2023');
+
+      server.faults.set({ kind: 'slow', path: '/display', delayMs: 60_000 });
+      await page.locator('[data-slideshow-start]').click();
+      await capture(page, 'guest-slideshow-loading', { isLoading: true });
+      server.faults.clear();
+    },
+  },
+  {
+    name: 'next-page-failed',
+    async run(tools) {
+      const { capture, server } = tools;
+      const { id: albumId } = await server.findAlbum('mum', 'Someday');
+      const page = await openSharedAlbum(tools, 'Someday');
+      for (let index = 0; index <= PAGE_SIZE; index += 1) {
+        await insertTestPhoto(server.context.db, server.users.mum, { albumId });
+      }
+
+      await blockPhotos(page);
+      server.faults.set({ kind: 'dropped', path: 'cursor=' });
+      await page.reload();
+      await page.locator('footer').scrollIntoViewIfNeeded();
+      await page.getByRole('alert').scrollIntoViewIfNeeded();
+      await capture(page, 'guest-next-page-failed');
     },
   },
 ];

@@ -52,7 +52,7 @@ export function withAdministratorLock(db, callback) {
   });
 }
 
-async function assertUsernameFree(client, userId, username) {
+async function assertUsernameAvailable(client, userId, username) {
   const { rowCount } = await client.query(
     'SELECT FROM users WHERE username = $1 AND id <> $2',
     [username, userId],
@@ -68,7 +68,7 @@ export function updateMember(db, userId, { username, displayName, isAdmin }) {
     if (isAdmin && !member.hasPassword) {
       throw new FormError('passwordRequired');
     }
-    await assertUsernameFree(client, userId, username);
+    await assertUsernameAvailable(client, userId, username);
     await client.query(
       'UPDATE users SET username = $2, display_name = $3, is_admin = $4 WHERE id = $1',
       [userId, username, displayName, isAdmin],
@@ -76,7 +76,7 @@ export function updateMember(db, userId, { username, displayName, isAdmin }) {
   });
 }
 
-/** Ends everything that gives access in the name of `userId`, permanently. */
+/** Deletes the sessions and revokes the share links of `userId`. */
 async function revokeAccess(client, userId) {
   await client.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
   await client.query('DELETE FROM admin_sessions WHERE user_id = $1', [userId]);

@@ -2,7 +2,7 @@ import { registerAssets } from '../web/assets.js';
 import { configurePages } from '../web/configurePages.js';
 import { redirectTo } from '../web/urls.js';
 import { findAdministrator } from './adminSessions.js';
-import { describeError } from './messages.js';
+import { describeError } from './errorPages.js';
 import identityPages from './routes/identities.js';
 import memberPages from './routes/members.js';
 import setupPages from './routes/setup.js';

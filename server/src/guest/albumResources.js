@@ -51,7 +51,7 @@ export async function albumResources(app, { context }) {
       throw new ApiError('UNAUTHENTICATED', 'The password cookie is missing');
     }
   });
-  // The browser revalidates its copy on each use, so revocation ends that too.
+  // The browser revalidates its copy on each use, so revocation applies to it.
   app.addHook('onSend', async (request, reply) => {
     if (reply.statusCode < 400) {
       reply.header('cache-control', 'private, no-cache');

@@ -7,7 +7,6 @@ import { gzip } from 'node:zlib';
 const CONTENT_TYPES_BY_EXTENSION = {
   '.css': 'text/css; charset=utf-8',
   '.js': 'text/javascript; charset=utf-8',
-  '.mjs': 'text/javascript; charset=utf-8',
   '.svg': 'image/svg+xml',
   '.ttf': 'font/ttf',
 };

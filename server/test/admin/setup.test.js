@@ -93,7 +93,7 @@ test('prints no link when an administrator exists', async t => {
   assert.equal(await captureSetupPath(t), undefined);
 });
 
-test('points to the setup link in place of the sign-in form', async () => {
+test('mentions the setup link instead of the sign-in form', async () => {
   const { body } = await createPageClient(server.app).get('/admin/sign-in');
 
   assert.match(body, /Open the setup link/);

@@ -100,7 +100,7 @@ describe('the password', async () => {
     assert.match(body, /name="password"/);
   });
 
-  test('sets a cookie that scripts cannot read and that ends with the link', async () => {
+  test('sets a cookie that scripts cannot read and that expires with the link', async () => {
     const [cookie] = (await submitPassword(link, SHARE_PASSWORD)).cookies;
 
     assert.deepEqual(
@@ -176,7 +176,7 @@ describe('an unlocked link', async () => {
     assert.equal(getRedirectPath(await guest.get(`${link.path}/`)), link.path);
   });
 
-  test('forbids foreign content, referrers and indexing', async () => {
+  test('forbids cross-origin content, referrers and indexing', async () => {
     const { headers } = await guest.get(link.path);
 
     assert.match(headers['content-security-policy'], /^default-src 'none'/);

@@ -71,6 +71,10 @@ li:nth-child(even) .avatar {
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 19rem), 1fr));
   gap: 1.5rem;
 }
+/* Leaves room for the tag above the first card. */
+h2 + .cards {
+  margin-top: 0.5rem;
+}
 
 .card {
   position: relative;
@@ -92,12 +96,6 @@ li:nth-child(even) .avatar {
   box-shadow: none;
   translate: 2px 2px;
 }
-.card .row-text .display {
-  display: -webkit-box;
-  overflow: hidden;
-  -webkit-box-orient: vertical;
-  -webkit-line-clamp: 2;
-}
 .card .tag {
   position: absolute;
   top: -1.15em;
@@ -116,6 +114,7 @@ li:nth-child(even) .avatar {
 }
 .address strong {
   flex: 1 1 14rem;
+  -webkit-user-select: all;
   user-select: all;
 }
 .panel .address strong {
@@ -123,23 +122,23 @@ li:nth-child(even) .avatar {
   line-height: 1.2;
 }
 
-.figures {
+.metrics {
   display: grid;
   grid-template-columns: 1fr 1fr;
   gap: var(--spacing-huge) var(--spacing-large);
 }
-.figures > div {
+.metrics > div {
   display: grid;
   align-content: start;
   gap: var(--spacing-tiny);
 }
-.figures .display {
+.metrics .display {
   font-size: var(--font-size-title);
 }
-.figures .disk {
+.metrics .disk {
   grid-column: 1 / -1;
 }
-.figure-unit {
+.metric-detail {
   font:
     1rem Onest,
     sans-serif;
@@ -220,16 +219,27 @@ progress::-moz-progress-bar {
   gap: var(--spacing-large);
 }
 
+/* A phone with enlarged text. */
+@media (max-width: 18rem) {
+  .card .avatar,
+  .card .icon {
+    display: none;
+  }
+  .usage strong {
+    flex-basis: 100%;
+  }
+}
+
 @media (min-width: 48rem) {
-  .figures {
+  .metrics {
     grid-template-columns: repeat(4, 1fr);
     column-gap: 4rem;
   }
-  .figures .disk {
+  .metrics .disk {
     grid-column: span 2;
   }
-  .figures dt,
-  .figures > :not(.disk) dd {
+  .metrics dt,
+  .metrics > :not(.disk) dd {
     white-space: nowrap;
   }
 }

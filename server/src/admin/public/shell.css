@@ -25,11 +25,6 @@ html {
   flex: 1 1 8rem;
   gap: 2px;
 }
-.masthead-title > * {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
 
 .button.small {
   white-space: nowrap;
@@ -52,8 +47,6 @@ html {
   align-items: center;
   gap: var(--spacing-tiny);
   padding-block: var(--spacing-small);
-  /* The cap keeps four labels apart on a phone with enlarged text. */
-  font-size: min(0.75rem, 4vw);
   text-decoration: none;
   white-space: nowrap;
   outline-offset: -3px;
@@ -136,9 +129,11 @@ html {
   gap: 2.5rem 4rem;
 }
 
-@media (min-width: 48rem) {
+/* A wide screen, and a phone whose enlarged labels do not fit in one bar. */
+@media (min-width: 48rem), (max-width: 18rem) {
   .tabs {
     position: static;
+    flex-wrap: wrap;
     border: 0;
   }
   .tab {
@@ -153,6 +148,22 @@ html {
   .tab-count {
     position: static;
   }
+}
+
+@media (max-width: 18rem) {
+  .tabs {
+    column-gap: var(--spacing-large);
+  }
+  .tab {
+    flex: 1 1 4.5rem;
+    padding-inline: 0;
+  }
+  .page {
+    padding-bottom: 2rem;
+  }
+}
+
+@media (min-width: 48rem) {
   .page {
     padding-top: 2.5rem;
   }

@@ -29,10 +29,13 @@ export default async function identityPages(app, { context: { db } }) {
     });
   }
 
-  /** Calls `decide(client, identity)` while the identity is locked and still pending. */
-  async function reviewIdentity(reply, notice, decide) {
+  /** Calls `applyDecision(client, identity)` while the identity is locked and still pending. */
+  async function reviewIdentity(reply, notice, applyDecision) {
     await withTransaction(db, async client =>
-      decide(client, await getPendingIdentity(client, reply.request.params.id)),
+      applyDecision(
+        client,
+        await getPendingIdentity(client, reply.request.params.id),
+      ),
     );
     return redirectTo(reply, `/admin/sso?notice=${notice}`);
   }

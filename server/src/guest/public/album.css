@@ -23,12 +23,6 @@ main {
 }
 .site-bar .display {
   flex: 1 1 7rem;
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-.site-bar .tag {
-  flex: none;
 }
 
 .intro {
@@ -39,10 +33,6 @@ main {
 }
 .intro h1 {
   margin-bottom: var(--spacing-small);
-}
-.intro h1.long {
-  font-size: clamp(1.1875rem, 3vw, 1.75rem);
-  line-height: 1.2;
 }
 
 .stops {
@@ -62,8 +52,6 @@ main {
   flex: none;
   align-items: center;
   justify-content: center;
-  width: 26px;
-  height: 26px;
   border: var(--border-regular);
   background: var(--color-background);
   color: var(--color-text);
@@ -71,6 +59,11 @@ main {
   font-variant-numeric: lining-nums;
   letter-spacing: 0;
   white-space: nowrap;
+}
+.stops .pin {
+  min-width: 1.625rem;
+  height: 1.625rem;
+  font-size: 0.9375rem;
 }
 .pin.start {
   background: var(--color-primary);
@@ -104,7 +97,10 @@ main {
   left: 0;
   width: 100%;
   height: 100%;
-  /* Hides the alternative text while the thumbnail loads. */
+  /* Hides the alternative text and the browser's icon for a failed image. */
+  overflow: hidden;
+  text-indent: 100%;
+  white-space: nowrap;
   color: transparent;
   object-fit: cover;
   transition: transform var(--animation-duration);
@@ -112,10 +108,17 @@ main {
 .cell:active img {
   opacity: 0.7;
 }
+/* Inside the cell, since the grid touches the edges of a phone's viewport. */
+.cell:focus-visible::after {
+  position: absolute;
+  inset: 0;
+  border: 4px solid var(--color-primary);
+  outline: var(--border-width-heavy) solid var(--color-on-primary);
+  outline-offset: -7px;
+  content: '';
+}
 .cell:focus-visible {
-  z-index: 1;
-  outline-offset: 3px;
-  box-shadow: 0 0 0 3px var(--color-primary);
+  outline: none;
 }
 
 .duration {
@@ -173,6 +176,13 @@ main {
 @media (hover: hover) {
   .cell:hover img {
     transform: scale(1.03);
+  }
+}
+
+/* A phone with enlarged text, which the labels on the map do not follow. */
+@media (max-width: 18rem) {
+  .stops {
+    display: flex;
   }
 }
 

@@ -4,7 +4,9 @@ import { openViewer } from './viewer.js';
 
 const slideshowButton = document.querySelector('[data-slideshow-start]');
 if (slideshowButton) {
-  slideshowButton.addEventListener('click', startSlideshow);
+  slideshowButton.addEventListener('click', () =>
+    startSlideshow(slideshowButton),
+  );
 }
 
 grid.addEventListener('click', event => {

@@ -42,7 +42,7 @@ async function appendNextPage() {
     'text/html',
   );
   if (!page.querySelector('[data-grid]')) {
-    // The cookie is gone, and the response is the password form.
+    // The cookie has been deleted, and the response is the password form.
     location.reload();
     throw new Error('The next page has no grid');
   }

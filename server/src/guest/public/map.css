@@ -44,7 +44,6 @@
 .map-controls .icon-button {
   border: var(--border-regular);
   background: var(--color-background);
-  font-size: 16px;
 }
 .map-controls .icon-button:hover {
   background: var(--color-surface);

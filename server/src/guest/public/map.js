@@ -9,7 +9,7 @@ import { openOverlay } from './overlay.js';
 
 const { L } = window;
 
-// Off in the page, where they would capture scrolling.
+// Disabled on the inline map, where they would capture scrolling.
 const GESTURE_HANDLERS = [
   'doubleClickZoom',
   'dragging',
@@ -20,6 +20,8 @@ const GESTURE_HANDLERS = [
 
 const element = document.querySelector('[data-map]');
 const canvas = element.querySelector('[data-map-canvas]');
+const expandButton = element.querySelector('[data-map-expand]');
+const closeButton = element.querySelector('[data-map-close]');
 const darkSchemeQuery = matchMedia('(prefers-color-scheme: dark)');
 const map = L.map(canvas, {
   attributionControl: false,
@@ -88,6 +90,7 @@ async function updateMarkers() {
 
 function setExpanded(isExpanded) {
   element.classList.toggle('expanded', isExpanded);
+  element.setAttribute('role', isExpanded ? 'dialog' : 'region');
   canvas.tabIndex = isExpanded ? 0 : -1;
   for (const name of GESTURE_HANDLERS) {
     map[name][isExpanded ? 'enable' : 'disable']();
@@ -97,25 +100,27 @@ function setExpanded(isExpanded) {
 
 function expandMap() {
   if (!element.classList.contains('expanded')) {
-    const closeButton = element.querySelector('[data-map-close]');
-    closeButton.onclick = openOverlay(() => setExpanded(false));
+    closeButton.onclick = openOverlay(element, () => {
+      setExpanded(false);
+      expandButton.focus({ preventScroll: true });
+    });
     setExpanded(true);
     closeButton.focus();
   }
 }
 
-function onClick(selector, listener) {
+function addClickListener(selector, listener) {
   element.querySelector(selector).addEventListener('click', listener);
 }
 
-onClick('[data-map-canvas]', expandMap);
-onClick('[data-map-expand]', expandMap);
-onClick('[data-map-zoom-in]', () => map.zoomIn());
-onClick('[data-map-zoom-out]', () => map.zoomOut());
+canvas.addEventListener('click', expandMap);
+expandButton.addEventListener('click', expandMap);
+addClickListener('[data-map-zoom-in]', () => map.zoomIn());
+addClickListener('[data-map-zoom-out]', () => map.zoomOut());
 map.on('zoomend', updateMarkers);
 // Safari before 14 has no addEventListener on a media query.
 darkSchemeQuery.addListener(fitMap);
-// A phone changes only the height when its address bar slides away.
+// A phone changes only the height when its address bar collapses.
 window.addEventListener('resize', () =>
   canvas.clientWidth === fittedWidth ? map.invalidateSize() : fitMap(),
 );

@@ -1,29 +1,31 @@
-function setBackgroundInert(isInert) {
+import { trapFocus } from './focusTrap.js';
+
+function setBackgroundInert(dialog, isInert) {
   document.documentElement.classList.toggle('has-overlay', isInert);
   for (const element of document.querySelectorAll('[data-background]')) {
-    element.inert = isInert;
+    element.inert = isInert && !element.contains(dialog);
   }
 }
 
 /**
- * Makes the page behind a full-screen view inert, and adds a history entry so
- * that Back closes the view and not the album. `onClose` runs once: on Back, on
- * Escape, or when the returned function is called.
+ * Keeps the focus in the full-screen element `dialog`, and adds a history entry
+ * so that Back closes it and not the album. `onClose`, which must move the
+ * focus, runs once: on Back, on Escape, or when the returned function is called.
  */
-export function openOverlay(onClose) {
-  const opener = document.activeElement;
+export function openOverlay(dialog, onClose) {
+  const releaseFocus = trapFocus(dialog);
   let isOpen = true;
 
   function finishClosing() {
     isOpen = false;
     window.removeEventListener('popstate', finishClosing);
     document.removeEventListener('keydown', handleKeyDown);
-    setBackgroundInert(false);
+    releaseFocus();
+    setBackgroundInert(dialog, false);
     onClose();
-    opener.focus({ preventScroll: true });
   }
 
-  function close() {
+  function closeOverlay() {
     if (isOpen) {
       finishClosing();
       history.back();
@@ -32,13 +34,13 @@ export function openOverlay(onClose) {
 
   function handleKeyDown(event) {
     if (event.key === 'Escape') {
-      close();
+      closeOverlay();
     }
   }
 
   history.pushState(null, '');
   window.addEventListener('popstate', finishClosing);
   document.addEventListener('keydown', handleKeyDown);
-  setBackgroundInert(true);
-  return close;
+  setBackgroundInert(dialog, true);
+  return closeOverlay;
 }

@@ -1,13 +1,15 @@
 .has-overlay {
   overflow: hidden;
 }
-.has-overlay .map:not(.expanded) .map-controls {
-  visibility: hidden;
+/* Fixed, so that the page does not scroll when one receives the focus. */
+.focus-guard {
+  position: fixed;
+  top: 0;
 }
 
 .pswp,
 .slideshow {
-  --overlay-control-background: rgba(0, 0, 0, 0.6);
+  --overlay-control-background: rgba(0, 0, 0, 0.7);
   color: var(--color-viewer-text);
 }
 .pswp :focus-visible,
@@ -25,7 +27,7 @@
   height: var(--touch-target-size);
   background: var(--overlay-control-background);
   color: inherit;
-  font-size: 18px;
+  font-size: var(--icon-button-font-size);
   opacity: 1;
 }
 .pswp .pswp__button:disabled {
@@ -36,7 +38,6 @@
   margin: auto;
 }
 .pswp .pswp__button--close {
-  order: -1;
   margin: 0;
 }
 .pswp--zoomed-in [data-icon='zoom-in'],
@@ -87,6 +88,7 @@
 .viewer-failure,
 .slideshow-failure {
   padding: var(--spacing-medium) var(--spacing-large);
+  border: var(--border-width-regular) solid;
   background: var(--color-viewer-background);
   color: var(--color-viewer-text);
   font-weight: 700;
@@ -102,7 +104,6 @@
   width: 15rem;
   max-width: 90vw;
   padding-block: var(--spacing-large);
-  border: var(--border-width-regular) solid;
   transform: translate(-50%, -50%);
 }
 .viewer-failure .button {
@@ -134,6 +135,25 @@
   }
 }
 
+/* The spinner, until the first image has loaded. */
+.slideshow-stage:empty::after {
+  position: absolute;
+  inset: 0;
+  width: 36px;
+  height: 36px;
+  margin: auto;
+  border: var(--border-width-heavy) solid;
+  border-top-color: transparent;
+  border-radius: 50%;
+  content: '';
+  animation: spin 1s linear infinite;
+}
+@keyframes spin {
+  to {
+    transform: rotate(1turn);
+  }
+}
+
 .slideshow .icon-button {
   position: absolute;
   top: var(--spacing-small);
@@ -155,7 +175,7 @@
   position: absolute;
   left: 50%;
   width: max-content;
-  max-width: 100%;
+  max-width: 90%;
   transform: translateX(-50%);
   pointer-events: none;
 }
@@ -183,7 +203,8 @@
 }
 
 @media (prefers-reduced-motion: reduce) {
-  .slideshow-stage img {
+  .slideshow-stage img,
+  .slideshow-stage:empty::after {
     animation: none;
   }
 }

@@ -3,7 +3,7 @@ import { reloadIfLinkEnded } from './link.js';
 import { openOverlay } from './overlay.js';
 
 const SLIDE_DURATION_MS = 5000;
-// After this many failures in a row, the cause is the connection, not a file.
+// After this many consecutive failures, the cause is the connection, not a file.
 const MAX_SKIPPED_PHOTOS = 3;
 
 /** Resolves to the decoded image of `cell`, or null if it fails to load. */
@@ -61,7 +61,8 @@ function createSlideshowElement() {
   return document.body.appendChild(content.firstElementChild.cloneNode(true));
 }
 
-export function startSlideshow() {
+/** `startButton` receives the focus when the slideshow closes. */
+export function startSlideshow(startButton) {
   const element = createSlideshowElement();
   const stage = element.querySelector('[data-stage]');
   const toggleButton = element.querySelector('[data-toggle]');
@@ -105,12 +106,13 @@ export function startSlideshow() {
     }
   }
 
-  const close = openOverlay(() => {
+  const closeOverlay = openOverlay(element, () => {
     stopTimer();
     element.remove();
+    startButton.focus({ preventScroll: true });
     wakeLock.then(lock => lock && lock.release());
   });
-  element.querySelector('[data-close]').addEventListener('click', close);
+  element.querySelector('[data-close]').addEventListener('click', closeOverlay);
   stage.addEventListener('click', togglePause);
   toggleButton.addEventListener('click', togglePause);
   toggleButton.focus();

@@ -11,7 +11,7 @@ const MAX_ZOOM = 5;
 // The next page loads when this many photos of the current one remain.
 const PRELOAD_PHOTO_COUNT = 10;
 // The height of the top bar and of the caption, which cover a video's controls.
-const VIDEO_PADDING = 60;
+const VIDEO_PADDING_REM = 3.75;
 
 const template = document.querySelector('[data-viewer]');
 const texts = template.dataset;
@@ -34,6 +34,13 @@ function getSlideData(cell) {
   };
 }
 
+function getSlidePadding({ type }) {
+  const { fontSize } = getComputedStyle(document.documentElement);
+  const padding =
+    type === 'video' ? VIDEO_PADDING_REM * parseFloat(fontSize) : 0;
+  return { top: padding, bottom: padding, left: 0, right: 0 };
+}
+
 function createViewer(index) {
   const viewer = new PhotoSwipe({
     index,
@@ -41,6 +48,7 @@ function createViewer(index) {
     counter: false,
     escKey: false,
     returnFocus: false,
+    trapFocus: false,
     bgOpacity: 1,
     clickToCloseNonZoomable: false,
     imageClickAction: 'zoom',
@@ -48,10 +56,7 @@ function createViewer(index) {
     hideAnimationDuration: ANIMATION_DURATION_MS,
     secondaryZoomLevel: levels => levels.fit * DOUBLE_TAP_ZOOM,
     maxZoomLevel: levels => levels.fit * MAX_ZOOM,
-    paddingFn: (viewportSize, { type }) => {
-      const padding = type === 'video' ? VIDEO_PADDING : 0;
-      return { top: padding, bottom: padding, left: 0, right: 0 };
-    },
+    paddingFn: (viewportSize, slideData) => getSlidePadding(slideData),
     closeTitle: texts.close,
     zoomTitle: texts.zoom,
     arrowPrevTitle: texts.previous,
@@ -100,14 +105,18 @@ async function preloadSlides(viewer) {
   }
 }
 
+/** Keeps the focus off the adjacent slides and off a disabled arrow. */
+function restrictFocus({ element, currSlide }) {
+  for (const holder of element.querySelectorAll('.pswp__item')) {
+    holder.inert = holder !== currSlide.holderElement;
+  }
+  if (document.activeElement.closest('[inert], :disabled')) {
+    element.focus();
+  }
+}
+
 export function openViewer(cell) {
   const viewer = createViewer(Array.from(cells).indexOf(cell));
-  const closeOverlay = openOverlay(() => {
-    // PhotoSwipe ignores close() during its opening animation.
-    viewer.on('openingAnimationEnd', () => viewer.close());
-    viewer.close();
-  });
-
   addVideoSupport(viewer);
   addText(viewer, {
     name: 'position',
@@ -122,12 +131,23 @@ export function openViewer(cell) {
   });
   viewer.on('change', () => preloadSlides(viewer));
   viewer.on('loadError', reloadIfLinkEnded);
-  viewer.on('close', closeOverlay);
   // Focus also scrolls the grid to the photo that was shown last.
   viewer.on('destroy', () => cells[viewer.currIndex].focus());
 
   viewer.init();
   viewer.element.setAttribute('aria-label', texts.title);
   viewer.element.setAttribute('aria-modal', 'true');
+  // Close is on the left, as in the app, so it is first in the focus order too.
+  viewer.topBar.prepend(viewer.topBar.querySelector('.pswp__button--close'));
+
+  const closeOverlay = openOverlay(viewer.element, () => {
+    // PhotoSwipe ignores close() during its opening animation.
+    viewer.on('openingAnimationEnd', () => viewer.close());
+    viewer.close();
+  });
+  viewer.on('close', closeOverlay);
+  // Added after init(), this runs after the listeners that disable the arrows.
+  viewer.on('change', () => restrictFocus(viewer));
   viewer.element.focus();
+  restrictFocus(viewer);
 }

@@ -23,7 +23,7 @@ function createVideoSlide(viewer, content) {
   return slide;
 }
 
-function withVideo(callback) {
+function createVideoListener(callback) {
   return ({ content }) => {
     if (content.type === 'video' && content.element) {
       callback(content.element.querySelector('video'));
@@ -44,14 +44,21 @@ export function addVideoSupport(viewer) {
   viewer.on(
     'contentActivate',
     // A browser that blocks autoplay leaves its Play button on the poster.
-    withVideo(video => video.play().catch(() => {})),
+    createVideoListener(video => video.play().catch(() => {})),
   );
   for (const eventName of ['contentDeactivate', 'contentDestroy']) {
     viewer.on(
       eventName,
-      withVideo(video => video.pause()),
+      createVideoListener(video => video.pause()),
     );
   }
+
+  // The arrow keys seek in a focused video; PhotoSwipe would change the slide.
+  viewer.on('keydown', event => {
+    if (event.originalEvent.target.tagName === 'VIDEO') {
+      event.preventDefault();
+    }
+  });
 
   viewer.on('pointerDown', event => {
     const { target, clientY } = event.originalEvent;

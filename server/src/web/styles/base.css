@@ -19,8 +19,11 @@
 
 :root {
   color-scheme: light dark;
+  /* iOS Safari would enlarge some paragraphs in landscape. */
+  -webkit-text-size-adjust: 100%;
   --font-display: Bitter, Georgia, serif;
   --font-size-title: clamp(1.75rem, 7vw, 2.625rem);
+  --icon-button-font-size: min(1.125rem, 26px);
   --border-regular: var(--border-width-regular) solid var(--color-border);
   --border-heavy: var(--border-width-heavy) solid var(--color-border);
   --border-divider: var(--border-width-divider) solid var(--color-divider);
@@ -80,6 +83,16 @@ h2,
 h1 {
   font-size: var(--font-size-title);
   line-height: 1.1;
+}
+h1.long {
+  font-size: clamp(1.1875rem, 3vw, 1.75rem);
+  line-height: 1.2;
+}
+.display.long {
+  font: inherit;
+  font-weight: 700;
+  letter-spacing: 0;
+  text-transform: none;
 }
 
 a {
@@ -148,6 +161,10 @@ a {
 @media (max-width: 18rem) {
   :root {
     --font-size-title: 10vw;
+  }
+  h1.long {
+    letter-spacing: 0;
+    text-transform: none;
   }
 }
 

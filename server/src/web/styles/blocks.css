@@ -57,6 +57,7 @@
 }
 .splash-content .tag {
   align-self: flex-start;
+  margin-bottom: 0.25rem;
 }
 
 .prints {
@@ -107,7 +108,7 @@
   }
 }
 
-/* A phone on its side, where one column would push the button out of view. */
+/* A phone in landscape, where one column would push the button out of view. */
 @media (min-width: 35rem) and (max-height: 30rem) {
   .splash {
     --font-size-title: 1.75rem;

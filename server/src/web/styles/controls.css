@@ -72,7 +72,7 @@
   border: 0;
   background: none;
   color: inherit;
-  font-size: 18px;
+  font-size: var(--icon-button-font-size);
   cursor: pointer;
 }
 .icon-button:hover {
@@ -82,7 +82,7 @@
 .field {
   display: flex;
   flex-direction: column;
-  gap: 6px;
+  gap: 0.5rem;
 }
 .field-control {
   position: relative;
@@ -122,6 +122,7 @@
 
 .field input[aria-invalid='true']:focus-visible {
   outline: var(--border-width-regular) solid var(--color-danger);
+  outline-offset: 2px;
   box-shadow: none;
 }
 
@@ -177,6 +178,8 @@ span.field-accessory {
   border-radius: 0;
   appearance: none;
   background: var(--color-surface);
+  /* A forced palette would remove the fills, which alone show the state. */
+  forced-color-adjust: none;
   cursor: inherit;
   transition: background-color var(--animation-duration);
 }
@@ -195,7 +198,10 @@ span.field-accessory {
   background: var(--color-on-primary);
   translate: 24px;
 }
-.switch input:disabled {
-  border-color: var(--color-divider);
-  cursor: not-allowed;
+
+/* A phone with enlarged text, where the label needs the button's full width. */
+@media (max-width: 18rem) {
+  .button:not(.small) .icon {
+    display: none;
+  }
 }
