@@ -8,28 +8,29 @@ import { useMemo } from 'react';
 import { isProcessing } from '@/utils/isProcessing';
 import { replacePhotosInCache } from './photoCache';
 import { queryKeys } from './queryKeys';
-import { normalizeFilters } from './search';
+import { normalizeFilters, useSearchCountQuery } from './search';
 import { useApi } from './useApi';
 
 const RENDITION_POLL_INTERVAL_MS = 3000;
 
 /**
  * Pages the photos of `source`, which is `{ albumId }` or `{ filters }`. `data`
- * is `{ photos, totalCount }`; only a search has a `totalCount`. A caller that
- * shares the list of a mounted grid passes `refetchOnMount: false`.
+ * is `{ photos, totalCount }`. Only a search has a `totalCount`, which can
+ * arrive after its first page. A caller that shares the list of a mounted grid
+ * passes `refetchOnMount: false`.
  */
 export function usePhotosQuery(
   source,
   { enabled = true, refetchOnMount = true } = {},
 ) {
   const api = useApi();
-  const { queryKey, path, filters } = describeSource(source);
+  const { queryKey, path, filters, searchParams } = describeSource(source);
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam, signal }) =>
       api.request('GET', path, {
         searchParams: {
-          ...filters,
+          ...searchParams,
           limit: DEFAULT_PAGE_SIZE,
           cursor: pageParam ?? undefined,
         },
@@ -41,12 +42,32 @@ export function usePhotosQuery(
     enabled,
   });
 
+  // Counting can take longer than a page, so it is a request of its own.
+  const shouldCount = enabled && Boolean(filters) && query.hasNextPage;
+  const countQuery = useSearchCountQuery(filters, {
+    enabled: shouldCount,
+    refetchOnMount,
+  });
+
   // Not `select`: its structural sharing compares by index, so one inserted
   // photo would give every later photo a new identity and re-render its cell.
-  const data = useMemo(
+  const photos = useMemo(
     () => query.data && flattenPages(query.data),
     [query.data],
   );
+  const totalCount =
+    filters && (query.hasNextPage ? countQuery.data : photos?.length);
+  const data = useMemo(
+    () => photos && { photos, totalCount },
+    [photos, totalCount],
+  );
+
+  function refetch() {
+    if (shouldCount) {
+      countQuery.refetch();
+    }
+    return query.refetch();
+  }
 
   async function loadNextPage() {
     // A refetch in progress is joined, not cancelled, so it adds no page.
@@ -66,10 +87,10 @@ export function usePhotosQuery(
         throwOnError: true,
       });
     }
-    return flattenPages(result.data).photos;
+    return flattenPages(result.data);
   }
 
-  return { ...query, data, loadNextPage, loadAllPhotos };
+  return { ...query, data, refetch, loadNextPage, loadAllPhotos };
 }
 
 /** Polls the video `photoId`, and updates the lists once its conversion ends. */
@@ -103,6 +124,7 @@ function describeSource(source) {
     queryKey: queryKeys.searchResults(filters),
     path: '/search',
     filters,
+    searchParams: { ...filters, includeTotalCount: false },
   };
 }
 
@@ -111,8 +133,5 @@ function flattenPages({ pages }) {
   const photosById = new Map(
     pages.flatMap(page => page.photos.map(photo => [photo.id, photo])),
   );
-  return {
-    photos: Array.from(photosById.values()),
-    totalCount: pages[0].totalCount,
-  };
+  return Array.from(photosById.values());
 }

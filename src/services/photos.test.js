@@ -83,7 +83,7 @@ test('reopening an album with several stale pages takes 2 requests', async () =>
 });
 
 test('a search sends only the filters that are set', async () => {
-  stubApi({ 'GET /search': { ...SECOND_PAGE, totalCount: 1 } });
+  stubApi({ 'GET /search': SECOND_PAGE });
   const filters = { q: ' sea ', place: '', year: null, hasAlbum: false };
 
   await renderHookWithProviders(() => usePhotosQuery({ filters }));
@@ -91,6 +91,7 @@ test('a search sends only the filters that are set', async () => {
   expect(server.getRequests()[0].query).toEqual({
     q: 'sea',
     hasAlbum: 'false',
+    includeTotalCount: 'false',
     limit: '200',
   });
 });

@@ -15,7 +15,7 @@ export const queryKeys = {
   allFacets: ['facets'],
   facets: filters => ['facets', filters],
   searchSuggestions: ['facets', 'suggestions'],
-  photosInNoAlbumCount: ['photosInNoAlbumCount'],
+  searchCount: filters => ['facets', 'count', filters],
   places: text => ['places', text],
 
   cacheSize: ['cacheSize'],

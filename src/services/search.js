@@ -43,17 +43,22 @@ export function usePlacesQuery(text) {
   });
 }
 
-export function usePhotosInNoAlbumCountQuery() {
+/** Counts the matches of normalized `filters`; `options` go to useQuery. */
+export function useSearchCountQuery(filters, options) {
   const api = useApi();
   return useQuery({
-    queryKey: queryKeys.photosInNoAlbumCount,
+    queryKey: queryKeys.searchCount(filters),
     queryFn: async ({ signal }) => {
-      const searchParams = { hasAlbum: false, limit: 1 };
       const page = await api.request('GET', '/search', {
-        searchParams,
+        searchParams: { ...filters, limit: 1 },
         signal,
       });
       return page.totalCount;
     },
+    ...options,
   });
+}
+
+export function usePhotosInNoAlbumCountQuery() {
+  return useSearchCountQuery({ hasAlbum: false });
 }
