@@ -5,13 +5,15 @@ const LOW_DISK_SPACE_BYTES = 2_000_000_000;
 
 /** Returns the totals of all originals, and those of each member, largest first. */
 export async function getStorageUsage(db) {
+  // The rows of photo_counts with a name in `people` count the same photos again.
   const { rows: members } = await db.query(
     `SELECT display_name AS "displayName",
-       coalesce(photo_count, 0) AS "photoCount",
+       coalesce(photo_count, 0)::bigint AS "photoCount",
        coalesce(size_bytes, 0)::bigint AS "sizeBytes"
      FROM users LEFT JOIN (
-       SELECT uploader_id, count(*) AS photo_count, sum(size_bytes) AS size_bytes
-       FROM photos GROUP BY uploader_id
+       SELECT uploader_id, sum(photo_count) AS photo_count,
+         sum(size_bytes) AS size_bytes
+       FROM photo_counts WHERE people = '{}' GROUP BY uploader_id
      ) AS totals ON uploader_id = users.id
      ORDER BY "sizeBytes" DESC, lower(display_name)`,
   );

@@ -23,6 +23,15 @@ test('shows the photos and storage of each member', async () => {
   );
 });
 
+test('counts a photo of two people once', async () => {
+  const member = await server.addUser({ displayName: 'Sofia' });
+  await insertTestPhoto(server.db, member, { people: ['Mum', 'Dad'] });
+
+  const { body } = await administrator.get('/admin');
+
+  assert.match(body, /Sofia<\/strong>\s*<span class="muted">1 photo · 1 kB/);
+});
+
 test('retries a failed job', async () => {
   const photoId = await insertTestPhoto(server.db, server.member);
   await enqueueJob(server.db, { taskName: 'transcodeVideo', photoId });

@@ -1,5 +1,5 @@
 import { loginSchema } from '@homeroll/common/schemas/account';
-import { verifyCredentials } from '../../accounts/credentials.js';
+import { withVerifiedUser } from '../../accounts/credentials.js';
 import { createToken } from '../../accounts/tokens.js';
 import { renderErrorPage } from '../../web/renderPage.js';
 import { redirectTo } from '../../web/urls.js';
@@ -17,6 +17,16 @@ import {
   getSessionToken,
   setSessionToken,
 } from '../sessionCookie.js';
+
+/** Returns the token of a new session. */
+function signInAdministrator(db, credentials) {
+  return withVerifiedUser(db, credentials, (client, user) => {
+    if (!user.isAdmin) {
+      throw new FormError('notAdministrator');
+    }
+    return createAdminSession(client, user.id);
+  });
+}
 
 export default async function signInPages(app, { context: { db } }) {
   app.addHook('preValidation', assertCsrfToken);
@@ -46,11 +56,8 @@ export default async function signInPages(app, { context: { db } }) {
       schema: loginSchema,
       renderForm: form => renderAdminPage(db, reply, 'signIn', form),
       async submit(fields) {
-        const user = await verifyCredentials(db, { ...fields, ip: request.ip });
-        if (!user.isAdmin) {
-          throw new FormError('notAdministrator');
-        }
-        setSessionToken(reply, await createAdminSession(db, user.id));
+        const credentials = { ...fields, ip: request.ip };
+        setSessionToken(reply, await signInAdministrator(db, credentials));
         return redirectTo(reply, '/admin');
       },
     }),
