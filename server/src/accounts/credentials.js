@@ -72,12 +72,3 @@ export async function withVerifiedUser(db, credentials, signIn) {
     return signIn(client, user);
   });
 }
-
-/** Like findUserByCredentials, but throws INVALID_CREDENTIALS. */
-export async function verifyCredentials(db, credentials) {
-  const user = await findUserByCredentials(db, credentials);
-  if (!user) {
-    throw new ApiError('INVALID_CREDENTIALS', 'Wrong username or password');
-  }
-  return user;
-}
