@@ -191,6 +191,19 @@ test('Viewer gestures', async t => {
   );
 
   await testInViewer(
+    'opening the info sheet undoes the zoom',
+    SECOND_PHOTO_NAME,
+    async () => {
+      await gestures.pinch(PINCH_TO_LIMIT);
+      await waitUntilIdle();
+
+      await page.getByRole('button', { name: 'Details' }).tap();
+
+      await waitForBox(photo, ({ width }) => width < viewport.width + 1);
+    },
+  );
+
+  await testInViewer(
     'the original loads only once the photo is zoomed',
     FIRST_PHOTO_NAME,
     async () => {
@@ -230,6 +243,7 @@ test('Viewer gestures', async t => {
 
       await swipeRightAt(300);
       await video.waitFor({ state: 'detached' });
+      await waitUntilIdle();
     },
   );
 

@@ -4,10 +4,13 @@ import { View } from 'react-native';
 import { RouteMap } from '../RouteMap/RouteMap';
 import { useStyles } from './styles';
 
-/** A small, non-interactive map with one pin. */
-export function MiniMap({ lat, lon, accessibilityLabel, style }) {
+/** A small, non-interactive map with one pin, labelled `name` if given. */
+export function MiniMap({ name, lat, lon, accessibilityLabel, style }) {
   const styles = useStyles();
-  const route = useMemo(() => buildPlacesRoute([{ lat, lon }]), [lat, lon]);
+  const route = useMemo(
+    () => buildPlacesRoute([{ name, lat, lon }]),
+    [name, lat, lon],
+  );
 
   return (
     <View

@@ -9,6 +9,9 @@ import { MapMarker } from './MapMarker';
 import { useStyles } from './styles';
 import { useRouteView } from './useRouteView';
 
+// The width of the built-in basemap's attribution at its regular font size.
+const ATTRIBUTION_WIDTH = 280;
+
 function MeasuredRouteMap({ route, tiles, isInteractive, ...viewOptions }) {
   const { MapCanvas } = usePlatform();
   const { scheme } = useTheme();
@@ -46,6 +49,7 @@ export function RouteMap({
   const styles = useStyles();
   const tiles = useTileSettings();
   const [size, setSize] = useState(null);
+  const isNarrow = size?.width < ATTRIBUTION_WIDTH;
 
   function handleLayout({ nativeEvent: { layout } }) {
     const { width, height } = layout;
@@ -76,7 +80,7 @@ export function RouteMap({
           <Text
             color="textMuted"
             allowFontScaling={false}
-            style={styles.attributionText}
+            style={[styles.attributionText, isNarrow && styles.narrowText]}
           >
             {tiles.attribution}
           </Text>

@@ -14,6 +14,7 @@ export const useStyles = createStyleHook(({ colors, spacing }) => ({
     pointerEvents: 'none',
   },
   attributionText: { fontSize: 9, lineHeight: 12 },
+  narrowText: { fontSize: 8 },
   start: { alignItems: 'flex-start' },
   center: { alignItems: 'center' },
   end: { alignItems: 'flex-end' },

@@ -97,6 +97,7 @@ export function Pager({
             layout={layout}
             isActive={isActive}
             isZoomed={photo.id === zoomedPhotoId}
+            isSheetOpen={infoSheet.isOpen}
             paging={paging}
             onZoomChange={handleZoomChange}
             onTap={onTap}

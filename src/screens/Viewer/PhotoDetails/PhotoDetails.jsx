@@ -62,6 +62,7 @@ export function PhotoDetails({ photo, album, actions, onEditDate, onSearch }) {
       )}
       {lat !== null && (
         <MiniMap
+          name={placeName}
           lat={lat}
           lon={lon}
           accessibilityLabel={t('info.map')}

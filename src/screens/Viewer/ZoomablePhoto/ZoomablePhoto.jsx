@@ -28,6 +28,7 @@ export function ZoomablePhoto({
   layout,
   isActive,
   isZoomed,
+  isSheetOpen,
   paging,
   onZoomChange,
   onTap,
@@ -41,6 +42,7 @@ export function ZoomablePhoto({
   const { zoomRef, onUpdate, toggleZoom, needsOriginal } = useZoom({
     rect: layout.windowRect,
     isActive,
+    isSheetOpen,
     originalMinScale: getOriginalMinScale(photo, size.width),
     onZoomChange: isPhotoZoomed => onZoomChange(photo.id, isPhotoZoomed),
   });

@@ -5,7 +5,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 const DOUBLE_TAP_SCALE = 2.5;
 
 /** Tracks and controls the ResumableZoom that gets `zoomRef` and `onUpdate`. */
-export function useZoom({ rect, isActive, originalMinScale, onZoomChange }) {
+export function useZoom({
+  rect,
+  isActive,
+  isSheetOpen,
+  originalMinScale,
+  onZoomChange,
+}) {
   const zoomRef = useRef(null);
   const scale = useSharedValue(1);
   const [needsOriginal, setNeedsOriginal] = useState(false);
@@ -38,6 +44,13 @@ export function useZoom({ rect, isActive, originalMinScale, onZoomChange }) {
     zoomRef.current.reset();
     setNeedsOriginal(false);
   }, [isActive, rect.width]);
+
+  // Only an unzoomed photo fits besideSheetRect.
+  useEffect(() => {
+    if (isSheetOpen) {
+      zoomRef.current.reset();
+    }
+  }, [isSheetOpen]);
 
   // The library's own double tap goes to maxScale, which shows too little.
   function toggleZoom({ x, y }) {
