@@ -27,7 +27,7 @@ test('names a card by its number, title, place, dates and photo count', async ()
 
   expect(
     screen.getByRole('button', {
-      name: '#1 Coast 2023, Portugal · 8–16 Aug 2023, 148 photos',
+      name: '#1 Coast 2023, Portugal, 8–16 Aug 2023, 148 photos',
     }),
   ).toBeOnTheScreen();
 });

@@ -136,10 +136,12 @@ describe('before the server has counted the results', () => {
       photos: [buildPhoto(), buildPhoto()],
       nextCursor: 'next',
     };
-    const pendingPage = createDeferred();
+    const pendingResponse = createDeferred();
     stubApi({
       'GET /search': ({ query }) =>
-        query.cursor ? pendingPage.promise : firstPage,
+        query.includeTotalCount && !query.cursor
+          ? firstPage
+          : pendingResponse.promise,
     });
     await renderScreen(SearchScreen, { params: { filters: { q: 'lisbon' } } });
     await screen.findAllByTestId('photo-cell');

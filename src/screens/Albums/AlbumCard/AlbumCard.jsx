@@ -3,7 +3,9 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { AlbumNumber, Icon, Tag, Text } from '@/components/atoms';
+import { DetailList } from '@/components/molecules/DetailList/DetailList';
 import { useStores } from '@/store';
+import { useWindowLayout } from '@/theme';
 import { useFormatters } from '@/utils/useFormatters';
 import { Collage } from '../Collage/Collage';
 import { useStyles } from './styles';
@@ -15,18 +17,19 @@ export const AlbumCard = observer(function AlbumCard({ album, onPress }) {
   const styles = useStyles();
   const { formatDateRange, formatNumber } = useFormatters();
   const newPhotoCount = useStores().newPhotos.getCount(album.id);
+  const { isLandscape, isTablet } = useWindowLayout();
+  // A phone in landscape has the narrowest cards, three to a row.
+  const titleVariant = isLandscape && !isTablet ? 'subheading' : 'heading';
 
   const details = [
     album.placeName,
     formatDateRange(album.startDate, album.endDate),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ].filter(Boolean);
   const newPhotoLabel =
     newPhotoCount > 0 ? t('newPhotoCount', { count: newPhotoCount }) : null;
   const accessibilityLabel = [
     `#${album.number} ${album.title}`,
-    details,
+    ...details,
     t('common:photoCount', { count: album.photoCount }),
     newPhotoLabel,
   ]
@@ -53,7 +56,7 @@ export const AlbumCard = observer(function AlbumCard({ album, onPress }) {
         <AlbumNumber number={album.number} />
         <View style={styles.texts}>
           <View style={styles.titleRow}>
-            <Text variant="heading" numberOfLines={3} style={styles.title}>
+            <Text variant={titleVariant} numberOfLines={3} style={styles.title}>
               {album.title}
             </Text>
             <View style={styles.photoCount}>
@@ -70,11 +73,10 @@ export const AlbumCard = observer(function AlbumCard({ album, onPress }) {
               </Text>
             </View>
           </View>
-          {details ? (
-            <Text color="textMuted" numberOfLines={3} style={styles.details}>
-              {details}
-            </Text>
-          ) : null}
+          {/* The card's label already has the details. */}
+          <View aria-hidden>
+            <DetailList details={details} />
+          </View>
         </View>
       </View>
     </Pressable>

@@ -1,5 +1,7 @@
 import { createStyleHook } from '@/theme';
 
+const TITLE_LINE_HEIGHT = 24;
+
 export const useStyles = createStyleHook(({ spacing }) => ({
   card: { gap: spacing.small },
   pressed: { opacity: 0.8, transform: [{ scale: 0.985 }] },
@@ -11,12 +13,11 @@ export const useStyles = createStyleHook(({ spacing }) => ({
     alignItems: 'flex-start',
     gap: spacing.small,
   },
-  title: { flex: 1, letterSpacing: 0.5 },
+  title: { flex: 1, lineHeight: TITLE_LINE_HEIGHT, letterSpacing: 0.5 },
   photoCount: {
-    minHeight: 24,
+    minHeight: TITLE_LINE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
   },
-  details: { fontSize: 14 },
 }));
