@@ -1,6 +1,6 @@
 import { MAX_ALBUM_TITLE_LENGTH } from '@homeroll/common/limits';
 import path from 'node:path';
-import { sanitizeText } from '../../photos/insertPhoto.js';
+import { sanitizeText } from '../../photos/sanitizeMetadata.js';
 
 // A month or day number, or a directory that a camera made.
 const GENERIC_NAME_PATTERN = /^(\d{1,2}|DCIM|\d{3}[A-Z_][A-Z0-9_]{4})$/;

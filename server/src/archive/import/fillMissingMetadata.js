@@ -1,8 +1,8 @@
 import { withLibraryLock } from '../../database/transaction.js';
 import { findPlaceAt } from '../../geo/placeQueries.js';
 import { parseMetadata } from '../../media/metadata/parseMetadata.js';
-import { sanitizeMetadata } from '../../photos/insertPhoto.js';
 import { getVisiblePhoto, updatePhoto } from '../../photos/queries.js';
+import { sanitizeMetadata } from '../../photos/sanitizeMetadata.js';
 
 async function setPosition(client, photoId, { lat, lon }) {
   const place = await findPlaceAt(client, { lat, lon });
