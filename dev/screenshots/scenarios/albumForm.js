@@ -105,12 +105,16 @@ export const scenarios = [
       const { server, capture, t } = tools;
       const path = /\/albums\/[\w-]+$/;
       server.faults.set({ kind: 'slow', path, delayMs: 60_000 });
-      const { page } = await openEditForm(tools, 'Coast 2023');
+      const { page, waitUntilIdle } = await openEditForm(tools, 'Coast 2023');
       await capture(page, 'album-form-loading', { isLoading: true });
 
       // The request times out.
       await page.getByRole('button', { name: t('common:retry') }).waitFor();
       await capture(page, 'album-form-load-failed');
+
+      // The delayed request must end before the server closes its database.
+      server.faults.clear();
+      await waitUntilIdle();
     },
   },
 ];

@@ -1,5 +1,3 @@
-import { createVideo } from '../../../server/test/support/mediaFixtures.js';
-
 const LONG_PEOPLE_NAMES = [
   'Mum',
   'Great-aunt Maria da Conceição Albuquerque de Vasconcelos',
@@ -37,27 +35,30 @@ function swipeToNext({ page, gestures }) {
   });
 }
 
-async function createVideoAlbum(server) {
-  const album = await server.callApi('mum', 'POST', '/albums', {
-    title: 'Clips',
-  });
-  await server.addFile({
-    username: 'mum',
-    albumId: album.id,
-    content: await createVideo({ width: 360, height: 640 }),
-    fileName: 'VID_0001.mp4',
-  });
+async function listCoastPhotos(server) {
+  const album = await server.findAlbum('mum', 'Coast 2023');
+  const path = `/albums/${album.id}/photos`;
+  return (await server.callApi('mum', 'GET', path)).photos;
+}
+
+async function openFirstVideo(app, server) {
+  const photos = await listCoastPhotos(server);
+  await app.openAlbum('Coast 2023');
+  await openItem(
+    app,
+    photos.findIndex(({ kind }) => kind === 'video'),
+  );
 }
 
 /**
- * Reports videos as having no rendition until `page.unrouteAll`. The worker
- * converts a short video before any screen could show it.
+ * Reports videos as having no rendition until `page.unrouteAll`. The demo
+ * library's videos are already converted.
  */
 function simulateMissingRendition(page, { hasFailed }) {
   return page.route(/\/photos(\?|\/[\w-]+$)/, async route => {
     const response = await route.fetch();
     const body = (await response.text())
-      .replace('"isDisplayReady":true', '"isDisplayReady":false')
+      .replaceAll('"isDisplayReady":true', '"isDisplayReady":false')
       .replace(
         '"hasRenditionFailed":false',
         `"hasRenditionFailed":${hasFailed}`,
@@ -80,11 +81,13 @@ export const scenarios = [
       await capture(page, 'viewer-controls-hidden');
 
       await toggleControls(page, 'visible');
-      await gestures.doubleTap(getPoint(page, 0.5, 0.5));
+      await gestures.pinch({
+        center: getPoint(page, 0.5, 0.5),
+        startDistance: 80,
+        endDistance: 240,
+      });
       await capture(page, 'viewer-zoomed');
 
-      await gestures.doubleTap(getPoint(page, 0.5, 0.5));
-      await app.waitUntilIdle();
       await getButton(page, t('viewer:info.title')).tap();
       await capture(page, 'viewer-info');
 
@@ -137,17 +140,12 @@ export const scenarios = [
       await getButton(page, t('common:retry')).tap();
       await getButton(page, t('viewer:info.title')).tap();
       await capture(page, 'viewer-info-minimal');
-
-      await getButton(page, t('viewer:date.edit')).tap();
-      await capture(page, 'viewer-date-editor-undated');
     },
   },
   {
     name: 'long-details',
     async run({ server, openApp, capture, t }) {
-      const album = await server.findAlbum('mum', 'Coast 2023');
-      const path = `/albums/${album.id}/photos`;
-      const { photos } = await server.callApi('mum', 'GET', path);
+      const photos = await listCoastPhotos(server);
       const index = photos.findIndex(photo => photo.uploaderName !== 'Mum');
       await server.callApi('mum', 'PATCH', `/photos/${photos[index].id}`, {
         people: LONG_PEOPLE_NAMES,
@@ -186,15 +184,12 @@ export const scenarios = [
   },
   {
     name: 'video-unavailable',
-    library: 'empty',
     async run({ server, openApp, capture, t }) {
-      await createVideoAlbum(server);
       server.faults.set({ kind: 'dropped', path: /\/(display|original)/ });
       const app = await openApp({ username: 'mum' });
       const { page } = app;
       await simulateMissingRendition(page, { hasFailed: false });
-      await app.openAlbum('Clips');
-      await openItem(app, 0);
+      await openFirstVideo(app, server);
       await page.getByText(t('viewer:video.processing')).waitFor();
       await capture(page, 'viewer-video-processing');
 
@@ -208,69 +203,14 @@ export const scenarios = [
   },
   {
     name: 'video-conversion-failed',
-    library: 'empty',
     async run({ server, openApp, capture, t }) {
-      await createVideoAlbum(server);
       server.faults.set({ kind: 'dropped', path: '/original' });
       const app = await openApp({ username: 'mum' });
       const { page } = app;
       await simulateMissingRendition(page, { hasFailed: true });
-      await app.openAlbum('Clips');
-      await openItem(app, 0);
+      await openFirstVideo(app, server);
       await page.getByText(t('errors:messages.RENDITION_FAILED')).waitFor();
       await capture(page, 'viewer-video-conversion-failed');
-    },
-  },
-  {
-    name: 'slideshow',
-    async run({ openApp, capture, t }) {
-      const app = await openApp({ username: 'mum' });
-      const { page } = app;
-      const slides = page.getByTestId('shown-slide');
-      await app.openAlbum('Coast 2023');
-      await getButton(page, t('album:slideshow')).tap();
-      await slides.waitFor();
-      // Waiting for requests can outlast the first slide.
-      await capture(page, 'slideshow-first', { isLoading: true });
-
-      await slides.nth(1).waitFor();
-      await capture(page, 'slideshow-playing');
-
-      await getButton(page, t('viewer:slideshow.pause')).tap();
-      await capture(page, 'slideshow-paused');
-
-      // No screenshot is fast enough to catch a running crossfade.
-      await slides.last().evaluate(slide => {
-        slide.style.opacity = 0.5;
-      });
-      await capture(page, 'slideshow-crossfade');
-    },
-  },
-  {
-    name: 'slideshow-one-photo',
-    async run({ openApp, capture, t }) {
-      const app = await openApp({ username: 'mum' });
-      await app.openAlbum('Present ideas');
-      await getButton(app.page, t('album:slideshow')).tap();
-      await capture(app.page, 'slideshow-one-photo');
-    },
-  },
-  {
-    name: 'slideshow-unavailable',
-    async run({ server, openApp, capture, t }) {
-      const path = /\/(display|thumbnail)/;
-      server.faults.set({ kind: 'slow', path, delayMs: 12_000 });
-      const app = await openApp({ username: 'mum' });
-      const { page } = app;
-      await app.openAlbum('The weekend when Grandpa');
-      await getButton(page, t('album:slideshow')).tap();
-      await capture(page, 'slideshow-loading-long-title', { isLoading: true });
-
-      await getButton(page, t('common:close')).tap();
-      await app.setAirplaneMode(true);
-      await getButton(page, t('album:slideshow')).tap();
-      await page.getByText(t('viewer:slideshow.failedTitle')).waitFor();
-      await capture(page, 'slideshow-failed', { isLoading: true });
     },
   },
 ];

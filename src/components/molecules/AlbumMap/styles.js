@@ -38,12 +38,16 @@ export const useStyles = createStyleHook(
       maxWidth: '90%',
     },
     prompt: {
+      justifyContent: 'center',
+      gap: spacing.medium,
+      padding: spacing.large,
+      backgroundColor: colors.mapWater,
+    },
+    promptRow: {
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.large,
-      padding: spacing.large,
-      backgroundColor: colors.mapWater,
     },
     promptTexts: {
       flexShrink: 1,

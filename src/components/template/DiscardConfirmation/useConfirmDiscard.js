@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useConfirm } from '../OverlayProvider/OverlayProvider';
 
 /** Returns a function that resolves with whether to discard unsaved changes. */
@@ -8,7 +7,6 @@ export function useConfirmDiscard() {
   const confirm = useConfirm();
 
   return function confirmDiscard() {
-    Keyboard.dismiss();
     return confirm({
       title: t('discard.title'),
       message: t('discard.message'),

@@ -1,7 +1,5 @@
 import { createStyleHook } from '@/theme';
 
-export const BAR_HEIGHT = 56;
-
 export const useStyles = createStyleHook(
   ({ colors, spacing, minTouchSize }) => ({
     bar: {
@@ -16,7 +14,7 @@ export const useStyles = createStyleHook(
     footer: { backgroundColor: colors.viewerBackground },
     hidden: { pointerEvents: 'none' },
     row: {
-      minHeight: BAR_HEIGHT,
+      minHeight: 56,
       flexDirection: 'row',
       alignItems: 'center',
       paddingHorizontal: spacing.tiny,

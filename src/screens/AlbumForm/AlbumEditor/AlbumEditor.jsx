@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -39,6 +39,7 @@ export function AlbumEditor({ album }) {
   const { width, fontScale, hasTwoColumns } = useWindowLayout();
   const isSaveLabelHidden = width < SAVE_LABEL_MIN_WIDTH * fontScale;
   const scrollRef = useAnimatedRef();
+  const audienceOffsetYRef = useRef(0);
   const isNew = album === undefined;
   const createMutation = useCreateAlbumMutation();
   const updateMutation = useUpdateAlbumMutation(album?.id);
@@ -61,13 +62,15 @@ export function AlbumEditor({ album }) {
     }
   }, [savedAlbumId, isNew, navigation]);
 
-  const saveAlbum = form.handleSubmit(
-    fields => {
-      Keyboard.dismiss();
-      mutation.mutate(isNew ? fields : getChangedFields(fields, initialValues));
-    },
-    () => scrollRef.current.scrollTo({ y: 0 }),
-  );
+  function saveAlbum(fields) {
+    Keyboard.dismiss();
+    mutation.mutate(isNew ? fields : getChangedFields(fields, initialValues));
+  }
+
+  function scrollToFirstError({ title, placeName }) {
+    const y = title || placeName ? 0 : audienceOffsetYRef.current;
+    scrollRef.current.scrollTo({ y });
+  }
 
   return (
     <Screen
@@ -87,7 +90,7 @@ export function AlbumEditor({ album }) {
             isLabelHidden={isSaveLabelHidden}
             isBusy={mutation.isPending || mutation.isSuccess}
             isDisabled={isOffline}
-            onPress={saveAlbum}
+            onPress={form.handleSubmit(saveAlbum, scrollToFirstError)}
           />
         </Header>
       }
@@ -108,7 +111,11 @@ export function AlbumEditor({ album }) {
               <NameField autoFocus={isNew} />
               <PlaceField />
               <DatesField defaultStartDate={album?.startDate} />
-              <AudienceField />
+              <AudienceField
+                onLayout={({ nativeEvent }) => {
+                  audienceOffsetYRef.current = nativeEvent.layout.y;
+                }}
+              />
               {hasTwoColumns && <JourneyPreview />}
             </>
           }

@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Field,
   PressableField,
@@ -13,6 +14,7 @@ import {
 import { useUsersQuery } from '@/services';
 import { MemberSheet } from '../MemberSheet/MemberSheet';
 import { useSetFields } from '../useSetFields';
+import { useStyles } from './styles';
 
 function MembersField({ onPress }) {
   const { t } = useTranslation('albumForm');
@@ -45,8 +47,9 @@ function MembersField({ onPress }) {
   );
 }
 
-export function AudienceField() {
+export function AudienceField({ onLayout }) {
   const { t } = useTranslation('albumForm');
+  const styles = useStyles();
   const [audience, memberIds] = useWatch({ name: ['audience', 'memberIds'] });
   const setFields = useSetFields();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -58,20 +61,22 @@ export function AudienceField() {
 
   return (
     <>
-      <Field label={t('audience.label')}>
-        <SegmentedControl
-          accessibilityLabel={t('audience.label')}
-          options={AUDIENCES.map(value => ({
-            value,
-            label: t(`audience.${value}`),
-          }))}
-          value={audience}
-          onChange={setAudience}
-        />
-      </Field>
-      {audience === 'members' && (
-        <MembersField onPress={() => setIsSheetOpen(true)} />
-      )}
+      <View onLayout={onLayout} style={styles.fields}>
+        <Field label={t('audience.label')}>
+          <SegmentedControl
+            accessibilityLabel={t('audience.label')}
+            options={AUDIENCES.map(value => ({
+              value,
+              label: t(`audience.${value}`),
+            }))}
+            value={audience}
+            onChange={setAudience}
+          />
+        </Field>
+        {audience === 'members' && (
+          <MembersField onPress={() => setIsSheetOpen(true)} />
+        )}
+      </View>
       <SheetPresence>
         {isSheetOpen && (
           <MemberSheet

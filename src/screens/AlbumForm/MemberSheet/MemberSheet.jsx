@@ -5,11 +5,13 @@ import { ListRow, Sheet } from '@/components/molecules';
 import { useUsersQuery } from '@/services';
 import { useStores } from '@/store';
 import { ListStatus } from '../ListStatus/ListStatus';
+import { useStyles } from './styles';
 
 const AVATAR_SIZE = 36;
 
 export function MemberSheet({ memberIds, onChange, onClose }) {
   const { t } = useTranslation('albumForm');
+  const styles = useStyles();
   const { session } = useStores();
   const usersQuery = useUsersQuery();
   const otherUsers = usersQuery.data?.filter(
@@ -33,7 +35,9 @@ export function MemberSheet({ memberIds, onChange, onClose }) {
       }
     >
       <View>
-        <Text color="textMuted">{t('members.hint')}</Text>
+        <Text color="textMuted" style={styles.hint}>
+          {t('members.hint')}
+        </Text>
         {!otherUsers && <ListStatus query={usersQuery} />}
         {otherUsers?.length === 0 && <ListStatus message={t('members.none')} />}
         {otherUsers?.map(({ id, displayName }) => (
