@@ -118,7 +118,7 @@ describe('removing', () => {
 });
 
 describe('covers', () => {
-  const EIGHT_UNDATED = Array(8).fill(null);
+  const EIGHT_NULL_CAPTURE_TIMES = Array(8).fill(null);
 
   test('are all the photos of a small album', async () => {
     const { path, photoIds } = await createAlbumWithPhotos([null, null, null]);
@@ -126,13 +126,17 @@ describe('covers', () => {
   });
 
   test('are spread through a larger album', async () => {
-    const { path, photoIds } = await createAlbumWithPhotos(EIGHT_UNDATED);
+    const { path, photoIds } = await createAlbumWithPhotos(
+      EIGHT_NULL_CAPTURE_TIMES,
+    );
     const expected = [0, 2, 4, 6].map(index => photoIds[index]);
     assert.deepEqual((await getAlbum(path)).coverPhotoIds, expected);
   });
 
   test("begin with the owner's choice", async () => {
-    const { path, photoIds } = await createAlbumWithPhotos(EIGHT_UNDATED);
+    const { path, photoIds } = await createAlbumWithPhotos(
+      EIGHT_NULL_CAPTURE_TIMES,
+    );
     await owner.patch(path, { coverPhotoIds: [photoIds[7]] });
     const expected = [7, 0, 2, 4].map(index => photoIds[index]);
     assert.deepEqual((await getAlbum(path)).coverPhotoIds, expected);

@@ -140,8 +140,15 @@ describe('dates', () => {
 
   test("return to the photos' range when cleared", async () => {
     const album = await createAlbumWithPhotos({ startDate: '2020-02-29' });
-    const changed = await patchAlbum(album, { startDate: null, endDate: null });
-    assert.deepEqual(getDates(changed), ['2019-12-24', '2019-12-31', false]);
+    const updatedAlbum = await patchAlbum(album, {
+      startDate: null,
+      endDate: null,
+    });
+    assert.deepEqual(getDates(updatedAlbum), [
+      '2019-12-24',
+      '2019-12-31',
+      false,
+    ]);
   });
 
   test('refuse an end before the stored start', async () => {
@@ -196,9 +203,9 @@ describe('editing', () => {
       endDate: '2023-07-09',
       journey: JOURNEY,
     });
-    const changed = await patchAlbum(album, { title: 'North' });
-    const { updatedAt } = changed;
-    assert.deepEqual(changed, { ...album, title: 'North', updatedAt });
+    const updatedAlbum = await patchAlbum(album, { title: 'North' });
+    const { updatedAt } = updatedAlbum;
+    assert.deepEqual(updatedAlbum, { ...album, title: 'North', updatedAt });
   });
 
   test('drops the coordinates of a replaced place', async () => {

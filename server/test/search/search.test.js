@@ -12,15 +12,15 @@ const server = await createTestServer();
 after(() => server.close());
 const { db, member, owner } = server;
 
-const holiday = await createTestAlbum(owner, { title: 'Été à la mer' });
-const surprise = await createTestAlbum(owner, {
+const publicAlbum = await createTestAlbum(owner, { title: 'Été à la mer' });
+const privateAlbum = await createTestAlbum(owner, {
   title: 'Surprise party',
   audience: 'private',
 });
 
 const photoIds = {
   lisbon: await insertTestPhoto(db, owner, {
-    albumId: holiday.id,
+    albumId: publicAlbum.id,
     takenAt: '2023-07-02T10:00:00',
     placeName: 'Lisbon',
     country: 'Portugal',
@@ -28,24 +28,24 @@ const photoIds = {
     people: ['Mum', 'Leo'],
   }),
   tromso: await insertTestPhoto(db, owner, {
-    albumId: holiday.id,
+    albumId: publicAlbum.id,
     takenAt: '2019-12-31T23:59:30-05:00',
     placeName: 'Tromsø',
     country: 'Norway',
     camera: 'Canon EOS 80D',
     people: ['Mum', 'Бабушка'],
   }),
-  scan: await insertTestPhoto(db, owner, { albumId: holiday.id }),
+  scan: await insertTestPhoto(db, owner, { albumId: publicAlbum.id }),
   hidden: await insertTestPhoto(db, owner, {
-    albumId: surprise.id,
+    albumId: privateAlbum.id,
     takenAt: '2024-03-01T20:00:00',
     placeName: 'Paris',
     camera: 'Leica Q',
     people: ['Mum', 'Magician'],
   }),
-  contributed: await insertTestPhoto(db, member, { albumId: surprise.id }),
+  contributed: await insertTestPhoto(db, member, { albumId: privateAlbum.id }),
 };
-await owner.post(`/albums/${surprise.id}/photos`, {
+await owner.post(`/albums/${privateAlbum.id}/photos`, {
   photoIds: [photoIds.lisbon],
 });
 
@@ -160,7 +160,7 @@ describe('a search', () => {
 
   test("matches a photo's second album among more than 50 titles", async () => {
     for (let index = 0; index < 50; index += 1) {
-      await createTestAlbum(owner, { title: `${surprise.title} ${index}` });
+      await createTestAlbum(owner, { title: `${privateAlbum.title} ${index}` });
     }
     assert.deepEqual(await listMatchNames(owner, { q: 'surprise lisbon' }), [
       'lisbon',

@@ -15,11 +15,11 @@ import { createTestLibrary } from '../support/testServer.js';
 
 const MAIN_PATH = fileURLToPath(new URL('../../src/main.js', import.meta.url));
 
-async function openAndClose(environment) {
+async function openAndCloseContext(environment) {
   await closeContext(await openContext(parseConfig(environment)));
 }
 
-async function createLibrary(t) {
+async function createLibraryEnvironment(t) {
   const { environment, remove } = await createTestLibrary();
   t.after(remove);
   return environment;
@@ -27,41 +27,48 @@ async function createLibrary(t) {
 
 describe('start-up', () => {
   test('succeeds for two processes that start a new library at once', async t => {
-    const environment = await createLibrary(t);
+    const environment = await createLibraryEnvironment(t);
     await assert.doesNotReject(
-      Promise.all([openAndClose(environment), openAndClose(environment)]),
+      Promise.all([
+        openAndCloseContext(environment),
+        openAndCloseContext(environment),
+      ]),
     );
   });
 
   test('refuses the empty mount point of an absent disk', async t => {
-    const environment = await createLibrary(t);
-    await openAndClose(environment);
+    const environment = await createLibraryEnvironment(t);
+    await openAndCloseContext(environment);
     const DATA_DIR = path.join(environment.DATA_DIR, 'mount-point');
     await mkdir(DATA_DIR);
     await assert.rejects(
-      openAndClose({ ...environment, DATA_DIR }),
+      openAndCloseContext({ ...environment, DATA_DIR }),
       /Mount its disk/,
     );
   });
 
   test("refuses another library's directory", async t => {
-    const [first, second] = [await createLibrary(t), await createLibrary(t)];
-    await openAndClose(first);
+    const [first, second] = [
+      await createLibraryEnvironment(t),
+      await createLibraryEnvironment(t),
+    ];
+    await openAndCloseContext(first);
     await assert.rejects(
-      openAndClose({ ...second, DATA_DIR: first.DATA_DIR }),
+      openAndCloseContext({ ...second, DATA_DIR: first.DATA_DIR }),
       /not in this database/,
     );
   });
 
   test('says what to do when the database does not exist', async () => {
     await assert.rejects(
-      openAndClose({ DATABASE_URL: getDatabaseUrl('homeroll_absent') }),
+      openAndCloseContext({ DATABASE_URL: getDatabaseUrl('homeroll_absent') }),
       /^SetupError: Cannot connect to PostgreSQL .* Create it with createdb/,
     );
   });
 
   test('says what to do when the role may not create tables', async t => {
-    const { DATABASE_URL: connectionString } = await createLibrary(t);
+    const { DATABASE_URL: connectionString } =
+      await createLibraryEnvironment(t);
     const db = new pg.Pool({ connectionString, max: 1 });
     // Unlike the test's own role, pg_database_owner is never a superuser.
     await db.query(
@@ -83,7 +90,7 @@ describe('start-up', () => {
 });
 
 test('the server exits with status 0 on SIGTERM', async t => {
-  const environment = await createLibrary(t);
+  const environment = await createLibraryEnvironment(t);
   const child = spawn(process.execPath, [MAIN_PATH], {
     env: { ...process.env, ...environment },
   });
