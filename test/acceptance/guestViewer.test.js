@@ -63,6 +63,15 @@ test('keeps the focus in the viewer when Next reaches the last photo', async t =
   assert.equal(await page.locator(':focus').getAttribute('role'), 'dialog');
 });
 
+test('keeps the focus in the viewer when a video hides the Zoom button', async t => {
+  const page = await openAlbum(t, albumLink);
+  await openViewer(page, getCells(page).first());
+
+  await page.getByRole('button', { name: 'Zoom' }).press('ArrowRight');
+
+  assert.equal(await page.locator(':focus').getAttribute('role'), 'dialog');
+});
+
 test('stays on a focused video when an arrow key is pressed', async t => {
   const page = await openAlbum(t, albumLink);
   await openViewer(page, getCells(page).nth(1));

@@ -24,6 +24,9 @@ main {
 .site-bar .display {
   flex: 1 1 7rem;
 }
+.site-bar .long {
+  flex-basis: 14rem;
+}
 
 .intro {
   display: grid;
@@ -97,13 +100,18 @@ main {
   left: 0;
   width: 100%;
   height: 100%;
-  /* Hides the alternative text and the browser's icon for a failed image. */
-  overflow: hidden;
-  text-indent: 100%;
-  white-space: nowrap;
+  background: inherit;
+  /* Hides the alternative text while the thumbnail loads. */
   color: transparent;
   object-fit: cover;
   transition: transform var(--animation-duration);
+}
+/* Only a failed image renders this, which covers the browser's error icon. */
+.cell img::after {
+  position: absolute;
+  inset: 0;
+  background: inherit;
+  content: '';
 }
 .cell:active img {
   opacity: 0.7;

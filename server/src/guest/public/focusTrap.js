@@ -1,8 +1,12 @@
-const FOCUSABLE_SELECTOR = 'button:enabled, video[controls], [tabindex="0"]';
+const FOCUSABLE_SELECTOR = 'button, video[controls], [tabindex="0"]';
+
+export function isFocusable(control) {
+  return control.offsetWidth > 0 && !control.closest('[inert], :disabled');
+}
 
 function listFocusableElements(dialog) {
   return Array.from(dialog.querySelectorAll(FOCUSABLE_SELECTOR)).filter(
-    element => element.offsetWidth > 0 && !element.closest('[inert]'),
+    isFocusable,
   );
 }
 

@@ -1,4 +1,5 @@
 import PhotoSwipe from '../vendor/photoswipe.js';
+import { isFocusable } from './focusTrap.js';
 import { cells, grid, loadNextPage } from './grid.js';
 import { reloadIfLinkEnded } from './link.js';
 import { openOverlay } from './overlay.js';
@@ -105,14 +106,25 @@ async function preloadSlides(viewer) {
   }
 }
 
-/** Keeps the focus off the adjacent slides and off a disabled arrow. */
+/** Keeps the focus off the adjacent slides and off buttons that are now hidden. */
 function restrictFocus({ element, currSlide }) {
   for (const holder of element.querySelectorAll('.pswp__item')) {
     holder.inert = holder !== currSlide.holderElement;
   }
-  if (document.activeElement.closest('[inert], :disabled')) {
+  if (!isFocusable(document.activeElement)) {
     element.focus();
   }
+}
+
+function makeModal(viewer) {
+  viewer.element.setAttribute('aria-label', texts.title);
+  viewer.element.setAttribute('aria-modal', 'true');
+  const closeOverlay = openOverlay(viewer.element, () => {
+    // PhotoSwipe ignores close() during its opening animation.
+    viewer.on('openingAnimationEnd', () => viewer.close());
+    viewer.close();
+  });
+  viewer.on('close', closeOverlay);
 }
 
 export function openViewer(cell) {
@@ -129,24 +141,18 @@ export function openViewer(cell) {
     appendTo: 'root',
     getText: index => cells[index].dataset.caption,
   });
+  // The overlay removes the page's scrollbar before PhotoSwipe measures the viewport.
+  viewer.on('firstUpdate', () => makeModal(viewer));
   viewer.on('change', () => preloadSlides(viewer));
   viewer.on('loadError', reloadIfLinkEnded);
   // Focus also scrolls the grid to the photo that was shown last.
   viewer.on('destroy', () => cells[viewer.currIndex].focus());
 
   viewer.init();
-  viewer.element.setAttribute('aria-label', texts.title);
-  viewer.element.setAttribute('aria-modal', 'true');
   // Close is on the left, as in the app, so it is first in the focus order too.
   viewer.topBar.prepend(viewer.topBar.querySelector('.pswp__button--close'));
 
-  const closeOverlay = openOverlay(viewer.element, () => {
-    // PhotoSwipe ignores close() during its opening animation.
-    viewer.on('openingAnimationEnd', () => viewer.close());
-    viewer.close();
-  });
-  viewer.on('close', closeOverlay);
-  // Added after init(), this runs after the listeners that disable the arrows.
+  // Added after init(), this runs after the listeners that hide the buttons.
   viewer.on('change', () => restrictFocus(viewer));
   viewer.element.focus();
   restrictFocus(viewer);

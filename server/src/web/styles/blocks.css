@@ -90,7 +90,7 @@
 }
 
 /* Leaves room for a form with its error and its button. */
-@media (max-height: 40rem) {
+@media (max-height: 40rem), (max-width: 21rem) {
   .prints {
     max-width: 160px;
   }

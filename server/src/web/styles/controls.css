@@ -183,6 +183,11 @@ span.field-accessory {
   cursor: inherit;
   transition: background-color var(--animation-duration);
 }
+.switch input:focus-visible {
+  outline: var(--border-heavy);
+  outline-offset: 3px;
+  box-shadow: none;
+}
 .switch input::before {
   display: block;
   width: 22px;
