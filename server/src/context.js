@@ -2,11 +2,17 @@ import { migrateDatabase } from './database/migrations.js';
 import { assertDatabaseReachable, createPool } from './database/pool.js';
 import { installJobSchema } from './jobs/queue.js';
 import { createLogger } from './logger.js';
+import { MediaProcess } from './media/process/MediaProcess.js';
 import { verifyDataDirectory } from './settings/libraryMarker.js';
 
-/** Returns `{ config, db, logger }` without touching the database or disk. */
+/** Returns a context without touching the database or disk. */
 export function createContext(config, logger = createLogger(config)) {
-  return { config, logger, db: createPool(config.databaseUrl, logger) };
+  return {
+    config,
+    logger,
+    db: createPool(config.databaseUrl, logger),
+    mediaProcess: new MediaProcess(),
+  };
 }
 
 /** Returns a context whose database is migrated and matches its DATA_DIR. */
@@ -24,6 +30,6 @@ export async function openContext(config, logger) {
   return context;
 }
 
-export async function closeContext({ db }) {
-  await db.end();
+export async function closeContext({ db, mediaProcess }) {
+  await Promise.all([mediaProcess.stop(), db.end()]);
 }

@@ -2,8 +2,8 @@ import { AUDIENCES, LEG_MODES } from '@homeroll/common/schemas/album';
 import { takenAtSchema } from '@homeroll/common/schemas/photo';
 import { z } from 'zod';
 
-const id = z.guid();
-const timestamp = z.iso.datetime();
+const uuidSchema = z.guid();
+const timestampSchema = z.iso.datetime();
 
 export const emptyResponseSchema = z.null().describe('No content');
 
@@ -19,22 +19,22 @@ export function createFileResponse(mimeTypes) {
 }
 
 export const sessionResponseSchema = z.object({
-  userId: id,
+  userId: uuidSchema,
   accessToken: z.string(),
   refreshToken: z.string(),
-  expiresAt: timestamp,
+  expiresAt: timestampSchema,
 });
 
 export const userResponseSchema = z.object({
-  id,
+  id: uuidSchema,
   displayName: z.string(),
   isAdmin: z.boolean(),
 });
 
 export const photoResponseSchema = z.object({
-  id,
-  albumIds: z.array(id),
-  uploaderId: id,
+  id: uuidSchema,
+  albumIds: z.array(uuidSchema),
+  uploaderId: uuidSchema,
   uploaderName: z.string(),
   kind: z.enum(['image', 'video']),
   takenAt: takenAtSchema.nullable(),
@@ -63,13 +63,13 @@ export const photoPageResponseSchema = z.object({
 });
 
 export const coverResponseSchema = z.object({
-  id,
+  id: uuidSchema,
   thumbHash: z.string(),
   thumbUrl: z.string(),
 });
 
 export const albumResponseSchema = z.object({
-  id,
+  id: uuidSchema,
   number: z.int(),
   title: z.string(),
   placeName: z.string(),
@@ -78,22 +78,22 @@ export const albumResponseSchema = z.object({
   startDate: z.iso.date().nullable(),
   endDate: z.iso.date().nullable(),
   hasCustomDates: z.boolean(),
-  ownerId: id,
+  ownerId: uuidSchema,
   ownerName: z.string(),
   audience: z.enum(AUDIENCES),
-  memberIds: z.array(id),
-  coverPhotoIds: z.array(id),
+  memberIds: z.array(uuidSchema),
+  coverPhotoIds: z.array(uuidSchema),
   covers: z.array(coverResponseSchema),
   photoCount: z.int(),
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 export const albumWithJourneyResponseSchema = albumResponseSchema.extend({
   stops: z.array(
     z.object({
-      id,
-      albumId: id,
+      id: uuidSchema,
+      albumId: uuidSchema,
       order: z.int(),
       name: z.string(),
       country: z.string().nullable(),
@@ -103,10 +103,10 @@ export const albumWithJourneyResponseSchema = albumResponseSchema.extend({
   ),
   legs: z.array(
     z.object({
-      id,
-      albumId: id,
-      fromStopId: id,
-      toStopId: id,
+      id: uuidSchema,
+      albumId: uuidSchema,
+      fromStopId: uuidSchema,
+      toStopId: uuidSchema,
       mode: z.enum(LEG_MODES),
       geometry: z.array(z.array(z.number()).length(2)).nullable(),
     }),

@@ -39,11 +39,12 @@ export async function enqueueJob(
   db,
   { taskName, photoId, payload, queueName, delaySec = 0 },
 ) {
-  await db.query(
-    `SELECT FROM graphile_worker.add_job(
+  await db.query({
+    name: 'enqueueJob',
+    text: `SELECT FROM graphile_worker.add_job(
        $1, $2, job_key => $3, queue_name => $4, max_attempts => $5,
        run_at => now() + make_interval(secs => $6))`,
-    [
+    values: [
       taskName,
       { ...payload, photoId },
       getJobKey({ taskName, photoId }),
@@ -51,7 +52,7 @@ export async function enqueueJob(
       MAX_ATTEMPTS,
       delaySec,
     ],
-  );
+  });
 }
 
 export async function removeJob(db, job) {

@@ -57,8 +57,8 @@ async function runJobs(context, stopRequest) {
 }
 
 /**
- * Runs jobs and periodic maintenance until `stop()`, which
- * interrupts a running transcode and leaves it queued.
+ * Runs jobs and periodic maintenance until `stop()`, which interrupts a running
+ * transcode and leaves it queued.
  */
 export function startWorker(context) {
   const controller = new AbortController();

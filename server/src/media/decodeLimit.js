@@ -10,7 +10,7 @@ const THREAD_POOL_SIZE =
 // A HEIC decode takes 250 MiB for 12 megapixels, and 2 GiB for 200.
 const MEMORY_BYTES_PER_HEIC_DECODE = 2 ** 31;
 
-// sharp shares libuv's threads with file reads, so one stays free for requests.
+// sharp runs on libuv's threads. One stays free for headers and ThumbHashes.
 export const MAX_PARALLEL_DECODES = Math.min(
   Math.max(THREAD_POOL_SIZE - 1, 1),
   availableParallelism(),

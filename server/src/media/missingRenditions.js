@@ -12,33 +12,40 @@ import {
 
 const RETRY_AFTER_SEC = 5;
 
-const shareRender = createSingleFlight();
+const runSingleFlight = createSingleFlight();
 
-async function renderVariant(originalPath, photo, variant) {
+async function renderVariant({ config, mediaProcess }, photo, variant) {
+  const originalPath = await locateOriginal(config, photo);
   if (variant === 'display') {
-    const { renderDisplayImage } = await import('./image/renderImage.js');
-    return { display: await renderDisplayImage(originalPath) };
+    return {
+      display: await mediaProcess.runTask('renderDisplayImage', [originalPath]),
+    };
   }
-  const { renderMedia } = await import('./renderMedia.js');
-  const options = { canDeferDisplay: true };
-  return (await renderMedia(originalPath, photo, options)).renditions;
+  const { kind, mimeType } = photo;
+  const { renditions } = await mediaProcess.runTask('renderMedia', [
+    originalPath,
+    { kind, mimeType, canDeferDisplay: true },
+  ]);
+  return renditions;
 }
 
-async function renderAndStore({ config, db }, photo, variant) {
-  const originalPath = await locateOriginal(config, photo);
-  const renditions = await renderVariant(originalPath, photo, variant);
+async function renderAndStore(context, photo, variant) {
+  const { config, db } = context;
+  const renditions = await renderVariant(context, photo, variant);
   await withPhotoLock(db, photo.id, () =>
     writeRenditions(config, photo, renditions),
   );
 }
 
 /**
- * Stores a missing thumbnail or display image. Concurrent calls
- * for one rendition share the work.
+ * Stores a missing thumbnail or display image. Concurrent calls for one
+ * rendition share the work.
  */
 export function createRendition(context, photo, variant) {
   const filePath = getRenditionPath(context.config, photo, variant);
-  return shareRender(filePath, () => renderAndStore(context, photo, variant));
+  return runSingleFlight(filePath, () =>
+    renderAndStore(context, photo, variant),
+  );
 }
 
 /** The job for an image's display rendition, which a request may have made first. */

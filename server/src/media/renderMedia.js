@@ -20,10 +20,10 @@ async function renderVideo(filePath, mimeType) {
 /**
  * Decodes a file into `{ width, height, durationSec?, renditions }`, where
  * `renditions` maps a variant to its bytes. It always has `thumbnail`, and
- * never a video's `display`; renderImage describes `options`.
+ * never a video's `display`; renderImage describes `canDeferDisplay`.
  */
-export function renderMedia(filePath, { kind, mimeType }, options) {
+export function renderMedia(filePath, { kind, mimeType, canDeferDisplay }) {
   return kind === 'video'
     ? limitDecodes(renderVideo, filePath, mimeType)
-    : renderImage(filePath, options);
+    : renderImage(filePath, { canDeferDisplay });
 }

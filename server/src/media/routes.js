@@ -1,6 +1,6 @@
 import { idParamsSchema } from '@homeroll/common/schemas/fields';
 import { createFileResponse } from '../http/responseSchemas.js';
-import { getAuthorizedPhotoFile } from '../photos/photoFiles.js';
+import { getAuthorizedPhoto } from './queries.js';
 import { sendRendition } from './sendRendition.js';
 
 const SCHEMAS_BY_VARIANT = {
@@ -28,7 +28,7 @@ export default async function mediaRoutes(app, { context }) {
       schema: { ...schema, params: idParamsSchema },
       async handler(request, reply) {
         const { id } = request.params;
-        const photo = await getAuthorizedPhotoFile(context.db, request, id);
+        const photo = await getAuthorizedPhoto(context.db, request, id);
         return sendRendition(context, request, reply, photo, variant);
       },
     });

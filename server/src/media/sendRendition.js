@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { ApiError } from '../http/ApiError.js';
 import { createMissingOriginalError } from './mediaErrors.js';
 import { createRendition, requestDisplayVideo } from './missingRenditions.js';
+import { getPhotoFile } from './queries.js';
 import {
   getOriginalPath,
   getRenditionPath,
@@ -67,7 +68,8 @@ async function sendImageRendition(context, request, reply, photo, variant) {
   const filePath = getRenditionPath(context.config, photo, variant);
   let file = await openFile(request, filePath);
   if (!file) {
-    await createRendition(context, photo, variant);
+    const photoFile = await getPhotoFile(context.db, photo.id);
+    await createRendition(context, photoFile, variant);
     file = await openFile(request, filePath);
   }
   if (!file) {
@@ -87,10 +89,9 @@ async function sendThumbnail(context, request, reply, photo) {
   if (!content || request.headers.range) {
     return sendImageRendition(context, request, reply, photo, 'thumbnail');
   }
-  return reply
-    .headers(headers)
-    .type(IMAGE_TYPES_BY_VARIANT.thumbnail)
-    .send(content);
+  // A returned reply would be awaited, which adds listeners to the response.
+  reply.headers(headers).type(IMAGE_TYPES_BY_VARIANT.thumbnail);
+  return content;
 }
 
 async function sendDisplay(context, request, reply, photo) {
@@ -105,8 +106,9 @@ async function sendDisplay(context, request, reply, photo) {
   return sendFile(reply, file, 'video/mp4');
 }
 
-async function sendOriginal(context, request, reply, photo) {
-  const file = await openFile(request, getOriginalPath(context.config, photo));
+async function sendOriginal({ config, db }, request, reply, { id }) {
+  const photo = await getPhotoFile(db, id);
+  const file = await openFile(request, getOriginalPath(config, photo));
   if (!file) {
     throw createMissingOriginalError(photo);
   }
@@ -122,7 +124,8 @@ const SENDERS_BY_VARIANT = {
 
 /**
  * Sends the 'thumbnail', 'display' or 'original' `variant` of a photo that the
- * caller has authorized. `photo` has the PHOTO_FILE_COLUMNS.
+ * caller has authorized. `photo` is `{ id, kind }`. The route's handler must
+ * return the result.
  */
 export function sendRendition(context, request, reply, photo, variant) {
   return SENDERS_BY_VARIANT[variant](context, request, reply, photo);

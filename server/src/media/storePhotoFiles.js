@@ -4,11 +4,8 @@ import { findPlaceAt } from '../geo/placeQueries.js';
 import { ApiError } from '../http/ApiError.js';
 import { deletePhotoFiles, scheduleFileDeletion } from './deletePhotoFiles.js';
 import { buildOriginalPath, normalizeFileName } from './fileName.js';
-import { createThumbHash } from './image/thumbHash.js';
 import { parseMetadata } from './metadata/parseMetadata.js';
-import { readTags } from './metadata/readTags.js';
 import { findPhotoFile, getUsername, withPhotoLock } from './queries.js';
-import { renderMedia } from './renderMedia.js';
 import {
   copyFile,
   flushToDisk,
@@ -35,9 +32,9 @@ function withCopy(config, source, operation) {
   });
 }
 
-async function describePhoto(db, copyPath, source, request) {
+async function describePhoto({ db, mediaProcess }, copyPath, source, request) {
   const { kind, mimeType, sizeBytes, sha256 } = source;
-  const tags = await readTags(copyPath, mimeType);
+  const tags = await mediaProcess.runTask('readTags', [copyPath, mimeType]);
   const photo = {
     ...parseMetadata(tags, request.fallback),
     id: createUuid(),
@@ -79,16 +76,21 @@ async function writePhotoFiles(context, photo, copyPath, renditions) {
  * row together with cancelFileDeletion.
  */
 export function storePhotoFiles(context, source, request) {
-  const { config, db } = context;
+  const { config, mediaProcess } = context;
+  const { kind, mimeType } = source;
+  const { canDeferDisplay } = request;
   // The tools read the copy, whose path has no user-chosen character.
   return withCopy(config, source, async copyPath => {
     const [{ renditions, ...dimensions }, photo] = await Promise.all([
-      renderMedia(copyPath, source, request),
-      describePhoto(db, copyPath, source, request),
+      mediaProcess.runTask('renderMedia', [
+        copyPath,
+        { kind, mimeType, canDeferDisplay },
+      ]),
+      describePhoto(context, copyPath, source, request),
       flushToDisk(copyPath),
     ]);
     const [thumbHash] = await Promise.all([
-      createThumbHash(renditions.thumbnail),
+      mediaProcess.runTask('createThumbHash', [renditions.thumbnail]),
       writePhotoFiles(context, photo, copyPath, renditions),
     ]);
     const hasDisplayFile = 'display' in renditions;

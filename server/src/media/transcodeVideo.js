@@ -7,14 +7,16 @@ import {
   moveDurably,
   withTemporaryPath,
 } from './storage.js';
-import { encodeVideo } from './video/encodeVideo.js';
-import { probeVideo } from './video/probeVideo.js';
 
-async function writeDisplayVideo({ config, db }, photo, signal) {
+async function writeDisplayVideo(context, photo, signal) {
+  const { config, db, mediaProcess } = context;
   const originalPath = await locateOriginal(config, photo);
-  const video = await probeVideo(originalPath, photo.mimeType);
   await withTemporaryPath(config, async temporaryPath => {
-    await encodeVideo(video, temporaryPath, signal);
+    await mediaProcess.runTask(
+      'encodeVideo',
+      [originalPath, photo.mimeType, temporaryPath],
+      signal,
+    );
     await flushToDisk(temporaryPath);
     await withPhotoLock(db, photo.id, () =>
       moveDurably(temporaryPath, getRenditionPath(config, photo, 'display')),

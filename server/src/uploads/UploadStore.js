@@ -1,8 +1,14 @@
 import { FileStore } from '@tus/file-store';
 import { Upload } from '@tus/server';
+import { createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
 import { getUploadDirectory, getUploadPath } from '../media/storage.js';
 import { deleteUpload, findUpload, insertUpload } from './queries.js';
+
+// What arrives during one write becomes the next. With FileStore's 16 KiB, each
+// read from the socket would wait for the thread pool.
+const WRITE_BUFFER_BYTES = 1024 * 1024;
 
 function createConfigStore(db) {
   return {
@@ -36,6 +42,19 @@ export class UploadStore extends FileStore {
     return upload?.photoId
       ? new Upload({ id, size: upload.sizeBytes, offset: upload.sizeBytes })
       : super.getUpload(id);
+  }
+
+  async write(chunks, id, offset) {
+    const { config, mediaProcess } = this.#context;
+    // The completion then need not wait for the decoders to load.
+    mediaProcess.start();
+    const file = createWriteStream(getUploadPath(config, id), {
+      flags: 'r+',
+      start: offset,
+      highWaterMark: WRITE_BUFFER_BYTES,
+    });
+    await pipeline(chunks, file);
+    return offset + file.bytesWritten;
   }
 
   async remove(id) {

@@ -8,6 +8,18 @@ import {
   setUploadPhoto,
 } from './queries.js';
 
+let activeIngestionCount = 0;
+
+// A deferred display image costs a second decode, which only pays for an upload
+// that arrives alone.
+function ingestWithDeferral(context, request) {
+  activeIngestionCount += 1;
+  const canDeferDisplay = activeIngestionCount === 1;
+  return ingestFile(context, { ...request, canDeferDisplay }).finally(() => {
+    activeIngestionCount -= 1;
+  });
+}
+
 async function ingestUpload(context, upload, destination) {
   const sourcePath = getUploadPath(context.config, upload.id);
   const { size } = await stat(sourcePath);
@@ -17,11 +29,10 @@ async function ingestUpload(context, upload, destination) {
       `Upload ${upload.id} has ${size} of ${upload.sizeBytes} bytes`,
     );
   }
-  const { photoId } = await ingestFile(context, {
+  const { photoId } = await ingestWithDeferral(context, {
     ...destination,
     sourcePath,
     fileName: upload.fileName,
-    canDeferDisplay: true,
   });
   // After a crash before this update, a retry finds the photo by its checksum.
   await setUploadPhoto(context.db, upload.id, photoId);

@@ -1,5 +1,5 @@
 import { MAX_UPLOAD_BYTES } from '@homeroll/common/limits';
-import { ERRORS, Server } from '@tus/server';
+import { Server } from '@tus/server';
 import { mkdir, statfs } from 'node:fs/promises';
 import { v7 as createUuid } from 'uuid';
 import { ApiError } from '../http/ApiError.js';
@@ -24,17 +24,7 @@ const TUS_RESPONSE_HEADERS = [
   'upload-offset',
 ];
 
-async function assertFreeSpace({ dataDirectory }, neededBytes) {
-  const { bavail, bsize } = await statfs(dataDirectory);
-  if (bavail * bsize < neededBytes + RESERVED_BYTES) {
-    throw new ApiError(
-      'STORAGE_FULL',
-      'The server has too little free disk space for this file',
-    );
-  }
-}
-
-async function assertAcceptableSize(config, sizeBytes) {
+async function assertAcceptableSize({ dataDirectory }, sizeBytes) {
   if (!Number.isInteger(sizeBytes)) {
     throw new ApiError('INVALID_INPUT', 'Upload-Length must be an integer');
   }
@@ -44,8 +34,14 @@ async function assertAcceptableSize(config, sizeBytes) {
       `sizeBytes ${sizeBytes} exceeds MAX_UPLOAD_BYTES ${MAX_UPLOAD_BYTES}`,
     );
   }
+  const { bavail, bsize } = await statfs(dataDirectory);
   // Completion copies the upload before it deletes it.
-  await assertFreeSpace(config, 2 * sizeBytes);
+  if (bavail * bsize < 2 * sizeBytes + RESERVED_BYTES) {
+    throw new ApiError(
+      'STORAGE_FULL',
+      'The server has too little free disk space for this file',
+    );
+  }
 }
 
 function createWebRequest(request, chunks) {
@@ -83,11 +79,7 @@ export async function createTusHandler(context) {
         },
       };
     },
-    async onResponseError(webRequest, error) {
-      // The store reports every failed write alike.
-      if (error === ERRORS.FILE_WRITE_ERROR) {
-        await assertFreeSpace(config, 0);
-      }
+    onResponseError(webRequest, error) {
       // The protocol's own errors are plain objects, and become the response.
       if (error instanceof Error && !error.status_code) {
         throw error;

@@ -26,9 +26,11 @@ import {
   sendTusRequest,
   uploadPhoto,
 } from '../support/uploadClient.js';
+import { waitUntilBlocked } from '../support/waitUntilBlocked.js';
 import { waitUntil } from '../../../test/support/waitUntil.js';
 
 const LAST_YEAR = new Date(Date.now() - 365 * 24 * 60 * 60 * 1000);
+const PARTIAL_FILE = { content: Buffer.from('partial') };
 
 const server = await createTestServer({ environment: { LOG_LEVEL: 'silent' } });
 after(() => server.close());
@@ -52,6 +54,10 @@ function runAllJobs() {
 async function findJob(photoId) {
   const { jobs } = await listJobs(db, { limit: 100 });
   return jobs.find(job => job.photoId === photoId);
+}
+
+async function countJobs() {
+  return (await db.query('SELECT FROM graphile_worker.jobs')).rowCount;
 }
 
 async function updateJob(photoId, assignmentsSql) {
@@ -84,6 +90,26 @@ async function insertFailedVideo() {
   return photo;
 }
 
+async function sendAbandonedUpload() {
+  const uploadPath = await sendFile(app, owner.headers, PARTIAL_FILE);
+  const uploadId = path.basename(uploadPath);
+  await utimes(getUploadPath(config, uploadId), LAST_YEAR, LAST_YEAR);
+  await db.query('UPDATE uploads SET created_at = $2 WHERE id = $1', [
+    uploadId,
+    LAST_YEAR,
+  ]);
+  return uploadPath;
+}
+
+function runWorkerUntilExpired(uploadPath) {
+  const filePath = getUploadPath(config, path.basename(uploadPath));
+  return runWorkerUntil(async () => !(await hasFile(filePath)));
+}
+
+function requestOffset(url) {
+  return sendTusRequest(app, owner.headers, { method: 'HEAD', url });
+}
+
 it('reports a video as pending until its job has run', async () => {
   const photo = await uploadPhoto(server, owner, { content: videoContent });
   assert.equal(photo.isDisplayReady, false);
@@ -112,6 +138,23 @@ it("makes a large JPEG's display image without a request", async () => {
   await runAllJobs();
 
   assert.equal(await hasFile(filePath), true);
+});
+
+it("makes a large JPEG's display image at once while another upload completes", async () => {
+  const content = await createJpeg({ width: 1450, height: 1450 });
+  const otherFile = { content: await createJpeg() };
+  // The lock keeps both uploads from finishing.
+  const uploads = await withLibraryLock(db, async () => {
+    const otherUpload = uploadPhoto(server, owner, otherFile);
+    await waitUntilBlocked(db);
+    const upload = uploadPhoto(server, owner, { content });
+    await waitUntil(async () => (await countJobs()) === 2);
+    return [upload, otherUpload];
+  });
+
+  const [photo] = await Promise.all(uploads);
+
+  assert.ok(await hasFile(getRenditionPath(config, photo, 'display')));
 });
 
 it('lists a job as failed after its last attempt', async () => {
@@ -228,22 +271,18 @@ it('never deletes the files of a photo that has a row', async () => {
   assert.equal(await hasFile(getOriginalPath(config, photo)), true);
 });
 
-it('expires an abandoned upload and keeps a recent one', async () => {
-  const file = { content: Buffer.from('partial') };
-  const abandonedId = path.basename(await sendFile(app, owner.headers, file));
-  const recentPath = await sendFile(app, owner.headers, file);
-  const filePath = getUploadPath(config, abandonedId);
-  await utimes(filePath, LAST_YEAR, LAST_YEAR);
-  await db.query('UPDATE uploads SET created_at = $2 WHERE id = $1', [
-    abandonedId,
-    LAST_YEAR,
-  ]);
+it('expires an abandoned upload', async () => {
+  const uploadPath = await sendAbandonedUpload();
 
-  await runWorkerUntil(async () => !(await hasFile(filePath)));
+  await runWorkerUntilExpired(uploadPath);
 
-  const response = await sendTusRequest(app, owner.headers, {
-    method: 'HEAD',
-    url: recentPath,
-  });
-  assert.equal(response.headers['upload-offset'], '7');
+  assert.equal((await requestOffset(uploadPath)).statusCode, 404);
+});
+
+it('keeps a recent upload', async () => {
+  const uploadPath = await sendFile(app, owner.headers, PARTIAL_FILE);
+
+  await runWorkerUntilExpired(await sendAbandonedUpload());
+
+  assert.equal((await requestOffset(uploadPath)).headers['upload-offset'], '7');
 });

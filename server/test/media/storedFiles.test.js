@@ -12,7 +12,7 @@ import { listStoredFiles } from '../support/mediaAssertions.js';
 import { createJpeg } from '../support/mediaFixtures.js';
 import { createTestServer } from '../support/testServer.js';
 import { uploadPhoto } from '../support/uploadClient.js';
-import { waitUntil } from '../../../test/support/waitUntil.js';
+import { waitUntilBlocked } from '../support/waitUntilBlocked.js';
 
 const server = await createTestServer();
 after(() => server.close());
@@ -144,12 +144,7 @@ describe('duplicates', () => {
     await deletion.query('DELETE FROM photos WHERE id = $1', [photo.id]);
 
     const upload = uploadPhoto(server, owner, { content });
-    await waitUntil(async () => {
-      const { rowCount } = await deletion.query(
-        'SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))',
-      );
-      return rowCount > 0;
-    });
+    await waitUntilBlocked(server.db);
     await deletion.query('COMMIT');
     deletion.release();
     const oldFilePaths = await listPhotoFiles(photo);
@@ -193,7 +188,7 @@ describe('ingestFile', () => {
     });
   });
 
-  it('writes no event when told not to', async () => {
+  it('writes no event if shouldWriteEvent is false', async () => {
     const album = await createTestAlbum(owner);
     const { cursor } = (await member.get('/events')).json();
 

@@ -1,7 +1,6 @@
 import { ExifTool } from 'exiftool-vendored';
 import { MAX_PARALLEL_DECODES } from '../decodeLimit.js';
 
-const IDLE_TIMEOUT_MS = 5000;
 // A process takes 30 MiB, and reads tags in a tenth of the time of a decode.
 const DECODES_PER_PROCESS = 6;
 
@@ -36,9 +35,12 @@ const READ_ARGUMENTS = [
 
 const exifTool = new ExifTool({
   maxProcs: Math.ceil(MAX_PARALLEL_DECODES / DECODES_PER_PROCESS),
-  maxIdleMsPerProcess: IDLE_TIMEOUT_MS,
   useMWG: false,
 });
+
+export function stopExifTool() {
+  return exifTool.end();
+}
 
 /** Returns the file's unparsed tags, keyed as `EXIF:DateTimeOriginal`. */
 export function readTags(filePath, mimeType) {

@@ -1,6 +1,7 @@
 import { fitSize, VIDEO_BOUNDS } from '@homeroll/common/renditionSizes';
 import { getInputArguments, runBackgroundFfmpeg } from './ffmpeg.js';
 import { getFrameFilters } from './filters.js';
+import { probeVideo } from './probeVideo.js';
 
 const SEI_UNIT_TYPE = 6;
 
@@ -46,10 +47,11 @@ function getAudioArguments({ audioStreamIndex, audioCodec }) {
 }
 
 /** Writes a fast-start H.264/AAC MP4 without metadata to `outputPath`. */
-export function encodeVideo(video, outputPath, signal) {
-  return runBackgroundFfmpeg(
+export async function encodeVideo(filePath, mimeType, outputPath, signal) {
+  const video = await probeVideo(filePath, mimeType);
+  await runBackgroundFfmpeg(
     [
-      ...getInputArguments(video.filePath, video.mimeType),
+      ...getInputArguments(filePath, mimeType),
       ...['-map', `0:${video.videoStreamIndex}`],
       ...getVideoArguments(video),
       ...getAudioArguments(video),
