@@ -87,6 +87,7 @@ async function uploadPhotoAndVideo({ page, pickFiles }) {
     { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: photo },
     { name: 'video.mp4', mimeType: 'video/mp4', buffer: await createVideo() },
   ]);
+  await page.getByText('Added', { exact: true }).nth(1).waitFor();
   await tapButton(page, 'Done');
 }
 

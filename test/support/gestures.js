@@ -1,6 +1,12 @@
 const MOVE_STEP_COUNT = 10;
 // Longer than each delay that activates a long press or a drag.
 const HOLD_DURATION_MS = 600;
+// Gesture Handler computes a velocity from event timestamps, and with uneven
+// intervals it can have the wrong sign.
+const MOVE_INTERVAL_MS = 16;
+// A finger that lifts within 80 ms of its last move starts a fling, during
+// which Chromium discards the click of the next tap.
+const LIFT_DELAY_MS = 100;
 
 function interpolatePoint(from, to, fraction) {
   return {
@@ -18,9 +24,10 @@ export async function getCenter(locator) {
 
 /** Touch input through a DevTools protocol session. Points are CSS pixels. */
 export function createGestures(cdpSession) {
-  function dispatchTouch(type, points) {
+  function dispatchTouch(type, points, timeMs) {
     return cdpSession.send('Input.dispatchTouchEvent', {
       type,
+      timestamp: timeMs && timeMs / 1000,
       touchPoints: points.map((point, id) => ({ ...point, id })),
     });
   }
@@ -42,10 +49,16 @@ export function createGestures(cdpSession) {
     if (isHeldFirst) {
       await holdFingers();
     }
+    let timeMs = Date.now();
     for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
-      await dispatchTouch('touchMove', getPoints(step / MOVE_STEP_COUNT));
+      timeMs += MOVE_INTERVAL_MS;
+      await dispatchTouch(
+        'touchMove',
+        getPoints(step / MOVE_STEP_COUNT),
+        timeMs,
+      );
     }
-    await dispatchTouch('touchEnd', []);
+    await dispatchTouch('touchEnd', [], timeMs + LIFT_DELAY_MS);
   }
 
   return {
