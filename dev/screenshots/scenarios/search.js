@@ -8,6 +8,13 @@ async function openSearch({ openApp, t }) {
   return { app, page: app.page, field };
 }
 
+async function closeFilter(page, t) {
+  const closeButton = page.getByRole('button', { name: t('common:close') });
+  await closeButton.tap();
+  // The sheet holds the keyboard focus until it has animated out.
+  await closeButton.waitFor({ state: 'detached' });
+}
+
 function openFilter(page, name) {
   return page.getByRole('button', { name, exact: true }).tap();
 }
@@ -24,7 +31,7 @@ export const scenarios = [
       await page.getByLabel(t('search:find.place')).fill('o');
       await capture(page, 'search-filter');
 
-      await page.getByRole('button', { name: t('common:close') }).tap();
+      await closeFilter(page, t);
       await field.fill('portugal');
       await page.waitForResponse(/q=portugal/);
       await capture(page, 'search-results');
@@ -48,7 +55,7 @@ export const scenarios = [
 
       await openFilter(page, t('search:filters.camera'));
       await capture(page, 'search-filter-empty');
-      await page.getByRole('button', { name: t('common:close') }).tap();
+      await closeFilter(page, t);
 
       server.faults.set({ kind: 'failed', path: SEARCH_PATH });
       await field.fill('porto');

@@ -5,7 +5,13 @@ import { GridRow } from './GridRow';
 import { useStyles } from './styles';
 import { useGridLayout } from './useGridLayout';
 
-export function GridSkeleton({ rowCount = 6, hasDayHeader = false }) {
+// Enough rows to fill a tablet in portrait.
+const SCREEN_ROW_COUNT = 7;
+
+export function GridSkeleton({
+  rowCount = SCREEN_ROW_COUNT,
+  hasDayHeader = false,
+}) {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const { columnCount } = useGridLayout();
