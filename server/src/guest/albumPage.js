@@ -16,6 +16,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const STYLESHEETS = [
   '/assets/vendor/photoswipe.css',
   '/assets/guest/album.css',
+  '/assets/guest/grid.css',
   '/assets/guest/overlays.css',
 ];
 const MAP_STYLESHEETS = ['/assets/vendor/leaflet.css', '/assets/guest/map.css'];

@@ -115,11 +115,17 @@
   font-size: 12px;
 }
 
-@media (min-width: 64rem) {
+/* Beside the title: see .hero.has-map in album.css. */
+@media (min-width: 64rem), (min-width: 40rem) and (max-height: 30rem) {
   .map-slot {
     height: auto;
-    min-height: 25rem;
     border-right: var(--border-heavy);
     border-bottom: 0;
+  }
+}
+
+@media (min-width: 64rem) {
+  .map-slot {
+    min-height: 25rem;
   }
 }

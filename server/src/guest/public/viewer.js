@@ -106,8 +106,10 @@ async function preloadSlides(viewer) {
   }
 }
 
-/** Keeps the focus off the adjacent slides and off buttons that are now hidden. */
-function restrictFocus({ element, currSlide }) {
+/** Disables what does not apply to the current slide, and moves the focus off it. */
+function updateControls({ element, currSlide }) {
+  element.querySelector('.pswp__button--zoom').disabled =
+    !currSlide.isZoomable();
   for (const holder of element.querySelectorAll('.pswp__item')) {
     holder.inert = holder !== currSlide.holderElement;
   }
@@ -152,8 +154,10 @@ export function openViewer(cell) {
   // Close is on the left, as in the app, so it is first in the focus order too.
   viewer.topBar.prepend(viewer.topBar.querySelector('.pswp__button--close'));
 
-  // Added after init(), this runs after the listeners that hide the buttons.
-  viewer.on('change', () => restrictFocus(viewer));
+  // Added after init(), this runs after the listeners that disable the arrows.
+  for (const eventName of ['change', 'loadComplete']) {
+    viewer.on(eventName, () => updateControls(viewer));
+  }
   viewer.element.focus();
-  restrictFocus(viewer);
+  updateControls(viewer);
 }
