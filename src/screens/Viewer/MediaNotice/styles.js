@@ -5,8 +5,10 @@ export const useStyles = createStyleHook(
     notice: {
       maxWidth: 420,
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap: spacing.large,
+      justifyContent: 'flex-end',
+      columnGap: spacing.large,
       margin: spacing.large,
       paddingHorizontal: spacing.medium,
       borderWidth: borderWidths.regular,
@@ -14,6 +16,7 @@ export const useStyles = createStyleHook(
       backgroundColor: colors.background,
     },
     summary: {
+      flexGrow: 1,
       flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'center',

@@ -7,6 +7,7 @@ import { Platform, View } from 'react-native';
 import { Button, IconButton, ProgressBar, Text } from '@/components/atoms';
 import { FullScreenBar } from '@/components/template';
 import { useIsOffline } from '@/store';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useStyles } from './styles';
 import { useSharePhoto } from './useSharePhoto';
 
@@ -19,6 +20,7 @@ export function Toolbar({ photo, actions, isVisible, ...barProps }) {
   const isOffline = useIsOffline();
   const { sharePhoto, cancelShare, progress } = useSharePhoto(photo);
   const isSharing = progress !== null;
+  useAnnouncement(isSharing && t('share.preparing'));
 
   const shareProgress = isSharing && (
     <View style={styles.share}>
