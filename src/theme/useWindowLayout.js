@@ -6,13 +6,16 @@ const TWO_COLUMN_MIN_WIDTH = 720;
 
 export function useWindowLayout() {
   const { width, height, fontScale } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
+  const isLandscape = width > height;
 
   return {
     width,
     height,
     fontScale,
-    isTablet: Math.min(width, height) >= TABLET_MIN_SIDE,
-    isLandscape: width > height,
+    isTablet,
+    isLandscape,
+    isShort: isLandscape && !isTablet,
     hasTwoColumns: width >= TWO_COLUMN_MIN_WIDTH * Math.max(fontScale, 1),
   };
 }

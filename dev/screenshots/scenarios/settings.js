@@ -83,7 +83,7 @@ export const scenarios = [
 
       await getField('settings:password.current').fill('not the password');
       await getField('settings:password.new').fill('a new password');
-      await getButton('settings:password.title').last().tap();
+      await getField('settings:password.new').press('Enter');
       await page.getByRole('alert').waitFor();
       await getField('settings:password.new').fill('short');
       await capture(page, 'change-password-errors');

@@ -93,7 +93,7 @@ export const scenarios = [
         video,
         await createPhoto(0, 600_000 + 2 ** 20),
         await createPhoto(7, 3_000_000),
-        await createPhoto(15),
+        { ...video, name: 'VID_0415.mov' },
       ]);
       await page.getByText('2 / 7').last().waitFor();
       await page
@@ -147,6 +147,18 @@ export const scenarios = [
         .waitFor({ state: 'hidden' });
       await getButton('common:back').tap();
       await capture(page, 'uploads-indicator-failed');
+    },
+  },
+  {
+    name: 'all-failed',
+    library: 'empty',
+    async run(scenario) {
+      const { server, capture } = scenario;
+      const { app, page, addButton, getButton } = await openAlbum(scenario);
+      server.faults.set({ kind: 'failed', path: '/complete' });
+      await app.pickFiles(addButton, await createPhotos([1, 2, 3]));
+      await getButton('common:done').waitFor();
+      await capture(page, 'uploads-all-failed');
     },
   },
   {

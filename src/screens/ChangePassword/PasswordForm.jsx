@@ -6,13 +6,16 @@ import { passwordChangeSchema } from '@homeroll/common/schemas/account';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Text } from '@/components/atoms';
+import { Text } from '@/components/atoms';
 import { FormTextField, RequestErrorMessage } from '@/components/molecules';
 import { useToast } from '@/components/template';
 import { useChangePasswordMutation } from '@/services';
 import { useIsOffline } from '@/store';
 
-/** `children` is a function that lays out `{ fields, submitButton }`. */
+/**
+ * `children` is a function of `{ fields, submitProps }` that lays out the
+ * fields and a Button with those props.
+ */
 export function PasswordForm({ onSuccess, children }) {
   const { t } = useTranslation('settings');
   const showToast = useToast();
@@ -80,15 +83,13 @@ export function PasswordForm({ onSuccess, children }) {
       />
     </>
   );
-  const submitButton = (
-    <Button
-      variant="primary"
-      label={t('password.title')}
-      isBusy={isPending}
-      isDisabled={isOffline}
-      onPress={changePassword}
-    />
-  );
+  const submitProps = {
+    variant: 'primary',
+    label: t('password.title'),
+    isBusy: isPending,
+    isDisabled: isOffline,
+    onPress: changePassword,
+  };
 
-  return children({ fields, submitButton });
+  return children({ fields, submitProps });
 }

@@ -23,7 +23,9 @@ export function DevicePhotosScreen({ navigation, route }) {
   const { uploadQueue } = useStores();
   const query = useDeviceAssetsQuery();
   const [selection] = useState(() => new SelectionStore());
-  const { isLandscape } = useWindowLayout();
+  const { isLandscape, isTablet } = useWindowLayout();
+  // A wide header has room, and a footer would take the height of a grid row.
+  const isActionInHeader = isLandscape || isTablet;
   const bottomInset = useBottomInset();
   const { assets } = query;
 
@@ -43,7 +45,7 @@ export function DevicePhotosScreen({ navigation, route }) {
           query={query}
           selection={selection}
           header={notice}
-          bottomInset={isLandscape ? bottomInset : 0}
+          bottomInset={isActionInHeader ? bottomInset : 0}
         />
       );
     }
@@ -77,12 +79,11 @@ export function DevicePhotosScreen({ navigation, route }) {
     return <GridSkeleton hasDayHeader />;
   }
 
-  // In landscape, a footer would take the height of a row of photos.
   const addButton = assets?.length > 0 && (
     <AddButton
       assets={assets}
       selection={selection}
-      isCompact={isLandscape}
+      isCompact={isActionInHeader}
       onAdd={addAssets}
     />
   );
@@ -91,10 +92,10 @@ export function DevicePhotosScreen({ navigation, route }) {
     <Screen
       header={
         <Header title={t('library.title')} onClose={navigation.goBack}>
-          {isLandscape && addButton}
+          {isActionInHeader && addButton}
         </Header>
       }
-      footer={!isLandscape && addButton}
+      footer={!isActionInHeader && addButton}
       hasUploadIndicator={false}
     >
       {renderContent()}

@@ -1,4 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Server from 'lucide-react-native/icons/server';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
@@ -43,9 +44,12 @@ export const ServerDetails = observer(function ServerDetails() {
         <>
           <RequestErrorMessage error={error} />
           <Button
+            isCompact
+            icon={RotateCw}
             label={t('common:retry')}
             isBusy={isFetching}
             onPress={() => refetch()}
+            style={styles.retry}
           />
         </>
       )}

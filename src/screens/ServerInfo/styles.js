@@ -16,6 +16,7 @@ export const useStyles = createStyleHook(
       transform: [{ rotate: '-2deg' }],
     },
     texts: { flex: 1 },
+    retry: { alignSelf: 'flex-start', marginTop: -spacing.small },
     rows: { borderTopWidth: borderWidths.divider, borderColor: colors.divider },
   }),
 );

@@ -1,11 +1,12 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Skeleton, Text } from '@/components/atoms';
+import { Button, Text } from '@/components/atoms';
 import { ErrorMessage } from '@/components/molecules';
 import { useIsOffline } from '@/store';
 import { getErrorMessage } from '@/utils/errors';
 import { ShareLinkCard } from './ShareLinkCard';
+import { ShareLinkSkeleton } from './ShareLinkSkeleton';
 import { useStyles } from './styles';
 
 export function ActiveLinks({ album, linksQuery }) {
@@ -46,9 +47,5 @@ export function ActiveLinks({ album, linksQuery }) {
       </View>
     );
   }
-  return (
-    <View accessible role="progressbar" aria-label={t('common:loading')}>
-      <Skeleton style={styles.cardSkeleton} />
-    </View>
-  );
+  return <ShareLinkSkeleton />;
 }

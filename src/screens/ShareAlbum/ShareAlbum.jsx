@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Skeleton, Text } from '@/components/atoms';
+import { Text } from '@/components/atoms';
 import {
   Columns,
   ErrorState,
+  ListSkeleton,
   SectionHeading,
   SheetPresence,
 } from '@/components/molecules';
@@ -15,6 +16,7 @@ import { ActiveLinks } from './ActiveLinks';
 import { HomeNetworkNotice } from './HomeNetworkNotice';
 import { NewLinkSheet } from './NewLinkSheet';
 import { ShareLinkForm } from './ShareLinkForm';
+import { ShareLinkSkeleton } from './ShareLinkSkeleton';
 import { useStyles } from './styles';
 
 // Trans would parse markup in a title that it received as a value.
@@ -54,10 +56,9 @@ export function ShareAlbumScreen({ navigation, route }) {
     );
   }
   if (!album) {
-    const skeleton = <Skeleton style={styles.cardSkeleton} />;
     return (
       <Screen isScrollable hasColumns header={header}>
-        <Columns left={skeleton} right={skeleton} />
+        <Columns left={<ListSkeleton />} right={<ShareLinkSkeleton />} />
       </Screen>
     );
   }

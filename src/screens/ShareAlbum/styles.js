@@ -1,14 +1,12 @@
 import { createStyleHook } from '@/theme';
 
-const CARD_HEIGHT = 120;
-
 export const useStyles = createStyleHook(
   ({ colors, spacing, borderWidths }) => ({
     endDate: { gap: spacing.small },
     presets: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      gap: spacing.small,
+      columnGap: spacing.tiny,
     },
     stackedLinks: { marginTop: spacing.small },
     links: { gap: spacing.medium },
@@ -18,7 +16,10 @@ export const useStyles = createStyleHook(
       borderWidth: borderWidths.regular,
       borderColor: colors.border,
     },
-    cardSkeleton: { height: CARD_HEIGHT },
+    skeletonCard: { borderColor: colors.divider },
+    titleSkeleton: { width: '45%', height: 18 },
+    captionSkeleton: { width: '60%', height: 13 },
+    actionSkeleton: { flex: 1, height: 36, marginVertical: spacing.tiny },
     actions: {
       flexDirection: 'row',
       flexWrap: 'wrap',

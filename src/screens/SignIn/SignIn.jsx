@@ -26,6 +26,8 @@ import { useStores } from '@/store';
 import { useStyles } from './styles';
 
 const RESERVED_HEIGHT = 560;
+// A longer siteName in large type would push the form off the screen.
+const MAX_LARGE_TITLE_LENGTH = 30;
 
 export const SignInScreen = observer(function SignInScreen({ navigation }) {
   const { t } = useTranslation('connect');
@@ -59,7 +61,9 @@ export const SignInScreen = observer(function SignInScreen({ navigation }) {
   return (
     <WelcomeLayout
       title={server.siteName}
-      titleVariant="title"
+      titleVariant={
+        server.siteName.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'
+      }
       subtitle={
         <View style={styles.serverRow}>
           <Text color="textMuted" style={styles.address}>

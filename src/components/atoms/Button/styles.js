@@ -29,7 +29,12 @@ export const useStyles = createStyleHook(
     secondary: { backgroundColor: colors.background },
     destructive: { backgroundColor: colors.danger },
     dashed: { borderWidth: borderWidths.regular, borderStyle: 'dashed' },
-    link: { minHeight: minTouchSize, paddingHorizontal: 0, borderWidth: 0 },
+    link: {
+      minHeight: minTouchSize,
+      paddingHorizontal: 0,
+      paddingVertical: spacing.small,
+      borderWidth: 0,
+    },
     disabled: { backgroundColor: colors.surface, borderColor: colors.disabled },
     pressed: { opacity: 0.6 },
     pressedRaised: pressedOntoShadow,

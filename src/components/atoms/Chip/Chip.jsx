@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import { useTheme, useWindowLayout } from '@/theme';
 import { Hatching } from '../Hatching/Hatching';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
@@ -6,16 +7,19 @@ import { useStyles } from './styles';
 
 const ICON_SIZE = 14;
 
+/** Screen readers announce `isActive` as selected; `isHatched` is only visual. */
 export function Chip({
   label,
   onPress,
   icon,
   trailingIcon,
   isActive = false,
+  isHatched = isActive,
   isDisabled = false,
   accessibilityLabel = label,
 }) {
   const styles = useStyles();
+  const gap = useTheme().spacing.tiny * useWindowLayout().fontScale;
   const color = isDisabled ? 'disabled' : 'text';
 
   return (
@@ -31,11 +35,12 @@ export function Chip({
         <View
           style={[
             styles.face,
+            { gap },
             isDisabled && styles.disabled,
             pressed && styles.pressed,
           ]}
         >
-          {isActive && !isDisabled && <Hatching />}
+          {isHatched && !isDisabled && <Hatching />}
           {icon && <Icon icon={icon} size={ICON_SIZE} color={color} />}
           <Text variant="label" color={color} style={styles.label}>
             {label}

@@ -13,7 +13,6 @@ export const useStyles = createStyleHook(
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: spacing.tiny,
       paddingHorizontal: 7,
       paddingVertical: spacing.tiny,
       borderWidth: borderWidths.regular,

@@ -8,6 +8,7 @@ import { PrintFan } from '../PrintFan/PrintFan';
 import { useStyles } from './styles';
 
 const LARGE_ARTWORK_MIN_HEIGHT = 700;
+const MAX_TEXT_WIDTH = 290;
 
 /** `action` holds the props of a Button, primary unless it says otherwise. */
 export function EmptyState({
@@ -19,17 +20,13 @@ export function EmptyState({
   refreshControl,
 }) {
   const styles = useStyles();
-  const { height, isLandscape, isTablet } = useWindowLayout();
-  const isShortWindow = isLandscape && !isTablet;
+  const { height, fontScale, isShort } = useWindowLayout();
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
-      contentContainerStyle={[
-        styles.content,
-        isShortWindow && styles.sideBySide,
-      ]}
+      contentContainerStyle={[styles.content, isShort && styles.sideBySide]}
     >
       <PrintFan
         left={<Hatching />}
@@ -38,12 +35,18 @@ export function EmptyState({
         }
         right={<Hatching />}
         style={
-          height < LARGE_ARTWORK_MIN_HEIGHT
+          height < LARGE_ARTWORK_MIN_HEIGHT * fontScale
             ? styles.smallArtwork
             : styles.artwork
         }
       />
-      <View style={styles.texts}>
+      <View
+        style={[
+          styles.texts,
+          isShort && styles.sideTexts,
+          { maxWidth: MAX_TEXT_WIDTH * fontScale },
+        ]}
+      >
         <Text role="heading" variant="headline" isCentered>
           {title}
         </Text>

@@ -13,9 +13,9 @@ export const useStyles = createStyleHook(({ spacing }) => ({
   smallArtwork: { width: 176 },
   texts: {
     width: '100%',
-    maxWidth: 290,
     alignItems: 'center',
     gap: spacing.small,
   },
+  sideTexts: { flexShrink: 1 },
   action: { minWidth: 208, maxWidth: '100%', marginTop: spacing.medium },
 }));

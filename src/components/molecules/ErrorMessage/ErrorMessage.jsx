@@ -11,7 +11,7 @@ export function ErrorMessage({ message, advice, style }) {
 
   return (
     <View accessible role="alert" style={[styles.row, style]}>
-      <Icon icon={TriangleAlert} color="danger" />
+      <Icon isOnFirstLine icon={TriangleAlert} color="danger" />
       <View style={styles.texts}>
         <Text variant="bodyBold" color="danger">
           {message}

@@ -10,7 +10,7 @@ export function Notice({ icon, title, message, action, style }) {
 
   return (
     <View style={[styles.panel, action && styles.panelWithAction, style]}>
-      <Icon icon={icon} />
+      <Icon isOnFirstLine icon={icon} />
       <View style={styles.content}>
         <View accessible>
           {title ? (

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useEntranceStyle } from '@/theme';
+import { useEntranceStyle, useSideInsetStyle } from '@/theme';
 import { useStyles } from './styles';
 
 /**
@@ -17,6 +17,7 @@ export function ScrimLayer({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const sideInsetStyle = useSideInsetStyle();
   const scrimEntranceStyle = useEntranceStyle(0, isExiting);
 
   return (
@@ -32,7 +33,7 @@ export function ScrimLayer({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.layer, { paddingTop: insets.top }]}
+        style={[styles.layer, sideInsetStyle, { paddingTop: insets.top }]}
       >
         <View
           onAccessibilityEscape={onClose}

@@ -32,7 +32,9 @@ export function Sheet({
   const { t } = useTranslation('common');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isShort } = useWindowLayout();
+  // In a short window, a footer and the keyboard would leave no room for the body.
+  const hasSideFooter = isShort && Boolean(footer);
   const isExiting = useIsSheetExiting();
   const { confirmation } = useContext(OverlayStateContext);
   const entranceStyle = useEntranceStyle(ENTRANCE_OFFSET_Y, isExiting);
@@ -52,6 +54,7 @@ export function Sheet({
           style={[
             styles.panel,
             !isScrollable && styles.tall,
+            hasSideFooter && styles.wide,
             !isTablet && [styles.docked, { paddingBottom: insets.bottom }],
             entranceStyle,
           ]}
@@ -71,17 +74,35 @@ export function Sheet({
               onPress={onClose}
             />
           </View>
-          {isScrollable ? (
-            <FormScrollView
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.scrollContent}
-            >
-              {children}
-            </FormScrollView>
-          ) : (
-            <View style={styles.body}>{children}</View>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <View
+            style={[
+              styles.main,
+              !isScrollable && styles.tall,
+              hasSideFooter && styles.mainRow,
+            ]}
+          >
+            {isScrollable ? (
+              <FormScrollView
+                alwaysBounceVertical={false}
+                style={hasSideFooter && styles.body}
+                contentContainerStyle={styles.scrollContent}
+              >
+                {children}
+              </FormScrollView>
+            ) : (
+              <View style={styles.body}>{children}</View>
+            )}
+            {footer && (
+              <View
+                style={[
+                  styles.footer,
+                  hasSideFooter ? styles.sideFooter : styles.bottomFooter,
+                ]}
+              >
+                {footer}
+              </View>
+            )}
+          </View>
         </Animated.View>
       </ScrimLayer>
       <OverlayHost isInsideModal />

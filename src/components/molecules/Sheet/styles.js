@@ -1,5 +1,7 @@
 import { createStyleHook } from '@/theme';
 
+const SIDE_FOOTER_WIDTH = 220;
+
 export const useStyles = createStyleHook(
   ({ colors, spacing, borderWidths, contentMaxWidth }) => ({
     panel: {
@@ -12,6 +14,7 @@ export const useStyles = createStyleHook(
       backgroundColor: colors.background,
     },
     tall: { flexGrow: 1 },
+    wide: { maxWidth: contentMaxWidth + SIDE_FOOTER_WIDTH },
     docked: { borderBottomWidth: 0 },
     header: {
       flexDirection: 'row',
@@ -24,12 +27,19 @@ export const useStyles = createStyleHook(
     },
     title: { flex: 1, marginVertical: spacing.small },
     scrollContent: { gap: spacing.large, padding: spacing.large },
+    main: { flexShrink: 1 },
+    mainRow: { flexDirection: 'row' },
     body: { flex: 1 },
     footer: {
       gap: spacing.medium,
       padding: spacing.large,
-      borderTopWidth: borderWidths.divider,
       borderColor: colors.divider,
+    },
+    bottomFooter: { borderTopWidth: borderWidths.divider },
+    sideFooter: {
+      width: SIDE_FOOTER_WIDTH,
+      justifyContent: 'flex-end',
+      borderLeftWidth: borderWidths.divider,
     },
   }),
 );

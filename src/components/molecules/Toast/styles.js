@@ -1,21 +1,18 @@
 import { createStyleHook } from '@/theme';
 
-const HEADER_CLEARANCE = 66;
-
 export const useStyles = createStyleHook(
-  ({ colors, spacing, borderWidths, contentMaxWidth }) => ({
+  ({ colors, spacing, borderWidths }) => ({
     layer: {
       position: 'absolute',
       zIndex: 1,
       left: spacing.large,
       right: spacing.large,
       alignItems: 'center',
-      paddingTop: HEADER_CLEARANCE,
       pointerEvents: 'none',
     },
     toast: {
       width: '100%',
-      maxWidth: contentMaxWidth,
+      maxWidth: 440,
       flexDirection: 'row',
       alignItems: 'center',
       borderWidth: borderWidths.heavy,

@@ -10,6 +10,8 @@ import { MountainScene } from './MountainScene';
 import { useStyles } from './styles';
 import { SunsetScene } from './SunsetScene';
 
+// With less free height, even the smallest artwork would displace the form.
+const MIN_FREE_HEIGHT = 80;
 const MIN_ARTWORK_WIDTH = 140;
 const MAX_ARTWORK_WIDTH = 440;
 // Beside the form, the artwork shares its column with the titles only.
@@ -17,8 +19,8 @@ const LANDSCAPE_RESERVED_HEIGHT = 130;
 
 /**
  * The frame of the screens before sign-in: artwork and titles, then the form in
- * `children`, beside them in landscape. The artwork shrinks to leave
- * `reservedHeight`, scaled with the text, for the rest.
+ * `children`, beside them in landscape. The artwork shrinks or is omitted to
+ * leave `reservedHeight`, scaled with the text, for the rest.
  */
 export function WelcomeLayout({
   title,
@@ -57,12 +59,14 @@ export function WelcomeLayout({
       >
         <View style={[styles.content, isLandscape && styles.sideBySide]}>
           <View style={columnStyle}>
-            <PrintFan
-              left={<MountainScene />}
-              center={<SunsetScene />}
-              right={<LighthouseScene />}
-              style={[styles.artwork, { width: artworkWidth }]}
-            />
+            {freeHeight >= MIN_FREE_HEIGHT && (
+              <PrintFan
+                left={<MountainScene />}
+                center={<SunsetScene />}
+                right={<LighthouseScene />}
+                style={[styles.artwork, { width: artworkWidth }]}
+              />
+            )}
             <View>
               <Text role="heading" variant={titleVariant}>
                 {title}

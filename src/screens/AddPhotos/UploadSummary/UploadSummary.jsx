@@ -2,13 +2,14 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ProgressBar, Text } from '@/components/atoms';
+import { ProgressBar, Text } from '@/components/atoms';
 import { Notice } from '@/components/molecules';
-import { useConfirm } from '@/components/template';
-import { useAlbumsQuery, useCancelUploads } from '@/services';
-import { useIsOffline, usePlatform, useStores } from '@/store';
+import { useAlbumsQuery } from '@/services';
+import { usePlatform, useStores } from '@/store';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useFormatters } from '@/utils/useFormatters';
+import { FailedStatus } from './FailedStatus';
+import { PendingStatus } from './PendingStatus';
 import { useStyles } from './styles';
 
 export const UploadSummary = observer(function UploadSummary() {
@@ -67,79 +68,5 @@ const OverallProgress = observer(function OverallProgress() {
       progress={progress}
       accessibilityLabel={t('overallProgress')}
     />
-  );
-});
-
-const PendingStatus = observer(function PendingStatus() {
-  const { t } = useTranslation('uploads');
-  const styles = useStyles();
-  const { uploadQueue } = useStores();
-  const isOffline = useIsOffline();
-  const confirm = useConfirm();
-  const cancelUploads = useCancelUploads();
-
-  async function cancelPendingItems() {
-    const isConfirmed = await confirm({
-      title: t('cancelAll.title', { count: uploadQueue.pendingCount }),
-      message: t('cancelAll.message'),
-      confirmLabel: t('cancelAll.label'),
-      cancelLabel: t('cancelAll.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      const { queued, uploading } = uploadQueue.itemsByState;
-      await cancelUploads([...uploading, ...queued]);
-    }
-  }
-
-  return (
-    <View style={styles.statusRow}>
-      <Text variant="caption" color="textMuted" style={styles.status}>
-        {t(isOffline ? 'offline' : 'keepOpen')}
-      </Text>
-      <Button
-        variant="link"
-        label={t('cancelAll.label')}
-        onPress={cancelPendingItems}
-      />
-    </View>
-  );
-});
-
-const FailedStatus = observer(function FailedStatus() {
-  const { t } = useTranslation('uploads');
-  const styles = useStyles();
-  const { uploadQueue } = useStores();
-  const cancelUploads = useCancelUploads();
-  const { failed } = uploadQueue.itemsByState;
-  const retryableItems = failed.filter(item => item.canRetry);
-  const status = t('failedCount', { count: failed.length });
-  // Without pending items, UploadSummary announces the result instead.
-  useAnnouncement(uploadQueue.pendingCount > 0 && status);
-
-  // The failed rows follow directly, so only Retry all is worth a second line.
-  if (uploadQueue.pendingCount > 0 && retryableItems.length < 2) {
-    return null;
-  }
-  return (
-    <View style={styles.statusRow}>
-      <Text variant="captionBold" color="danger" style={styles.status}>
-        {status}
-      </Text>
-      {retryableItems.length > 1 && (
-        <Button
-          variant="link"
-          label={t('retryAll')}
-          onPress={() => uploadQueue.retryItems(retryableItems)}
-        />
-      )}
-      {failed.length > 1 && (
-        <Button
-          variant="link"
-          label={t('dismissAll')}
-          onPress={() => cancelUploads(failed)}
-        />
-      )}
-    </View>
   );
 });

@@ -28,6 +28,13 @@ export const useStyles = createStyleHook(
       columnGap: spacing.large,
     },
     status: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.tiny },
+    failedCount: { flexGrow: 1, paddingVertical: spacing.tiny },
+    statusActions: {
+      maxWidth: '100%',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: spacing.large,
+    },
     notice: { marginBottom: spacing.medium },
   }),
 );

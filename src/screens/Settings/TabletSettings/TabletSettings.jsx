@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/components/atoms';
+import { Button, Text } from '@/components/atoms';
 import { FormScrollView } from '@/components/molecules';
 import { SplitView } from '@/components/template';
 import { PasswordForm } from '../../ChangePassword/PasswordForm';
@@ -37,10 +37,10 @@ export function TabletSettings() {
         </Text>
         {isPasswordPage ? (
           <PasswordForm onSuccess={() => setPage('ServerInfo')}>
-            {({ fields, submitButton }) => (
+            {({ fields, submitProps }) => (
               <>
                 {fields}
-                {submitButton}
+                <Button {...submitProps} />
               </>
             )}
           </PasswordForm>
