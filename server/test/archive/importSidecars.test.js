@@ -229,7 +229,7 @@ test('reads back every XMP sidecar that an export writes', async () => {
   await fc.assert(
     fc.asyncProperty(metadataArbitrary, async metadata => {
       await writeFile(filePath, formatXmpSidecar(metadata));
-      assert.deepEqual(await readXmpSidecar(server.context.config, filePath), {
+      assert.deepEqual(await readXmpSidecar(server.context, filePath), {
         ...metadata,
       });
     }),

@@ -9,7 +9,7 @@ import { readXmpSidecar } from './xmpSidecar.js';
 
 /** Returns the XMP sidecar's metadata, completed by `file.fallback`. */
 async function readFallback(
-  { config, skip },
+  { context, config, skip },
   directory,
   { xmpName, fallback },
 ) {
@@ -19,7 +19,7 @@ async function readFallback(
   const xmpPath = path.join(directory, xmpName);
   try {
     await access(xmpPath, constants.R_OK);
-    const xmp = await readXmpSidecar(config, xmpPath);
+    const xmp = await readXmpSidecar(context, xmpPath);
     return {
       ...fallback,
       ...(xmp.lat !== null && { lat: xmp.lat, lon: xmp.lon }),
@@ -70,7 +70,7 @@ async function previewFile({ db, user, previewedChecksums }, directory, file) {
  * ingestFile; `xmpName`; Takeout's `isTrashed` and `isLocked`; `isInAlbum`.
  */
 export async function importFile(run, directory, file) {
-  const { config, report, signal, skip } = run;
+  const { config, report, skip } = run;
   const filePath = path.join(directory, file.name);
   if (file.isTrashed) {
     skip(filePath, 'In the trash of Google Photos');
@@ -86,10 +86,7 @@ export async function importFile(run, directory, file) {
     report[isDuplicate ? 'duplicateCount' : 'addedCount'] += 1;
     return file.isLocked ? null : { name: file.name, photoId };
   } catch (error) {
-    // Ctrl-C also ends the decoders, whose files are not damaged.
-    if (!signal.aborted) {
-      skip(filePath, getSkipReason(error, config));
-    }
+    skip(filePath, getSkipReason(error, config));
     return null;
   }
 }

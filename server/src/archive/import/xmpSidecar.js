@@ -1,6 +1,5 @@
 import { ApiError } from '../../http/ApiError.js';
 import { parseMetadata } from '../../media/metadata/parseMetadata.js';
-import { readTags } from '../../media/metadata/readTags.js';
 import { copyFile, withTemporaryPath } from '../../media/storage.js';
 import { assertFileSize } from '../files.js';
 
@@ -8,12 +7,12 @@ import { assertFileSize } from '../files.js';
 const MAX_XMP_BYTES = 20_000_000;
 
 /** Returns the `{ takenAt, lat, lon, people }` of an XMP file. */
-export async function readXmpSidecar(config, filePath) {
+export async function readXmpSidecar({ config, mediaProcess }, filePath) {
   await assertFileSize(filePath, MAX_XMP_BYTES);
   // exiftool reads a copy, whose path has no user-chosen character.
   const tags = await withTemporaryPath(config, async copyPath => {
     await copyFile(filePath, copyPath);
-    return readTags(copyPath, 'application/rdf+xml');
+    return mediaProcess.runTask('readTags', [copyPath, 'application/rdf+xml']);
   });
   const isMalformed = /format error/.test(tags['ExifTool:Warning']);
   if (tags['File:FileType'] !== 'XMP' || isMalformed) {
