@@ -7,11 +7,19 @@ import { useAlbumQuery } from '@/services';
 import { AlbumEditor } from './AlbumEditor/AlbumEditor';
 import { useStyles } from './styles';
 
-const SKELETON_FIELDS = ['name', 'place', 'dates', 'audience'];
+function FieldSkeletons({ count }) {
+  const styles = useStyles();
+
+  return Array.from({ length: count }, (_, index) => (
+    <View key={index} style={styles.skeletonField}>
+      <Skeleton style={styles.skeletonLabel} />
+      <Skeleton style={styles.skeletonInput} />
+    </View>
+  ));
+}
 
 export function AlbumFormScreen({ navigation, route }) {
   const { t } = useTranslation('albumForm');
-  const styles = useStyles();
   const albumId = route.params?.albumId;
   const albumQuery = useAlbumQuery(albumId);
 
@@ -39,12 +47,8 @@ export function AlbumFormScreen({ navigation, route }) {
   return (
     <Screen header={header} isScrollable hasColumns>
       <Columns
-        left={SKELETON_FIELDS.map(field => (
-          <View key={field} style={styles.skeletonField}>
-            <Skeleton style={styles.skeletonLabel} />
-            <Skeleton style={styles.skeletonInput} />
-          </View>
-        ))}
+        left={<FieldSkeletons count={4} />}
+        right={<FieldSkeletons count={2} />}
       />
     </Screen>
   );

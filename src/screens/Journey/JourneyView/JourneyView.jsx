@@ -52,6 +52,7 @@ export function JourneyView({ album }) {
           styles.fill,
           mapInset > 0 && [styles.bottomEdge, { marginBottom: mapInset }],
           insets.left > 0 && styles.leftEdge,
+          insets.right > 0 && !hasItinerary && styles.rightEdge,
         ]}
       >
         <View

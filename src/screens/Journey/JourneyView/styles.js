@@ -5,6 +5,10 @@ export const useStyles = createStyleHook(({ colors, borderWidths }) => ({
   sideBySide: { flexDirection: 'row' },
   // An edge of the map that borders a safe-area inset gets a border.
   leftEdge: { borderLeftWidth: borderWidths.heavy, borderColor: colors.border },
+  rightEdge: {
+    borderRightWidth: borderWidths.heavy,
+    borderColor: colors.border,
+  },
   bottomEdge: {
     borderBottomWidth: borderWidths.heavy,
     borderColor: colors.border,
