@@ -92,8 +92,10 @@ export const scenarios = [
       await capture(page, 'viewer-info');
 
       await getButton(page, t('viewer:cover.make')).tap();
-      await page.getByText(t('viewer:cover.saved')).waitFor();
+      const toast = page.getByText(t('viewer:cover.saved'));
+      await toast.waitFor();
       await capture(page, 'viewer-toast');
+      await toast.waitFor({ state: 'detached' });
 
       await getButton(page, t('viewer:date.edit')).tap();
       await capture(page, 'viewer-date-editor');

@@ -39,7 +39,7 @@ export function SuggestionChip({ albumId, hasStops, onChange }) {
 
   return (
     <Chip
-      isActive
+      isHatched
       icon={Route}
       label={t('suggestion.label')}
       isDisabled={isOffline || suggestionQuery.isFetching}
