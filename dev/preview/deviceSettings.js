@@ -5,12 +5,8 @@ const DEFAULT_SETTINGS = {
   hasLibraryGrid: false,
   isAirplaneMode: false,
   isLocationWithheld: false,
-  // The album of the notification that launched the app.
-  initialAlbumId: null,
   // Current state by permission name. A missing name has not been requested.
   permissions: {},
-  // The user's answer to the system prompt by name. The default is 'granted'.
-  permissionAnswers: {},
   // The file name extensions that the device's photo library refuses.
   unsupportedExtensions: [],
 };

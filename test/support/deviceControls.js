@@ -9,9 +9,7 @@ export function createDeviceControls(page, serverUrl) {
 
   return {
     getDeviceState: () => callDevice('getState'),
-    pressNotification: albumId => callDevice('pressNotification', albumId),
     runBackgroundFetch: () => callDevice('runBackgroundFetch'),
-    setAppState: appState => callDevice('setAppState', appState),
     updateDeviceSettings: changes => callDevice('updateSettings', changes),
 
     /** Cuts off only `serverUrl`, so the app can still restart. */

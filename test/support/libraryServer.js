@@ -37,7 +37,6 @@ export async function startLibraryServer({
   const proxy = hasPathPrefix ? await startPrefixProxy() : null;
   proxy?.setTarget(directUrl);
   const baseUrl = proxy?.baseUrl ?? directUrl;
-  const requests = [];
   const { app, context, faults, close } = await startDevServer(
     createLibraryConfig(library, {
       HOST: '127.0.0.1',
@@ -45,12 +44,6 @@ export async function startLibraryServer({
       PUBLIC_URL: baseUrl,
     }),
   );
-  app.server.prependListener('request', ({ method, url }) => {
-    // Only the preview sends CORS preflight requests.
-    if (method !== 'OPTIONS') {
-      requests.push({ method, url });
-    }
-  });
   const provider = hasSso ? await startSso(context) : null;
   const users = libraryName === 'new' ? {} : await getUsers(context.db);
 
@@ -79,7 +72,6 @@ export async function startLibraryServer({
     context,
     faults,
     provider,
-    requests,
     signIn,
     users,
 

@@ -1,4 +1,3 @@
-import { getSettings } from '../deviceSettings';
 import { deviceState } from '../deviceState';
 
 const pressListeners = new Set();
@@ -25,5 +24,5 @@ export const notifications = {
     return () => pressListeners.delete(listener);
   },
 
-  getInitialAlbumId: async () => getSettings().initialAlbumId,
+  getInitialAlbumId: async () => null,
 };

@@ -11,10 +11,8 @@ export const permissions = {
 
   async request(name) {
     if (getPermissionState(name) === 'denied') {
-      const settings = getSettings();
-      const answer = settings.permissionAnswers[name] ?? 'granted';
       updateSettings({
-        permissions: { ...settings.permissions, [name]: answer },
+        permissions: { ...getSettings().permissions, [name]: 'granted' },
       });
     }
     return getPermissionState(name);

@@ -62,7 +62,6 @@ export function DatePicker({ value, minimumDate, maximumDate, onChange }) {
         role="button"
         aria-label={formatDate(date, { dateStyle: 'long' })}
         disabled={isDisabled}
-        testID={`day-${date.toLocaleDateString('sv')}`}
         style={[
           styles.cell,
           isSelected && styles.selectedCell,
