@@ -1,5 +1,6 @@
 -- Two summaries of photos, so that a search need not read the whole table.
--- Triggers update both in the transaction that changes a photo.
+-- Triggers update both in the transaction that changes a photo, which holds the
+-- lock of lock_library.
 
 -- The exact number of photos for each combination of audience and filter
 -- values. The columns have the names of those of photos, so one condition
@@ -21,18 +22,23 @@ CREATE TABLE photo_counts (
   size_bytes bigint NOT NULL
 );
 
--- sign is 1 to add changed_photos to the counts, or -1 to subtract them.
-CREATE FUNCTION update_photo_counts(changed_photos photos[], sign integer)
+-- Either array may be null. An updated photo is in both, and writes no row
+-- unless a counted value changed.
+CREATE FUNCTION update_photo_counts(added photos[], removed photos[])
 RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
   empty_key_hashes bytea[];
 BEGIN
-  WITH differences AS (
+  WITH changes AS (
+    SELECT *, 1 AS sign FROM unnest(added)
+    UNION ALL
+    SELECT *, -1 FROM unnest(removed)
+  ), differences AS (
     SELECT uploader_id, is_visible_to_everyone, viewer_ids,
       array_remove(ARRAY[person], NULL) AS people,
       date_trunc('year', taken_at) AS taken_at, place_name, camera,
-      sign * count(*) AS photo_count, sign * sum(size_bytes) AS size_bytes
-    FROM unnest(changed_photos), unnest(people || NULL::text) AS person
+      sum(sign) AS photo_count, sum(sign * size_bytes) AS size_bytes
+    FROM changes, unnest(people || NULL::text) AS person
     GROUP BY uploader_id, is_visible_to_everyone, viewer_ids, person,
       date_trunc('year', taken_at), place_name, camera
   ), updated AS (
@@ -41,7 +47,7 @@ BEGIN
       uploader_id, is_visible_to_everyone, viewer_ids, people, taken_at,
       place_name, camera
     )::text, 'UTF8')), *
-    FROM differences
+    FROM differences WHERE (photo_count, size_bytes) <> (0, 0)
     ON CONFLICT (key_hash) DO UPDATE
     SET photo_count = photo_counts.photo_count + excluded.photo_count,
       size_bytes = photo_counts.size_bytes + excluded.size_bytes
@@ -50,77 +56,113 @@ BEGIN
   SELECT array_agg(key_hash) INTO empty_key_hashes
   FROM updated WHERE photo_count = 0;
 
-  DELETE FROM photo_counts WHERE key_hash = ANY (empty_key_hashes);
+  IF empty_key_hashes IS NOT NULL THEN
+    DELETE FROM photo_counts WHERE key_hash = ANY (empty_key_hashes);
+  END IF;
 END $$;
 
--- The union of the searchable values of each day's photos. No index of photos
+CREATE FUNCTION count_changed_photos() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  added photos[];
+  removed photos[];
+BEGIN
+  IF TG_OP <> 'DELETE' THEN
+    added := ARRAY(SELECT new_rows::photos FROM new_rows);
+  END IF;
+  IF TG_OP <> 'INSERT' THEN
+    removed := ARRAY(SELECT old_rows::photos FROM old_rows);
+  END IF;
+  PERFORM update_photo_counts(added, removed);
+  RETURN NULL;
+END $$;
+
+-- Statement triggers, so that a change of an album's audience writes each count
+-- once. A trigger with transition tables can name only one event.
+CREATE TRIGGER count_after_insert AFTER INSERT ON photos
+  REFERENCING NEW TABLE AS new_rows
+  EXECUTE FUNCTION count_changed_photos();
+CREATE TRIGGER count_after_update AFTER UPDATE ON photos
+  REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows
+  EXECUTE FUNCTION count_changed_photos();
+CREATE TRIGGER count_after_delete AFTER DELETE ON photos
+  REFERENCING OLD TABLE AS old_rows
+  EXECUTE FUNCTION count_changed_photos();
+
+-- A superset of the searchable values of each day's photos. No index of photos
 -- holds the matches of a word or a person in time order, so a page of results
--- uses this table to skip the days that have none.
+-- uses this table to skip the days that have none. A value stays until its day
+-- is empty, because removing it would require reading all of the day's photos.
 CREATE TABLE photo_days (
   day date PRIMARY KEY,
-  search_words tsvector NOT NULL,
+  -- Null stands for every word, once the day's words exceed 100 kB: a tsvector
+  -- cannot exceed 1 MB.
+  search_words tsvector,
   album_ids uuid[] NOT NULL,
   people text[] COLLATE "C" NOT NULL,
   place_names text[] COLLATE "C" NOT NULL,
   cameras text[] COLLATE "C" NOT NULL
 );
 
-CREATE FUNCTION refresh_photo_day(target_day date) RETURNS void
-LANGUAGE plpgsql AS $$
+CREATE FUNCTION merge_arrays(anyarray, anyarray) RETURNS anyarray
+LANGUAGE plpgsql IMMUTABLE AS $$
 BEGIN
-  DELETE FROM photo_days WHERE day = target_day;
-
-  WITH day_photos AS (
-    SELECT search_words, album_ids, people, place_name, camera FROM photos
-    WHERE taken_at >= target_day AND taken_at < target_day + 1
-  )
-  INSERT INTO photo_days
-  SELECT target_day,
-    array_to_tsvector(ARRAY(
-      SELECT DISTINCT unnest(tsvector_to_array(search_words)) FROM day_photos
-    )),
-    ARRAY(SELECT DISTINCT unnest(album_ids) FROM day_photos),
-    ARRAY(SELECT DISTINCT unnest(people) FROM day_photos),
-    ARRAY(SELECT DISTINCT place_name FROM day_photos),
-    ARRAY(SELECT DISTINCT camera FROM day_photos)
-  WHERE EXISTS (SELECT FROM day_photos);
+  RETURN ARRAY(SELECT DISTINCT unnest($1 || $2));
 END $$;
 
-CREATE FUNCTION handle_photos_change() RETURNS trigger LANGUAGE plpgsql AS $$
-DECLARE
-  old_photos photos[];
-  new_photos photos[];
+CREATE FUNCTION merge_into_photo_day(photo photos) RETURNS void
+LANGUAGE plpgsql AS $$
 BEGIN
-  IF TG_OP <> 'DELETE' THEN
-    new_photos := ARRAY(SELECT new_rows::photos FROM new_rows);
-    PERFORM update_photo_counts(new_photos, 1);
-  END IF;
-  IF TG_OP <> 'INSERT' THEN
-    old_photos := ARRAY(SELECT old_rows::photos FROM old_rows);
-    PERFORM update_photo_counts(old_photos, -1);
-  END IF;
+  INSERT INTO photo_days AS stored
+  VALUES (
+    photo.taken_at::date, photo.search_words, photo.album_ids, photo.people,
+    array_remove(ARRAY[photo.place_name], NULL),
+    array_remove(ARRAY[photo.camera], NULL)
+  )
+  ON CONFLICT (day) DO UPDATE
+  SET search_words = CASE WHEN octet_length(stored.search_words::text) <= 100000
+      THEN stored.search_words || excluded.search_words END,
+    album_ids = merge_arrays(stored.album_ids, excluded.album_ids),
+    people = merge_arrays(stored.people, excluded.people),
+    place_names = merge_arrays(stored.place_names, excluded.place_names),
+    cameras = merge_arrays(stored.cameras, excluded.cameras)
+  -- Most photos add no value to their day, and then write no row.
+  WHERE NOT (
+    stored.search_words = stored.search_words || excluded.search_words
+    AND stored.album_ids @> excluded.album_ids
+    AND stored.people @> excluded.people
+    AND stored.place_names @> excluded.place_names
+    AND stored.cameras @> excluded.cameras
+  );
+END $$;
 
-  -- A group of two is one photo whose searchable values did not change.
-  PERFORM refresh_photo_day(day)
-  FROM (
-    SELECT taken_at::date AS day FROM unnest(old_photos || new_photos)
-    WHERE taken_at IS NOT NULL
-    GROUP BY id, day, search_words, album_ids, people, place_name, camera
-    HAVING count(*) = 1
-  ) AS changes
-  GROUP BY day;
+CREATE FUNCTION update_photo_days() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  -- OLD is null for an insert, and NEW for a delete.
+  old_day date := OLD.taken_at;
+  new_day date := NEW.taken_at;
+BEGIN
+  IF new_day IS NOT NULL THEN
+    PERFORM merge_into_photo_day(NEW);
+  END IF;
+  IF old_day IS NOT NULL AND old_day IS DISTINCT FROM new_day THEN
+    DELETE FROM photo_days WHERE day = old_day AND NOT EXISTS (
+      SELECT FROM photos WHERE taken_at >= old_day AND taken_at < old_day + 1
+    );
+  END IF;
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER summarize_after_insert AFTER INSERT ON photos
-  REFERENCING NEW TABLE AS new_rows
-  EXECUTE FUNCTION handle_photos_change();
-CREATE TRIGGER summarize_after_update AFTER UPDATE ON photos
-  REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows
-  EXECUTE FUNCTION handle_photos_change();
-CREATE TRIGGER summarize_after_delete AFTER DELETE ON photos
-  REFERENCING OLD TABLE AS old_rows
-  EXECUTE FUNCTION handle_photos_change();
+CREATE TRIGGER update_days_after_insert_or_delete
+  AFTER INSERT OR DELETE ON photos FOR EACH ROW
+  EXECUTE FUNCTION update_photo_days();
+CREATE TRIGGER update_days_after_update AFTER UPDATE ON photos FOR EACH ROW
+  WHEN (
+    (OLD.taken_at, OLD.search_words, OLD.album_ids, OLD.people, OLD.place_name,
+      OLD.camera) IS DISTINCT FROM
+    (NEW.taken_at, NEW.search_words, NEW.album_ids, NEW.people, NEW.place_name,
+      NEW.camera)
+  )
+  EXECUTE FUNCTION update_photo_days();
 
 -- Counts come from photo_counts, so these indexes need no audience columns.
 DROP INDEX photos_taken_at_id_is_visible_to_everyone_uploader_id_viewe_idx,
@@ -135,9 +177,11 @@ CREATE INDEX photos_undated_idx ON photos
   USING gin (search_words, album_ids, people) WHERE taken_at IS NULL;
 CREATE INDEX ON albums USING gin (search_words);
 
--- Summarizes the existing photos. One call for each day keeps the arrays small.
-SELECT update_photo_counts(array_agg(photos), 1),
-  refresh_photo_day(taken_at::date)
-FROM photos GROUP BY taken_at::date;
+-- Summarizes the existing photos. One call for each month keeps the arrays
+-- small, and count() returns one row in place of one for each photo.
+SELECT update_photo_counts(array_agg(photos), NULL)
+FROM photos GROUP BY date_trunc('month', taken_at);
+SELECT count(merge_into_photo_day(photos)) FROM photos
+WHERE taken_at IS NOT NULL;
 
 CREATE INDEX ON photo_counts USING gin (people);

@@ -1,8 +1,8 @@
 import { albumSchema } from '@homeroll/common/schemas/album';
-import { splitSearchWords } from '@homeroll/common/searchText';
 import { v7 as createUuid } from 'uuid';
 import { buildJourneyRows, replaceJourney } from '../geo/journeys.js';
 import { ApiError, parseInput } from '../http/ApiError.js';
+import { splitLexemes } from '../search/searchWords.js';
 
 const EDITABLE_COLUMNS = `title, search_words, audience, member_ids, place_name,
   place_lat, place_lon, custom_start_date, custom_end_date`;
@@ -14,7 +14,7 @@ function getEditableValues(fields) {
   const { title, audience = 'private', memberIds = [] } = fields;
   return [
     title,
-    splitSearchWords(title),
+    splitLexemes(title),
     audience,
     audience === 'members' ? memberIds : [],
     fields.placeName ?? '',

@@ -25,30 +25,17 @@ function decodeCursor(cursor) {
   return { id: data[0], takenAt: data[1] };
 }
 
-// The cursor's takenAt and id are the two parameters after `query.values`.
-function buildAfterCursorSql(query) {
-  const { takenAtColumn, idColumn, values, isNewestFirst, datedQuery } = query;
-  const operator = isNewestFirst ? '<' : '>';
-  const takenAtSql = `$${values.length + 1}::timestamp`;
-  const idSql = `$${values.length + 2}`;
-  const positionSql = `(${takenAtColumn}, ${idColumn}) ${operator} (${takenAtSql}, ${idSql})`;
-  return datedQuery
-    ? `${positionSql} AND ${datedQuery.dayColumn} ${operator}= ${takenAtSql}::date`
-    : positionSql;
-}
-
-async function listDatedRows(db, query, { after, limit }) {
-  const { takenAtColumn, idColumn, isNewestFirst } = query;
-  const { selectSql, dayColumn } = query.datedQuery ?? query;
+async function listDatedRowsByIndex(db, query, { after, limit }) {
+  const { selectSql, takenAtColumn, idColumn, isNewestFirst } = query;
+  const [operator, direction] = isNewestFirst ? ['<', 'DESC'] : ['>', 'ASC'];
   const values = [...query.values, ...(after ? [after.takenAt, after.id] : [])];
-  const orderSql = [dayColumn, takenAtColumn, idColumn]
-    .filter(Boolean)
-    .map(column => `${column} ${isNewestFirst ? 'DESC' : 'ASC'}`)
-    .join(', ');
+  const positionSql = after
+    ? `(${takenAtColumn}, ${idColumn}) ${operator} ($${values.length - 1}, $${values.length})`
+    : `${takenAtColumn} IS NOT NULL`;
   const { rows } = await db.query(
-    `${selectSql}
-       AND ${after ? buildAfterCursorSql(query) : `${takenAtColumn} IS NOT NULL`}
-     ORDER BY ${orderSql} LIMIT $${values.length + 1}`,
+    `${selectSql} AND ${positionSql}
+     ORDER BY ${takenAtColumn} ${direction}, ${idColumn} ${direction}
+     LIMIT $${values.length + 1}`,
     [...values, limit],
   );
   return rows;
@@ -70,12 +57,12 @@ async function listUndatedRows(db, query, { after, limit }) {
  * time, followed by undated photos in upload order.
  *
  * `query` is `{ selectSql, values, takenAtColumn, idColumn, isNewestFirst,
- * datedQuery? }`. `selectSql` must end in a WHERE clause and select `id` and
+ * listDatedRows? }`. `selectSql` must end in a WHERE clause and select `id` and
  * `taken_at`. `takenAtColumn` and `idColumn` name the indexed columns to sort
- * by. `datedQuery` is `{ selectSql, dayColumn }`: another way to select the
- * dated photos, from an index on `dayColumn`, the date of `takenAtColumn`.
+ * by. `listDatedRows` replaces listDatedRowsByIndex, and takes its arguments.
  */
 export async function queryPhotoPage(db, query, { cursor, limit }) {
+  const { listDatedRows = listDatedRowsByIndex } = query;
   const after = cursor ? decodeCursor(cursor) : null;
   const isAfterUndatedPhoto = after?.takenAt === '';
   // The extra row shows whether another page follows.

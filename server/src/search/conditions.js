@@ -1,9 +1,9 @@
-import { splitSearchWords } from '@homeroll/common/searchText';
 import {
   buildAlbumVisibilitySql,
   buildNoVisibleAlbumSql,
   buildPhotoVisibilitySql,
 } from '../albums/visibility.js';
+import { splitLexemes } from './searchWords.js';
 
 const MAX_ALBUMS_FOR_INDEX_MATCH = 50;
 
@@ -13,7 +13,7 @@ const MAX_ALBUMS_FOR_INDEX_MATCH = 50;
  */
 async function resolveSearchTerms(db, userId, text = '') {
   // The words hold only letters and digits, so none ends its tsquery quotes.
-  const prefixQueries = splitSearchWords(text).map(word => `'${word}':*`);
+  const prefixQueries = splitLexemes(text).map(word => `'${word}':*`);
   if (prefixQueries.length === 0) {
     return [];
   }
@@ -79,7 +79,8 @@ export function buildSearchCondition({ userId, filters, terms }) {
 
   addCondition(buildPhotoVisibilitySql('$1'), 'true');
   for (const term of terms) {
-    addCondition(buildTermSql(term, addValue));
+    const termSql = buildTermSql(term, addValue);
+    addCondition(termSql, `(${termSql} OR search_words IS NULL)`);
   }
   if (q && terms.length === 0) {
     addCondition('false');

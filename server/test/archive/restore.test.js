@@ -83,6 +83,17 @@ test('backup then restore gives the same checksums', async () => {
   });
 });
 
+test('counts and finds a restored photo by a name added afterwards', async t => {
+  const url = `/photos/${photo.id}`;
+  await restoredOwner.patch(url, { addPeople: ['Leo'] });
+  t.after(() => restoredOwner.patch(url, { people: ['Zoë'] }));
+
+  const response = await restoredOwner.get('/search?person=Leo');
+
+  const { photos, totalCount } = response.json();
+  assert.deepEqual([photos.map(({ id }) => id), totalCount], [[photo.id], 1]);
+});
+
 test('pairs the restored database with its DATA_DIR', async () => {
   await assert.doesNotReject(verifyDataDirectory(restoredContext));
 });

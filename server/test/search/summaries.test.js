@@ -2,6 +2,10 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, test } from 'node:test';
 import {
+  MAX_PEOPLE_PER_PHOTO,
+  MAX_PLACE_NAME_LENGTH,
+} from '@homeroll/common/limits';
+import {
   createTestAlbum,
   insertTestPhoto,
   listAllPhotoIds,
@@ -13,6 +17,9 @@ const PHOTO_FIELDS = {
   placeName: 'Lisbon',
   people: ['Mum'],
 };
+
+// NFKD expands this character to 6 letters of 3 bytes each.
+const LONG_FOLDING_CHARACTER = '㌖';
 
 const server = await createTestServer();
 after(() => server.close());
@@ -101,6 +108,42 @@ describe('results', () => {
     assert.deepEqual(await listMatchIds({ person: 'Mum' }), [photoId]);
   });
 
+  test("include a photo after its day's other photo is deleted", async () => {
+    const otherId = await insertTestPhoto(db, owner, PHOTO_FIELDS);
+    await owner.delete(`/photos/${otherId}`);
+    assert.deepEqual(await listMatchIds({ person: 'Mum' }), [photoId]);
+  });
+
+  test('exclude a photo whose name was removed', async () => {
+    await owner.patch(`/photos/${photoId}`, { people: [] });
+    assert.deepEqual(await listMatchIds({ q: 'mum' }), []);
+  });
+
+  test('include a photo by a word that folds to over 2,046 bytes', async () => {
+    const placeName = LONG_FOLDING_CHARACTER.repeat(MAX_PLACE_NAME_LENGTH);
+    const fields = { albumId, ...PHOTO_FIELDS, placeName };
+    const id = await insertTestPhoto(db, owner, fields);
+    assert.deepEqual(await listMatchIds({ q: placeName }), [id]);
+  });
+
+  test('include a photo of a day with over 1 MB of words', async () => {
+    const suffix = LONG_FOLDING_CHARACTER.repeat(17);
+    for (let photoIndex = 0; photoIndex < 40; photoIndex++) {
+      const people = Array.from(
+        { length: MAX_PEOPLE_PER_PHOTO },
+        (_, index) => `${photoIndex}x${index}${suffix}`,
+      );
+      await insertTestPhoto(db, owner, { ...PHOTO_FIELDS, people });
+    }
+    await owner.patch(`/photos/${photoId}`, { addPeople: ['Dad'] });
+    assert.deepEqual(await listMatchIds({ q: 'dad' }), [photoId]);
+  });
+
+  test('continue among photos with the same capture time', async () => {
+    const id = await insertTestPhoto(db, owner, { albumId, ...PHOTO_FIELDS });
+    assert.deepEqual(await listMatchIds({ q: 'mum', limit: 1 }), [id, photoId]);
+  });
+
   test('continue within a day and across midnight', async () => {
     const insertPhotoAt = takenAt =>
       insertTestPhoto(db, owner, { albumId, ...PHOTO_FIELDS, takenAt });
@@ -114,7 +157,7 @@ describe('results', () => {
   });
 });
 
-test('a deleted photo leaves no place or name in the summaries', async () => {
+test('deleting the last photo leaves no row in the summaries', async () => {
   await owner.delete(`/photos/${photoId}`);
   const { rowCount } = await db.query(
     'SELECT FROM photo_counts UNION ALL SELECT FROM photo_days',
