@@ -11,9 +11,10 @@ export function normalizeFilters({ q, ...otherFilters }) {
   );
 }
 
-export function useFacetsQuery(filters) {
+/** `data` has the key `facet`: 'places', 'years', 'cameras' or 'people'. */
+export function useFacetsQuery(filters, facet) {
   const api = useApi();
-  const searchParams = normalizeFilters(filters);
+  const searchParams = normalizeFilters({ ...filters, facet });
   return useQuery({
     queryKey: queryKeys.facets(searchParams),
     queryFn: ({ signal }) =>

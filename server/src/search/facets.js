@@ -27,6 +27,8 @@ const FACETS = {
   },
 };
 
+export const FACET_NAMES = Object.keys(FACETS);
+
 /** Returns an object with `await listValues(facet)` under each facet's name. */
 export async function mapFacets(facetNames, listValues) {
   const entries = await Promise.all(
@@ -35,10 +37,11 @@ export async function mapFacets(facetNames, listValues) {
   return Object.fromEntries(entries);
 }
 
-/** Returns `{ places, years, cameras, people }`. */
-export async function getSearchFacets(db, userId, filters) {
+/** Returns `{ places, years, cameras, people }`, or only the key `query.facet`. */
+export async function getSearchFacets(db, userId, query) {
+  const { facet: facetName, ...filters } = query;
   const search = await resolveSearch(db, userId, filters);
-  return mapFacets(Object.keys(FACETS), facet => {
+  return mapFacets(facetName ? [facetName] : FACET_NAMES, facet => {
     // A facet ignores its own filter, so that it still lists the alternatives
     // to the chosen value.
     const otherFilters = { ...filters, [facet.filterName]: undefined };

@@ -5,7 +5,7 @@ import {
   coverResponseSchema,
   photoPageResponseSchema,
 } from '../http/responseSchemas.js';
-import { getSearchFacets } from './facets.js';
+import { FACET_NAMES, getSearchFacets } from './facets.js';
 import { searchPhotos } from './searchPhotos.js';
 import { getSearchSuggestions } from './suggestions.js';
 
@@ -27,12 +27,21 @@ function createFacetSchema(valueSchema, extraFields) {
   );
 }
 
-const facetsResponseSchema = z.object({
-  places: createFacetSchema(z.string()),
-  years: createFacetSchema(z.int()),
-  cameras: createFacetSchema(z.string()),
-  people: createFacetSchema(z.string()),
+const facetsQuerySchema = searchFiltersSchema.extend({
+  facet: z
+    .enum(FACET_NAMES)
+    .optional()
+    .describe('The one list to return. Without it, the response has all four'),
 });
+
+const facetsResponseSchema = z
+  .object({
+    places: createFacetSchema(z.string()),
+    years: createFacetSchema(z.int()),
+    cameras: createFacetSchema(z.string()),
+    people: createFacetSchema(z.string()),
+  })
+  .partial();
 
 const suggestionsResponseSchema = z.object({
   people: createFacetSchema(z.string(), { cover: coverResponseSchema }),
@@ -60,7 +69,7 @@ export default async function searchRoutes(app, { context }) {
     {
       schema: {
         summary: 'Count the matching photos by place, year, camera and person',
-        querystring: searchFiltersSchema,
+        querystring: facetsQuerySchema,
         response: { 200: facetsResponseSchema },
       },
     },

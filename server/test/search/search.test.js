@@ -229,6 +229,12 @@ describe('facets', () => {
     ]);
   });
 
+  test('are limited to the requested one', async () => {
+    assert.deepEqual(await getFacets(member, { q: 'leo', facet: 'years' }), {
+      years: [{ value: 2023, photoCount: 1 }],
+    });
+  });
+
   test('ignore their own filter', async () => {
     const { places } = await getFacets(member, { place: 'Lisbon' });
     assert.deepEqual(
