@@ -29,6 +29,7 @@ export function EndDateField({ value, onChange, error }) {
               label={t(`presets.${name}`)}
               isActive={countDaysUntil(date, value) === 0}
               onPress={() => onChange(date)}
+              style={styles.action}
             />
           );
         })}

@@ -17,6 +17,7 @@ export function Chip({
   isHatched = isActive,
   isDisabled = false,
   accessibilityLabel = label,
+  style,
 }) {
   const styles = useStyles();
   const gap = useTheme().spacing.tiny * useWindowLayout().fontScale;
@@ -29,7 +30,7 @@ export function Chip({
       accessibilityState={{ selected: isActive }}
       disabled={isDisabled}
       onPress={onPress}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, style]}
     >
       {({ pressed }) => (
         <View
