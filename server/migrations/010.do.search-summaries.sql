@@ -94,8 +94,8 @@ CREATE TRIGGER count_after_delete AFTER DELETE ON photos
 -- is empty, because removing it would require reading all of the day's photos.
 CREATE TABLE photo_days (
   day date PRIMARY KEY,
-  -- Null stands for every word, once the day's words exceed 100 kB: a tsvector
-  -- cannot exceed 1 MB.
+  -- Null stands for every word, once the day has over 2,000: a tsvector cannot
+  -- exceed 1 MB.
   search_words tsvector,
   album_ids uuid[] NOT NULL,
   people text[] COLLATE "C" NOT NULL,
@@ -104,10 +104,9 @@ CREATE TABLE photo_days (
 );
 
 CREATE FUNCTION merge_arrays(anyarray, anyarray) RETURNS anyarray
-LANGUAGE plpgsql IMMUTABLE AS $$
-BEGIN
-  RETURN ARRAY(SELECT DISTINCT unnest($1 || $2));
-END $$;
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT ARRAY(SELECT DISTINCT unnest($1 || $2));
+$$;
 
 CREATE FUNCTION merge_into_photo_day(photo photos) RETURNS void
 LANGUAGE plpgsql AS $$
@@ -119,7 +118,7 @@ BEGIN
     array_remove(ARRAY[photo.camera], NULL)
   )
   ON CONFLICT (day) DO UPDATE
-  SET search_words = CASE WHEN octet_length(stored.search_words::text) <= 100000
+  SET search_words = CASE WHEN length(stored.search_words) <= 2000
       THEN stored.search_words || excluded.search_words END,
     album_ids = merge_arrays(stored.album_ids, excluded.album_ids),
     people = merge_arrays(stored.people, excluded.people),
@@ -177,11 +176,22 @@ CREATE INDEX photos_undated_idx ON photos
   USING gin (search_words, album_ids, people) WHERE taken_at IS NULL;
 CREATE INDEX ON albums USING gin (search_words);
 
--- Summarizes the existing photos. One call for each month keeps the arrays
--- small, and count() returns one row in place of one for each photo.
+-- Counts the existing photos. One call for each month keeps the arrays small.
 SELECT update_photo_counts(array_agg(photos), NULL)
 FROM photos GROUP BY date_trunc('month', taken_at);
-SELECT count(merge_into_photo_day(photos)) FROM photos
-WHERE taken_at IS NOT NULL;
-
 CREATE INDEX ON photo_counts USING gin (people);
+
+-- Merging each existing photo would leave the table mostly dead row versions.
+INSERT INTO photo_days
+SELECT taken_at::date,
+  CASE WHEN count(DISTINCT word) <= 2000
+    THEN array_to_tsvector(array_remove(array_agg(DISTINCT word), NULL)) END,
+  array_remove(array_agg(DISTINCT album_id), NULL),
+  array_remove(array_agg(DISTINCT person), NULL),
+  array_remove(array_agg(DISTINCT place_name), NULL),
+  array_remove(array_agg(DISTINCT camera), NULL)
+FROM photos
+LEFT JOIN unnest(tsvector_to_array(search_words), album_ids, people)
+  AS elements (word, album_id, person) ON true
+WHERE taken_at IS NOT NULL
+GROUP BY taken_at::date;
