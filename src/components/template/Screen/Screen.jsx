@@ -29,6 +29,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const sideInsetStyle = useSideInsetStyle();
   const bottomInset = useBottomInset();
+  const widthStyle = hasColumns && hasTwoColumns && styles.wide;
 
   return (
     // Android needs "padding" too: an edge-to-edge window does not resize. The
@@ -51,20 +52,15 @@ export function Screen({
               !footer && { paddingBottom: bottomInset },
             ]}
           >
-            <View
-              style={[
-                styles.column,
-                hasColumns && hasTwoColumns && styles.wide,
-              ]}
-            >
-              {children}
-            </View>
+            <View style={[styles.column, widthStyle]}>{children}</View>
           </FormScrollView>
         ) : (
           <View style={styles.body}>{children}</View>
         )}
         {footer && (
-          <View style={[styles.footer, { marginBottom: bottomInset }]}>
+          <View
+            style={[styles.footer, widthStyle, { marginBottom: bottomInset }]}
+          >
             {footer}
           </View>
         )}
