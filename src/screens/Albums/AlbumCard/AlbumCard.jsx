@@ -17,9 +17,9 @@ export const AlbumCard = observer(function AlbumCard({ album, onPress }) {
   const styles = useStyles();
   const { formatDateRange, formatNumber } = useFormatters();
   const newPhotoCount = useStores().newPhotos.getCount(album.id);
-  const { isLandscape, isTablet } = useWindowLayout();
+  const { isShort } = useWindowLayout();
   // A phone in landscape has the narrowest cards, three to a row.
-  const titleVariant = isLandscape && !isTablet ? 'subheading' : 'heading';
+  const titleVariant = isShort ? 'subheading' : 'heading';
 
   const details = [
     album.placeName,

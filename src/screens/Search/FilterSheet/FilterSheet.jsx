@@ -13,9 +13,10 @@ import { FACET_KEYS } from '../facets';
 export function FilterSheet({ filterName, filters, onChoose, onClose }) {
   const { t } = useTranslation('search');
   const { formatNumber } = useFormatters();
-  const query = useFacetsQuery(filters);
+  const facetKey = FACET_KEYS[filterName];
+  const query = useFacetsQuery(filters, facetKey);
   const [text, setText] = useState('');
-  const facetValues = query.data?.[FACET_KEYS[filterName]];
+  const facetValues = query.data?.[facetKey];
 
   function renderValue({ value, photoCount }) {
     return (
