@@ -10,7 +10,7 @@ import { useTheme, useWindowLayout } from '@/theme';
 import { ARTWORK_SIZE, useStyles } from './styles';
 
 // Fits the artwork beside the longest button label at fontScale 1.
-const MIN_ROW_WIDTH = 360;
+const MIN_ROW_WIDTH = 375;
 
 function Artwork() {
   const { colors } = useTheme();

@@ -66,7 +66,7 @@ export function PhotoDetails({ photo, album, actions, onEditDate, onSearch }) {
           lat={lat}
           lon={lon}
           accessibilityLabel={t('info.map')}
-          style={!placeName && styles.unnamedMap}
+          style={[styles.map, !placeName && styles.unnamedMap]}
         />
       )}
       {camera ? (

@@ -15,6 +15,7 @@ export const useStyles = createStyleHook(
     },
     metadataText: { flex: 1 },
     pressed: { opacity: 0.5 },
+    map: { marginBottom: spacing.tiny },
     unnamedMap: { marginTop: spacing.medium },
     chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.small },
     person: {
