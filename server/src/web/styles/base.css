@@ -168,6 +168,15 @@ a {
   }
 }
 
+/* A phone at a page zoom of 175% or more, which is how iOS Safari enlarges text. */
+@media (max-width: 240px) {
+  :root {
+    --spacing-medium: 6px;
+    --spacing-large: 8px;
+    --spacing-huge: 12px;
+  }
+}
+
 @media (prefers-reduced-motion: reduce) {
   :root {
     --animation-duration: 0ms;

@@ -118,6 +118,8 @@
 
 .field [aria-invalid='true'] {
   border: var(--border-width-heavy) solid var(--color-danger);
+  /* Autofocus then scrolls the error below the field into view too. */
+  scroll-margin-bottom: 6rem;
 }
 
 .field input[aria-invalid='true']:focus-visible {
