@@ -9,7 +9,10 @@ async function openSearch({ openApp, t }) {
 }
 
 async function closeFilter(page, t) {
-  const closeButton = page.getByRole('button', { name: t('common:close') });
+  const closeButton = page.getByRole('button', {
+    name: t('common:close'),
+    includeHidden: true,
+  });
   await closeButton.tap();
   // The sheet holds the keyboard focus until it has animated out.
   await closeButton.waitFor({ state: 'detached' });
