@@ -51,14 +51,12 @@ function waitUntilGroupExits(expectedGroupId) {
   );
 }
 
-it('exits when it has been idle for 5 seconds', async t => {
-  t.mock.timers.enable({ apis: ['setTimeout'] });
-  await mediaProcess.runTask(...TAG_TASK);
+it('exits after its last task once idleTimeoutMs has passed', async () => {
+  const task = new MediaProcess({ idleTimeoutMs: 0 }).runTask(...TAG_TASK);
   const processId = findMediaProcessId();
 
-  t.mock.timers.tick(5000);
+  await task;
 
-  t.mock.timers.reset();
   await waitUntilGroupExits(processId);
 });
 

@@ -2,7 +2,7 @@ import { fork } from 'node:child_process';
 import { deserializeError } from './errorTransfer.js';
 
 const ENTRY_URL = new URL('main.js', import.meta.url);
-const IDLE_TIMEOUT_MS = 5000;
+const DEFAULT_IDLE_TIMEOUT_MS = 5000;
 
 function forkChild() {
   return fork(ENTRY_URL, {
@@ -39,9 +39,14 @@ function killProcessGroup(groupId) {
  */
 export class MediaProcess {
   #child = null;
+  #idleTimeoutMs;
   #idleTimer = null;
   #lastTaskId = 0;
   #callbacksByTaskId = new Map();
+
+  constructor({ idleTimeoutMs = DEFAULT_IDLE_TIMEOUT_MS } = {}) {
+    this.#idleTimeoutMs = idleTimeoutMs;
+  }
 
   /** Starts the child, or postpones its exit, ahead of a task. */
   start() {
@@ -113,7 +118,7 @@ export class MediaProcess {
   #resetIdleTimer() {
     clearTimeout(this.#idleTimer);
     if (this.#child && this.#callbacksByTaskId.size === 0) {
-      this.#idleTimer = setTimeout(() => this.stop(), IDLE_TIMEOUT_MS);
+      this.#idleTimer = setTimeout(() => this.stop(), this.#idleTimeoutMs);
     }
   }
 }
