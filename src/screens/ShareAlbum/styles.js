@@ -6,7 +6,7 @@ export const useStyles = createStyleHook(
     presets: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      columnGap: spacing.tiny,
+      gap: spacing.tiny,
     },
     stackedLinks: { marginTop: spacing.small },
     links: { gap: spacing.medium },
