@@ -18,7 +18,7 @@ import { countPeople, filterChangedPhotos, findKnownName } from './peopleDraft';
 /** Edits the names in `photos`. `onSave` receives a draft: see peopleDraft.js. */
 export function PeopleEditor({ photos, isSaving, onSave, onClose, children }) {
   const { t } = useTranslation('selection');
-  const knownPeople = useFacetsQuery({}).data?.people ?? [];
+  const knownPeople = useFacetsQuery({}, 'people').data?.people ?? [];
   const photoCounts = useMemo(() => countPeople(photos), [photos]);
   const [draft, setDraft] = useState(new Map());
   const [newNames, setNewNames] = useState([]);
