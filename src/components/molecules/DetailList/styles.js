@@ -4,6 +4,6 @@ export const useStyles = createStyleHook(() => ({
   frame: { overflow: 'hidden' },
   list: { flexDirection: 'row', flexWrap: 'wrap' },
   detail: { flexDirection: 'row', maxWidth: '100%' },
-  text: { fontSize: 14 },
+  text: { flexShrink: 0, fontSize: 14 },
   wrappingText: { flexShrink: 1 },
 }));
