@@ -1,11 +1,11 @@
 import { ANIMATION_DURATION_MS } from '@homeroll/common/designTokens';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /**
  * Returns `value`, and keeps returning it with `isExiting` for the duration of
- * an exit animation after it has become falsy. Then it calls `onExited`.
+ * an exit animation after it has become falsy.
  */
-export function usePresence(value, onExited) {
+export function usePresence(value) {
   const [lastValue, setLastValue] = useState(null);
   const isExiting = !value && lastValue !== null;
 
@@ -13,15 +13,14 @@ export function usePresence(value, onExited) {
     setLastValue(value);
   }
 
-  const finishExit = useEffectEvent(() => {
-    setLastValue(null);
-    onExited?.();
-  });
   useEffect(() => {
     if (!isExiting) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => finishExit(), ANIMATION_DURATION_MS);
+    const timeoutId = setTimeout(
+      () => setLastValue(null),
+      ANIMATION_DURATION_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [isExiting]);
 

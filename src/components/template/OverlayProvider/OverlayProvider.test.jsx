@@ -82,6 +82,25 @@ test('a second confirmation declines the open one', async () => {
   expect(await answer).toBe(false);
 });
 
+test('declines an open confirmation when the provider unmounts', async () => {
+  const { answer } = await openConfirmation();
+
+  screen.unmount();
+
+  expect(await answer).toBe(false);
+});
+
+test('a second confirmation keeps the answer of a closing one', async () => {
+  const { answer, confirm } = await openConfirmation();
+  fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+  act(() => {
+    confirm(CONFIRMATION);
+  });
+
+  expect(await answer).toBe(true);
+});
+
 test("presents a confirmation inside an open sheet's modal", async () => {
   await renderWithProviders(<SheetWithConfirmation />);
   const sheetModal = screen.UNSAFE_getByType(Modal);

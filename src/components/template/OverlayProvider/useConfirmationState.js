@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { usePresence } from '@/theme';
 
@@ -10,9 +10,10 @@ import { usePresence } from '@/theme';
 export function useConfirmationState() {
   const [openDialog, setOpenDialog] = useState(null);
   const resolveRef = useRef(null);
-  const { value: dialog, isExiting } = usePresence(openDialog, () =>
-    resolveRef.current(),
-  );
+  const { value: dialog, isExiting } = usePresence(openDialog);
+
+  // The cleanup runs after the commit that removes or replaces `dialog`.
+  useEffect(() => dialog?.resolveAnswer, [dialog]);
 
   const confirm = useCallback(options => {
     Keyboard.dismiss();
@@ -21,9 +22,11 @@ export function useConfirmationState() {
 
     return new Promise(resolve => {
       let answer = null;
-      resolveRef.current = () => resolve(answer ?? false);
+      const resolveAnswer = () => resolve(answer ?? false);
+      resolveRef.current = resolveAnswer;
       setOpenDialog({
         ...options,
+        resolveAnswer,
         onAnswer: isConfirmed => {
           // The back button still works during the exit animation.
           answer ??= isConfirmed;
