@@ -23,6 +23,8 @@ export function SegmentedControl({
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
+      // Otherwise view flattening makes the options siblings of their group.
+      collapsable={false}
       style={[styles.group, style]}
     >
       {options.map((option, index) => {

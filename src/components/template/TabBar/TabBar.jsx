@@ -47,7 +47,8 @@ export function TabBar({ state, navigation, insets }) {
     <View
       style={[styles.bar, sideInsetStyle, { paddingBottom: insets.bottom }]}
     >
-      <View {...TAB_LIST_PROPS} style={styles.tabs}>
+      {/* A role alone does not keep a view from being flattened away. */}
+      <View {...TAB_LIST_PROPS} collapsable={false} style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { icon, labelKey } = TABS_BY_ROUTE_NAME[route.name];
           const isSelected = index === state.index;
