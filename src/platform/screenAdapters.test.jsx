@@ -13,6 +13,7 @@ import { DatePicker as IosDatePicker } from './DatePicker.ios';
 import { keepAwake } from './keepAwake';
 import { localization } from './localization';
 import { splashScreen } from './splashScreen';
+import { VideoFrame as IosVideoFrame } from './VideoFrame.ios';
 import { VideoPlayer } from './VideoPlayer';
 
 jest.mock('@react-native-clipboard/clipboard', () => ({
@@ -103,6 +104,15 @@ describe('video player', () => {
     render(<VideoPlayer source={source} onError={onError} />);
     getLastArgument(Video).onError({ error: { errorCode: '22004' } });
     expect(onError).toHaveBeenCalled();
+  });
+});
+
+test('keeps a video frame on iOS paused, silent and off AirPlay', () => {
+  render(<IosVideoFrame uri="file:///video.mov" />);
+  expect(getLastArgument(Video)).toMatchObject({
+    paused: true,
+    muted: true,
+    allowsExternalPlayback: false,
   });
 });
 
