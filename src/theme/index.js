@@ -1,6 +1,7 @@
 export { createStyleHook } from './createStyleHook';
 export { createOffsetShadow, pressedOntoShadow } from './offsetShadow';
 export { ThemeProvider, useTheme } from './ThemeProvider';
+export { MAX_FONT_SCALES } from './typography';
 export { useEntranceStyle } from './useEntranceStyle';
 export { useFadeStyle } from './useFadeStyle';
 export { useNavigationTheme } from './useNavigationTheme';

@@ -40,3 +40,13 @@ export const typography = {
     textTransform: 'uppercase',
   },
 };
+
+// Large type scales less than body text, as system titles do, so that a long
+// word still fits on one line at 200%.
+export const MAX_FONT_SCALES = {
+  display: 1.1,
+  title: 1.3,
+  headline: 1.4,
+  heading: 1.6,
+  subheading: 1.6,
+};

@@ -4,6 +4,7 @@ export { EmptyState } from './EmptyState/EmptyState';
 export { ErrorMessage } from './ErrorMessage/ErrorMessage';
 export { ErrorState } from './ErrorState/ErrorState';
 export { Field } from './Field/Field';
+export { FittedHeading } from './FittedHeading/FittedHeading';
 export { FormScrollView } from './FormScrollView/FormScrollView';
 export { FormTextField } from './FormTextField/FormTextField';
 export { ListRow } from './ListRow/ListRow';

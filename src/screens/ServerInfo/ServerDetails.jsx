@@ -5,7 +5,11 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { Button, Icon, Text } from '@/components/atoms';
-import { ListRow, RequestErrorMessage } from '@/components/molecules';
+import {
+  FittedHeading,
+  ListRow,
+  RequestErrorMessage,
+} from '@/components/molecules';
 import { useErrorToast } from '@/components/template';
 import { useMeQuery, useServerInfoQuery } from '@/services';
 import { useIsOffline, useStores } from '@/store';
@@ -33,9 +37,7 @@ export const ServerDetails = observer(function ServerDetails() {
           <Icon icon={Server} size={28} maxFontScale={1} color="background" />
         </View>
         <View style={styles.texts}>
-          <Text role="heading" variant="heading">
-            {siteName}
-          </Text>
+          <FittedHeading variant="heading" text={siteName} />
           <Text color="textMuted">{t('serverInfo.version', { version })}</Text>
         </View>
       </View>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Text } from '@/components/atoms/Text/Text';
+import { FittedHeading } from '@/components/molecules/FittedHeading/FittedHeading';
 import { FormScrollView } from '@/components/molecules/FormScrollView/FormScrollView';
 import { PrintFan } from '@/components/molecules/PrintFan/PrintFan';
 import { useWindowLayout } from '@/theme';
@@ -68,9 +68,7 @@ export function WelcomeLayout({
               />
             )}
             <View>
-              <Text role="heading" variant={titleVariant}>
-                {title}
-              </Text>
+              <FittedHeading variant={titleVariant} text={title} />
               {subtitle}
             </View>
           </View>
