@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
@@ -8,20 +9,28 @@ import { SignOutButton } from './SignOutButton/SignOutButton';
 import { TabletSettings } from './TabletSettings/TabletSettings';
 import { UserSummary } from './UserSummary/UserSummary';
 
+const DEFAULT_PAGE = 'ServerInfo';
+
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const { isTablet, hasTwoColumns } = useWindowLayout();
-  const header = <Header title={t('title')} />;
+  const [page, setPage] = useState(DEFAULT_PAGE);
+  const hasSidebar = isTablet && hasTwoColumns;
 
-  if (isTablet && hasTwoColumns) {
+  // An open page stays mounted when a rotation or a resize removes the sidebar,
+  // so that its form keeps the typed text.
+  if (hasSidebar || page !== DEFAULT_PAGE) {
     return (
-      <Screen header={header}>
-        <TabletSettings />
-      </Screen>
+      <TabletSettings
+        page={page}
+        hasSidebar={hasSidebar}
+        onOpenPage={setPage}
+        onClosePage={() => setPage(DEFAULT_PAGE)}
+      />
     );
   }
   return (
-    <Screen isScrollable hasColumns header={header}>
+    <Screen isScrollable hasColumns header={<Header title={t('title')} />}>
       <Columns
         left={
           <>

@@ -119,4 +119,30 @@ describe('on a tablet', () => {
       'Change password',
     );
   });
+
+  test('keeps a typed password when the window narrows', async () => {
+    await renderSettings({ window: TABLET_WINDOW });
+    await pressButton('Change password');
+    fireEvent.changeText(screen.getByLabelText('New password'), 'new secret');
+
+    act(() => Dimensions.set({ window: PHONE_WINDOW }));
+
+    expect(screen.getByDisplayValue('new secret')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Back', () => pressButton('Back')],
+    [
+      "Android's back button",
+      platform => act(async () => platform.backButton.press()),
+    ],
+  ])('closes the page of a narrowed window with %s', async (_name, goBack) => {
+    const { platform } = await renderSettings({ window: TABLET_WINDOW });
+    await pressButton('Change password');
+    act(() => Dimensions.set({ window: PHONE_WINDOW }));
+
+    await goBack(platform);
+
+    expect(await screen.findByText('4 photos')).toBeOnTheScreen();
+  });
 });
