@@ -8,6 +8,7 @@ export const useStyles = createStyleHook(
       flexWrap: 'wrap',
       gap: spacing.tiny,
     },
+    halfRow: { flexBasis: '45%' },
     stackedLinks: { marginTop: spacing.small },
     links: { gap: spacing.medium },
     card: {
