@@ -19,9 +19,13 @@ export function useVisibleRange(listRef) {
     },
 
     isWithinOverscan(rowIndex) {
+      // When the list shrinks above its scroll offset, the range is empty until
+      // the next scroll event, although the last rows are already on screen.
+      const isEmpty = this.endIndex < this.startIndex;
       return (
-        rowIndex >= this.startIndex - OVERSCAN_ROW_COUNT &&
-        rowIndex <= this.endIndex + OVERSCAN_ROW_COUNT
+        isEmpty ||
+        (rowIndex >= this.startIndex - OVERSCAN_ROW_COUNT &&
+          rowIndex <= this.endIndex + OVERSCAN_ROW_COUNT)
       );
     },
   }));
