@@ -102,9 +102,10 @@ function AlbumContent({ albumId, navigation, onDeleted }) {
         query={photosQuery}
         selection={selection}
         album={album}
-        header={<AlbumOverview album={album} />}
+        header={<AlbumOverview album={album} selection={selection} />}
         emptyState={
           <EmptyState
+            isArtworkOptional
             icon={ImagePlus}
             title={t('empty.title')}
             message={t('empty.message')}

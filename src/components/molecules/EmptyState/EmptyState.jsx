@@ -10,17 +10,25 @@ import { useStyles } from './styles';
 const LARGE_ARTWORK_MIN_HEIGHT = 700;
 const MAX_TEXT_WIDTH = 290;
 
-/** `action` holds the props of a Button, primary unless it says otherwise. */
+/**
+ * `action` holds the props of a Button, primary unless it says otherwise.
+ * `isArtworkOptional` omits the artwork where it would push the text out of a
+ * small window, as below an album's summary.
+ */
 export function EmptyState({
   icon,
   iconColor,
   title,
   message,
   action,
+  isArtworkOptional = false,
   refreshControl,
 }) {
   const styles = useStyles();
   const { height, fontScale, isShort } = useWindowLayout();
+  const isSmallWindow = height < LARGE_ARTWORK_MIN_HEIGHT * fontScale;
+  // In landscape the artwork is beside the text, and takes no height from it.
+  const isArtworkHidden = isArtworkOptional && isSmallWindow && !isShort;
 
   return (
     <ScrollView
@@ -28,18 +36,16 @@ export function EmptyState({
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, isShort && styles.sideBySide]}
     >
-      <PrintFan
-        left={<Hatching />}
-        center={
-          <Icon icon={icon} size={44} maxFontScale={1} color={iconColor} />
-        }
-        right={<Hatching />}
-        style={
-          height < LARGE_ARTWORK_MIN_HEIGHT * fontScale
-            ? styles.smallArtwork
-            : styles.artwork
-        }
-      />
+      {!isArtworkHidden && (
+        <PrintFan
+          left={<Hatching />}
+          center={
+            <Icon icon={icon} size={44} maxFontScale={1} color={iconColor} />
+          }
+          right={<Hatching />}
+          style={isSmallWindow ? styles.smallArtwork : styles.artwork}
+        />
+      )}
       <View
         style={[
           styles.texts,

@@ -7,7 +7,13 @@ import { getErrorMessage } from '@/utils/errors';
 import { EmptyState } from '../EmptyState/EmptyState';
 
 /** Replaces content that failed to load and is not in the cache. */
-export function ErrorState({ error, title, onRetry, isRetrying = false }) {
+export function ErrorState({
+  error,
+  title,
+  onRetry,
+  isRetrying = false,
+  isArtworkOptional,
+}) {
   const { t } = useTranslation('common');
   const isOffline = useIsOffline();
   const action = {
@@ -24,6 +30,7 @@ export function ErrorState({ error, title, onRetry, isRetrying = false }) {
         title={t('offline.notSavedTitle')}
         message={t('offline.notSavedMessage')}
         action={action}
+        isArtworkOptional={isArtworkOptional}
       />
     );
   }
@@ -34,6 +41,7 @@ export function ErrorState({ error, title, onRetry, isRetrying = false }) {
       title={title ?? t('loadFailed')}
       message={getErrorMessage(t, error)}
       action={action}
+      isArtworkOptional={isArtworkOptional}
     />
   );
 }

@@ -102,6 +102,7 @@ export const PhotoGrid = observer(function PhotoGrid({
     }
     return query.error ? (
       <ErrorState
+        isArtworkOptional
         error={query.error}
         isRetrying={query.isFetching}
         onRetry={onRefresh}

@@ -10,7 +10,7 @@ import { useStyles } from './styles';
  * The map and the summary, side by side in landscape so that the first photos
  * stay in view. `album` is undefined while it loads.
  */
-export function AlbumOverview({ album }) {
+export function AlbumOverview({ album, selection }) {
   const styles = useStyles();
   const { isLandscape } = useWindowLayout();
   const mapStyle = isLandscape && styles.sideMap;
@@ -23,7 +23,11 @@ export function AlbumOverview({ album }) {
         <AlbumMapSkeleton style={mapStyle} />
       )}
       <View style={isLandscape && styles.sideSummary}>
-        {album ? <AlbumSummary album={album} /> : <AlbumSummarySkeleton />}
+        {album ? (
+          <AlbumSummary album={album} selection={selection} />
+        ) : (
+          <AlbumSummarySkeleton />
+        )}
       </View>
     </View>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AlbumNumber, Button, Text } from '@/components/atoms';
@@ -16,7 +17,10 @@ const MAX_HEADLINE_LENGTH = 40;
 // Below this width, two regular buttons do not fit one row.
 const MIN_REGULAR_BUTTONS_WIDTH = 390;
 
-export function AlbumSummary({ album }) {
+export const AlbumSummary = observer(function AlbumSummary({
+  album,
+  selection,
+}) {
   const { t } = useTranslation('album');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -69,7 +73,8 @@ export function AlbumSummary({ album }) {
           style={styles.button}
         />
         <Button
-          variant="primary"
+          // In selection mode the primary button is among the selection's actions.
+          variant={selection.isActive ? 'secondary' : 'primary'}
           isCompact={isCompact}
           icon={Plus}
           label={t('addPhotos')}
@@ -81,4 +86,4 @@ export function AlbumSummary({ album }) {
       </View>
     </View>
   );
-}
+});
