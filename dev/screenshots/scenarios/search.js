@@ -50,6 +50,28 @@ export const scenarios = [
     },
   },
   {
+    name: 'counting',
+    async run({ openApp, capture, t }) {
+      const { page, field } = await openSearch({ openApp, t });
+      // No demo search fills a page of the default size.
+      await page.route(`**${SEARCH_PATH}?*includeTotalCount*`, route =>
+        route.continue({
+          url: route
+            .request()
+            .url()
+            .replace(/limit=\d+/, 'limit=12'),
+        }),
+      );
+      await page.route(/limit=1$|cursor=/, () => {});
+
+      await field.fill('portugal');
+      await page
+        .getByText(t('search:partialCount', { loadedCount: 12 }))
+        .waitFor();
+      await capture(page, 'search-counting', { isLoading: true });
+    },
+  },
+  {
     name: 'unavailable',
     library: 'empty',
     async run({ server, openApp, capture, t }) {
