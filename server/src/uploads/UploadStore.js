@@ -1,13 +1,12 @@
 import { FileStore } from '@tus/file-store';
 import { Upload } from '@tus/server';
-import { createWriteStream } from 'node:fs';
+import fs from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { getUploadDirectory, getUploadPath } from '../media/storage.js';
 import { deleteUpload, findUpload, insertUpload } from './queries.js';
 
-// What arrives during one write becomes the next. With FileStore's 16 KiB, each
-// read from the socket would wait for the thread pool.
+// With FileStore's 16 KiB, each read from the socket would wait for a write.
 const WRITE_BUFFER_BYTES = 1024 * 1024;
 
 function createConfigStore(db) {
@@ -45,10 +44,10 @@ export class UploadStore extends FileStore {
   }
 
   async write(chunks, id, offset) {
-    const { config, mediaProcess } = this.#context;
-    // The completion then need not wait for the decoders to load.
-    mediaProcess.start();
-    const file = createWriteStream(getUploadPath(config, id), {
+    const file = fs.createWriteStream(getUploadPath(this.#context.config, id), {
+      // After a partial writev, as on a full disk, Node 20 writes the remainder
+      // at the wrong position, which leaves zeros in the file.
+      fs: { ...fs, writev: undefined },
       flags: 'r+',
       start: offset,
       highWaterMark: WRITE_BUFFER_BYTES,

@@ -33,6 +33,8 @@ async function registerTusRoutes(app, { context }) {
   let tusHandler;
 
   async function handleTusRequest(request, reply) {
+    // The decoders then load while the file arrives.
+    context.mediaProcess.start();
     const { createTusHandler } = await import('./tusHandler.js');
     tusHandler ??= await createTusHandler(context);
     return tusHandler(request, reply);
