@@ -1,6 +1,3 @@
-import { fileTypeFromFile } from 'file-type';
-import { createUnsupportedTypeError } from './mediaErrors.js';
-
 const IMAGE_MIME_TYPES = [
   'image/apng',
   'image/avif',
@@ -31,15 +28,10 @@ export function getDemuxer(mimeType) {
   return DEMUXERS_BY_MIME_TYPE.get(mimeType);
 }
 
-/** Returns `{ kind, mimeType, extension }` from the file's content. */
-export async function detectMediaType(filePath) {
-  const { mime: mimeType, ext: extension } =
-    (await fileTypeFromFile(filePath)) ?? {};
+/** Returns 'image', 'video', or null for an unsupported `mimeType`. */
+export function getMediaKind(mimeType) {
   if (IMAGE_MIME_TYPES.includes(mimeType)) {
-    return { kind: 'image', mimeType, extension };
+    return 'image';
   }
-  if (DEMUXERS_BY_MIME_TYPE.has(mimeType)) {
-    return { kind: 'video', mimeType, extension };
-  }
-  throw createUnsupportedTypeError(mimeType ?? 'an unknown type');
+  return DEMUXERS_BY_MIME_TYPE.has(mimeType) ? 'video' : null;
 }

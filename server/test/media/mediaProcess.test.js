@@ -93,6 +93,27 @@ it('runs the next task after a crash', async () => {
   assert.equal(tags['File:FileType'], 'JPEG');
 });
 
+it('runs the next task after a failed start', async () => {
+  // An environment above the system's limit makes the spawn throw, as ENOMEM does.
+  process.env.OVERSIZED_VALUE = 'x'.repeat(2 ** 21);
+  const task = mediaProcess.runTask(...TAG_TASK);
+  delete process.env.OVERSIZED_VALUE;
+  await assert.rejects(task, { code: 'E2BIG' });
+
+  const tags = await mediaProcess.runTask(...TAG_TASK);
+
+  assert.equal(tags['File:FileType'], 'JPEG');
+});
+
+it('leaves no ExifTool behind when it is stopped while it loads', async () => {
+  mediaProcess.start();
+  const processId = findMediaProcessId();
+
+  await mediaProcess.stop();
+
+  await waitUntilGroupExits(processId);
+});
+
 it('leaves no ExifTool behind when it crashes', async () => {
   await mediaProcess.runTask(...TAG_TASK);
   const processId = findMediaProcessId();

@@ -38,6 +38,11 @@ const exifTool = new ExifTool({
   useMWG: false,
 });
 
+/** Starts ExifTool ahead of the first read, which reports any failure. */
+export function startExifTool() {
+  exifTool.version().catch(() => {});
+}
+
 export function stopExifTool() {
   return exifTool.end();
 }

@@ -26,14 +26,15 @@ function killProcessGroup(groupId) {
   try {
     process.kill(-groupId, 'SIGKILL');
   } catch (error) {
-    if (error.code !== 'ESRCH') {
+    // macOS reports EPERM for a group that has only zombies left.
+    if (!['ESRCH', 'EPERM'].includes(error.code)) {
       throw error;
     }
   }
 }
 
 /**
- * Runs the tasks of main.js concurrently in one child process. The child exits
+ * Runs the tasks of tasks.js concurrently in one child process. The child exits
  * when idle, which returns the decoders' memory to the system, and its crash
  * fails only the tasks in progress.
  */
@@ -58,11 +59,13 @@ export class MediaProcess {
   async runTask(taskName, taskArguments, signal) {
     signal?.throwIfAborted();
     const taskId = ++this.#lastTaskId;
+    this.start();
+    // A child that failed with EMFILE has no `send`, and emits `error` next.
+    this.#child.send?.({ taskId, taskName, taskArguments });
     const result = new Promise((resolve, reject) => {
       this.#callbacksByTaskId.set(taskId, { resolve, reject });
     });
-    this.start();
-    this.#child.send({ taskId, taskName, taskArguments });
+    this.#resetIdleTimer();
 
     const abortTask = () => this.#child?.send({ taskId, isAborted: true });
     signal?.addEventListener('abort', abortTask);

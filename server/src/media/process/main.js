@@ -1,18 +1,10 @@
 // Entry point of the child process that MediaProcess starts.
-import { renderDisplayImage } from '../image/renderImage.js';
-import { createThumbHash } from '../image/thumbHash.js';
-import { readTags, stopExifTool } from '../metadata/readTags.js';
-import { renderMedia } from '../renderMedia.js';
-import { encodeVideo } from '../video/encodeVideo.js';
+import { startExifTool, stopExifTool } from '../metadata/readTags.js';
 import { serializeError } from './errorTransfer.js';
 
-const TASKS = {
-  createThumbHash,
-  encodeVideo,
-  readTags,
-  renderDisplayImage,
-  renderMedia,
-};
+// Perl and sharp each take about 100 ms to load, so they load side by side.
+startExifTool();
+const tasks = await import('./tasks.js');
 
 const controllersByTaskId = new Map();
 
@@ -20,7 +12,7 @@ async function runTask({ taskId, taskName, taskArguments }) {
   const controller = new AbortController();
   controllersByTaskId.set(taskId, controller);
   try {
-    const result = await TASKS[taskName](...taskArguments, controller.signal);
+    const result = await tasks[taskName](...taskArguments, controller.signal);
     return { taskId, result };
   } catch (error) {
     return { taskId, error: serializeError(error) };
@@ -47,4 +39,6 @@ async function exitWithChildren() {
 // above are loading.
 if (process.connected) {
   process.on('message', handleRequest).on('disconnect', exitWithChildren);
+} else {
+  await exitWithChildren();
 }
