@@ -130,6 +130,27 @@ test.each([
   ]);
 });
 
+test.each([0, 1])(
+  'does not announce %d results while another screen is focused',
+  async photoCount => {
+    const photos = Array.from({ length: photoCount }, () => buildPhoto());
+    const response = createDeferred();
+    stubApi({ 'GET /search': () => response.promise });
+    const { navigationRef } = await renderScreen(SearchScreen, {
+      params: { filters: { q: 'lisbon' } },
+    });
+    act(() => navigationRef.navigate('Album'));
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    response.resolve({ photos, nextCursor: null });
+    await screen.findByText(/^(Nothing matches\.|1 photo)$/, {
+      includeHiddenElements: true,
+    });
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  },
+);
+
 describe('before the server has counted the results', () => {
   beforeEach(async () => {
     const firstPage = {

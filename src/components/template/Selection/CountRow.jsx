@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Text } from '@/components/atoms/Text/Text';
 import { useWindowLayout } from '@/theme';
@@ -11,7 +12,8 @@ const MIN_LABEL_WIDTH = 100;
 export function CountRow({ label, children }) {
   const styles = useStyles();
   const { fontScale } = useWindowLayout();
-  useAnnouncement(label);
+  // A count also changes while another tab or screen is in front.
+  useAnnouncement(useIsFocused() && label);
 
   return (
     <View style={styles.countRow}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +13,9 @@ export function SearchResults({ filters, onClear }) {
   const source = useMemo(() => ({ filters }), [filters]);
   const query = usePhotosQuery(source);
   const selection = useSelection();
+  const isEmpty = query.data?.photos.length === 0;
   // ResultsBar announces any other count.
-  useAnnouncement(query.data?.photos.length === 0 && t('noResults'));
+  useAnnouncement(useIsFocused() && isEmpty && t('noResults'));
 
   return (
     <>

@@ -32,7 +32,11 @@ export function ActionRow({ buttons }) {
 
   if (estimateRowWidth(buttons, fontScale) <= availableWidth) {
     return (
-      <View role="toolbar" style={[styles.buttonRow, { maxWidth }]}>
+      <View
+        role="toolbar"
+        collapsable={false}
+        style={[styles.buttonRow, { maxWidth }]}
+      >
         {buttons.map(button => (
           <Button
             key={button.label}
@@ -46,7 +50,7 @@ export function ActionRow({ buttons }) {
     );
   }
   return (
-    <View role="toolbar" style={styles.tileRow}>
+    <View role="toolbar" collapsable={false} style={styles.tileRow}>
       <View style={styles.shadow} />
       <View style={styles.panel}>
         {buttons.map(button => (
