@@ -76,6 +76,16 @@ export const scenarios = [
     },
   },
   {
+    name: 'failed-photos',
+    async run({ server, openApp, capture, t }) {
+      const { app, page, albumPath } = await openAlbumList({ server, openApp });
+      server.faults.set({ kind: 'failed', path: `${albumPath}/photos` });
+      await app.openAlbum('Coast 2023');
+      await app.scrollTo(page.getByRole('button', { name: t('common:retry') }));
+      await capture(page, 'album-failed-photos');
+    },
+  },
+  {
     name: 'failed-page',
     async run({ server, openApp, capture, t }) {
       const { app, page, albumPath } = await openAlbumList({ server, openApp });

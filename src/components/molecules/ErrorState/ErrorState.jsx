@@ -12,6 +12,7 @@ export function ErrorState({
   title,
   onRetry,
   isRetrying = false,
+  retryVariant = 'primary',
   isArtworkOptional,
 }) {
   const { t } = useTranslation('common');
@@ -19,6 +20,7 @@ export function ErrorState({
   const action = {
     label: t('retry'),
     icon: RotateCw,
+    variant: retryVariant,
     onPress: () => onRetry(),
     isBusy: isRetrying,
   };

@@ -105,6 +105,8 @@ export const PhotoGrid = observer(function PhotoGrid({
         isArtworkOptional
         error={query.error}
         isRetrying={query.isFetching}
+        // An album's summary already has the screen's primary button.
+        retryVariant={album ? 'secondary' : 'primary'}
         onRetry={onRefresh}
       />
     ) : (
