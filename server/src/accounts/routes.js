@@ -112,11 +112,15 @@ export default async function accountRoutes(app, { context }) {
         password: body.currentPassword,
         ip,
       };
+      const verifiedUser = await findUserByCredentials(db, credentials);
       // Not 401, which a client takes for an expired access token.
-      if (!(await findUserByCredentials(db, credentials))) {
+      if (!verifiedUser) {
         throw new ApiError('WRONG_PASSWORD', 'currentPassword is wrong');
       }
-      await setPassword(db, user.id, body.newPassword, sessionId);
+      await setPassword(db, user.id, body.newPassword, {
+        keptSessionId: sessionId,
+        verifiedHash: verifiedUser.passwordHash,
+      });
       return reply.code(204).send();
     },
   );

@@ -61,16 +61,28 @@ export async function listActiveUsers(db) {
   return rows;
 }
 
-/** Also ends the user's sessions, except `keptSessionId`. */
-export async function setPassword(db, userId, password, keptSessionId = null) {
+/**
+ * Also ends the user's sessions, except `keptSessionId`. With `verifiedHash`, it
+ * throws WRONG_PASSWORD instead of overwriting a password that was set since.
+ */
+export async function setPassword(
+  db,
+  userId,
+  password,
+  { keptSessionId = null, verifiedHash = null } = {},
+) {
   parseInput(z.object({ password: newPasswordSchema }), { password });
   const passwordHash = await hashPassword(password);
   await withTransaction(db, async client => {
     // The UPDATE waits for a sign-in in progress, so the DELETE sees its session.
-    await client.query('UPDATE users SET password_hash = $2 WHERE id = $1', [
-      userId,
-      passwordHash,
-    ]);
+    const { rowCount } = await client.query(
+      `UPDATE users SET password_hash = $2
+       WHERE id = $1 AND ($3::text IS NULL OR password_hash = $3)`,
+      [userId, passwordHash, verifiedHash],
+    );
+    if (rowCount === 0) {
+      throw new ApiError('WRONG_PASSWORD', 'currentPassword has been replaced');
+    }
     await client.query(
       'DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2',
       [userId, keptSessionId],

@@ -3,8 +3,8 @@ import { after, describe, test } from 'node:test';
 import { createSession } from '../../src/accounts/sessions.js';
 import { hashToken } from '../../src/accounts/tokens.js';
 import { assertApiError } from '../support/fixtures.js';
+import { sendDuringPasswordChange } from '../support/passwordRace.js';
 import { createApiClient, createTestServer } from '../support/testServer.js';
-import { waitUntilBlocked } from '../support/waitUntilBlocked.js';
 
 const PROXY_ADDRESS = '10.0.0.254';
 const PASSWORD = 'café au lait';
@@ -71,17 +71,10 @@ describe('login', async () => {
 
 test('refuses a login whose password changes while it is verified', async () => {
   const user = await addUser({ password: PASSWORD });
-  const client = await db.connect();
-  await client.query('BEGIN');
-  await client.query('UPDATE users SET password_hash = NULL WHERE id = $1', [
-    user.id,
-  ]);
-  const login = logIn(user.username, PASSWORD);
-  await waitUntilBlocked(db).finally(async () => {
-    await client.query('COMMIT');
-    client.release();
-  });
-  assertApiError(await login, 401, 'INVALID_CREDENTIALS');
+  const response = await sendDuringPasswordChange(db, user.id, () =>
+    logIn(user.username, PASSWORD),
+  );
+  assertApiError(response, 401, 'INVALID_CREDENTIALS');
 });
 
 describe('after 10 failed logins', async () => {
@@ -225,6 +218,15 @@ describe('a password change', async () => {
       'WRONG_PASSWORD',
     );
   });
+});
+
+test('refuses a password change that would overwrite a concurrent reset', async () => {
+  const user = await addUser({ password: PASSWORD });
+  const body = { currentPassword: PASSWORD, newPassword: 'a new password' };
+  const response = await sendDuringPasswordChange(db, user.id, () =>
+    user.post('/me/password', body),
+  );
+  assertApiError(response, 400, 'WRONG_PASSWORD');
 });
 
 test('GET /users gives no usernames or credentials', async () => {

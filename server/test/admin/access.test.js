@@ -6,6 +6,7 @@ import {
   getRedirectPath,
   signInAsAdministrator,
 } from '../support/pageClient.js';
+import { sendDuringPasswordChange } from '../support/passwordRace.js';
 import { createTestServer } from '../support/testServer.js';
 
 const adminRoutes = [];
@@ -72,6 +73,19 @@ test('refuses the CSRF token of another browser', async () => {
 
 test('refuses a wrong password', async () => {
   const response = await signIn(administrator.user.username, 'wrong');
+
+  assert.equal(response.statusCode, 401);
+});
+
+test('refuses a sign-in whose password changes while it is verified', async () => {
+  const { id, username } = await server.addUser({
+    isAdmin: true,
+    password: ADMIN_PASSWORD,
+  });
+
+  const response = await sendDuringPasswordChange(server.db, id, () =>
+    signIn(username, ADMIN_PASSWORD),
+  );
 
   assert.equal(response.statusCode, 401);
 });
