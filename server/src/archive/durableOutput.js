@@ -5,7 +5,7 @@ import { flushToDisk } from '../media/storage.js';
 const PARTIAL_SUFFIX = '.partial';
 
 /** Creates `directory` for its owner only, since it will hold private photos. */
-export function createPrivateDirectory(directory) {
+function createPrivateDirectory(directory) {
   return mkdir(directory, { recursive: true, mode: 0o700 });
 }
 
@@ -50,4 +50,14 @@ export function createOutputTree(root) {
       }
     },
   };
+}
+
+/** Creates the root of an output tree, so that it survives a power failure. */
+export async function createOutputRoot(root) {
+  const firstCreatedDirectory = await createPrivateDirectory(root);
+  if (firstCreatedDirectory) {
+    const ancestors = createOutputTree(path.dirname(firstCreatedDirectory));
+    await ancestors.createParentDirectory(root);
+    await ancestors.flushDirectories();
+  }
 }

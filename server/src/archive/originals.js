@@ -8,10 +8,6 @@ export const ORIGINALS_DIRECTORY = 'originals';
 // More would make a hard disk seek between files instead of reading them.
 const MAX_PARALLEL_READS = 2;
 
-// The files that are not being read wait for a flush, and the file system
-// commits concurrent flushes together.
-export const MAX_PARALLEL_FILES = 16;
-
 export const MISSING = 'missing';
 const CHANGED = 'changed: its checksum differs';
 

@@ -1,13 +1,12 @@
 import path from 'node:path';
-import pMap from 'p-map';
 import { findPhotoFile } from '../media/queries.js';
 import { getOriginalPath, hasFile } from '../media/storage.js';
 import { iterateFilePaths } from './files.js';
+import { forEachFile } from './forEachFile.js';
 import {
   countPhotos,
   findDamage,
   iteratePhotoFiles,
-  MAX_PARALLEL_FILES,
   ORIGINALS_DIRECTORY,
 } from './originals.js';
 
@@ -40,9 +39,7 @@ export async function verifyOriginals({ config, db }, { progress } = {}) {
   }
 
   progress?.start(await countPhotos(db));
-  await pMap(iteratePhotoFiles(db), verifyPhoto, {
-    concurrency: MAX_PARALLEL_FILES,
-  });
+  await forEachFile(iteratePhotoFiles(db), verifyPhoto);
   for (const filePath of unmatchedPaths.values()) {
     if (await hasFile(path.join(dataDirectory, filePath))) {
       report.unreferencedPaths.push(filePath);

@@ -5,7 +5,7 @@ import {
   writeLibraryMarker,
 } from '../../settings/libraryMarker.js';
 import { SetupError } from '../../SetupError.js';
-import { createPrivateDirectory } from '../durableOutput.js';
+import { createOutputRoot } from '../durableOutput.js';
 import { foldName } from '../fileNames.js';
 import { isInside, isUnusedDirectory, iterateFilePaths } from '../files.js';
 import { ORIGINALS_DIRECTORY } from '../originals.js';
@@ -14,7 +14,7 @@ import { iterateChecksums } from './checksumList.js';
 
 /** Claims an unused `directory` for `libraryId`, and refuses any other's. */
 export async function prepareBackupDirectory(config, directory, libraryId) {
-  await createPrivateDirectory(directory);
+  await createOutputRoot(directory);
   const dataDirectory = await realpath(config.dataDirectory);
   if (isInside(await realpath(directory), dataDirectory)) {
     throw new SetupError(

@@ -1,6 +1,5 @@
 import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import pMap from 'p-map';
 import { v7 as createUuid } from 'uuid';
 import { withTransaction } from '../../database/transaction.js';
 import { findPhotoFile } from '../../media/queries.js';
@@ -12,12 +11,12 @@ import {
 import { getLibraryId } from '../../settings/queries.js';
 import { SetupError } from '../../SetupError.js';
 import { createOutputTree, writeAtomically } from '../durableOutput.js';
+import { forEachFile } from '../forEachFile.js';
 import {
   copyOriginal,
   countPhotos,
   findDamage,
   iteratePhotoFiles,
-  MAX_PARALLEL_FILES,
   MISSING,
 } from '../originals.js';
 import {
@@ -90,9 +89,7 @@ async function backUpOriginals(run, client) {
   report.problems = [];
   report.photoCount = await countPhotos(client);
   progress?.start(report.photoCount);
-  await pMap(iteratePhotoFiles(client), backUpPhoto, {
-    concurrency: MAX_PARALLEL_FILES,
-  });
+  await forEachFile(iteratePhotoFiles(client), backUpPhoto);
   return isComplete;
 }
 

@@ -1,6 +1,5 @@
 import { realpath } from 'node:fs/promises';
 import path from 'node:path';
-import pMap from 'p-map';
 import {
   assertCanCreateTables,
   migrateDatabase,
@@ -20,14 +19,10 @@ import {
   writeLibraryMarker,
 } from '../../settings/libraryMarker.js';
 import { SetupError } from '../../SetupError.js';
-import { createOutputTree, createPrivateDirectory } from '../durableOutput.js';
+import { createOutputRoot, createOutputTree } from '../durableOutput.js';
 import { isInside } from '../files.js';
-import {
-  copyIfReadable,
-  findDamage,
-  MAX_PARALLEL_FILES,
-  MISSING,
-} from '../originals.js';
+import { forEachFile } from '../forEachFile.js';
+import { copyIfReadable, findDamage, MISSING } from '../originals.js';
 import { getSnapshotPaths, readBackupManifest } from './backupManifest.js';
 import { countChecksums, iterateChecksums } from './checksumList.js';
 import { loadDatabase } from './postgresTools.js';
@@ -56,7 +51,7 @@ async function assertDatabaseEmpty(db) {
 // The same library's DATA_DIR is accepted: after an interrupted restore, or
 // when only the database was lost.
 async function prepareDataDirectory({ dataDirectory }, directory, libraryId) {
-  await createPrivateDirectory(dataDirectory);
+  await createOutputRoot(dataDirectory);
   if (isInside(await realpath(dataDirectory), await realpath(directory))) {
     throw new SetupError(
       `DATA_DIR ${dataDirectory} is inside the backup. Set DATA_DIR to a new directory.`,
@@ -105,9 +100,7 @@ async function restoreOriginals(
     progress?.increment();
   }
 
-  await pMap(iterateChecksums(checksumsPath), restoreFile, {
-    concurrency: MAX_PARALLEL_FILES,
-  });
+  await forEachFile(iterateChecksums(checksumsPath), restoreFile);
   await outputTree.flushDirectories();
   return problems;
 }

@@ -1,18 +1,18 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import pMap from 'p-map';
 import { getUserByUsername } from '../../accounts/users.js';
 import { findPhotoFile } from '../../media/queries.js';
 import { flushToDisk, getOriginalPath } from '../../media/storage.js';
 import { getLibraryId } from '../../settings/queries.js';
 import { SetupError } from '../../SetupError.js';
-import { createPrivateDirectory } from '../durableOutput.js';
+import { createOutputRoot } from '../durableOutput.js';
 import {
   EXPORT_FORMAT_VERSION,
   EXPORT_MANIFEST_FILE,
 } from '../exportManifest.js';
 import { formatJson, isUnusedDirectory } from '../files.js';
-import { copyIfReadable, MAX_PARALLEL_FILES } from '../originals.js';
+import { forEachFile } from '../forEachFile.js';
+import { copyIfReadable } from '../originals.js';
 import { createNameAllocator, splitFileName } from './exportNames.js';
 import {
   getJourneyInput,
@@ -62,7 +62,7 @@ async function describeAlbum(db, album, photos) {
 async function writeSidecar(filePath, photo) {
   const xmp = formatXmpSidecar(photo);
   if (xmp) {
-    await writeFile(`${filePath}.xmp`, xmp);
+    await writeFile(`${filePath}.xmp`, xmp, { flush: true });
   }
 }
 
@@ -101,9 +101,7 @@ async function exportDirectory(run, directory, album, unnamedPhotos) {
     formatJson(manifest),
     { flush: true },
   );
-  await pMap(photos, photo => exportPhoto(run, directory, photo), {
-    concurrency: MAX_PARALLEL_FILES,
-  });
+  await forEachFile(photos, photo => exportPhoto(run, directory, photo));
   await flushToDisk(directory);
 }
 
@@ -122,7 +120,7 @@ export async function exportLibrary(
       `${directory} is not empty, and export overwrites nothing. Pass a new directory.`,
     );
   }
-  await createPrivateDirectory(directory);
+  await createOutputRoot(directory);
 
   const albums = await listAlbumsToExport(db, user.id);
   const otherPhotos = await listPhotosInNoAlbum(db, user.id);
