@@ -1,9 +1,4 @@
 .section-title {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: baseline;
-  justify-content: space-between;
-  gap: var(--spacing-tiny) var(--spacing-large);
   padding-bottom: var(--spacing-small);
   border-bottom: var(--border-regular);
 }
@@ -113,7 +108,7 @@ h2 + .cards {
   gap: var(--spacing-medium);
 }
 .address strong {
-  flex: 1 1 14rem;
+  flex: 1 1 12rem;
   -webkit-user-select: all;
   user-select: all;
 }
@@ -137,6 +132,13 @@ h2 + .cards {
 }
 .metrics .disk {
   grid-column: 1 / -1;
+}
+.metrics .disk .display {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  column-gap: var(--spacing-medium);
 }
 .metric-detail {
   font:
@@ -176,13 +178,18 @@ progress::-moz-progress-bar {
   row-gap: 6px;
 }
 
+.job-counts {
+  padding-top: var(--spacing-medium);
+}
 .job {
   flex-wrap: wrap;
-  align-items: flex-start;
-  row-gap: 0;
+  row-gap: var(--spacing-tiny);
 }
 .job .row-text {
   flex-basis: 10rem;
+}
+.job details {
+  flex-basis: 100%;
 }
 .job-state.failed {
   color: var(--color-danger);
@@ -215,7 +222,7 @@ progress::-moz-progress-bar {
 
 .details {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 12rem), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 10.25rem), 1fr));
   gap: var(--spacing-large);
 }
 
@@ -231,8 +238,13 @@ progress::-moz-progress-bar {
 }
 
 @media (min-width: 48rem) {
+  h2 + .cards {
+    grid-template-columns: 1fr 1fr;
+    column-gap: 4rem;
+  }
   .metrics {
-    grid-template-columns: repeat(4, 1fr);
+    --font-size-title: min(4vw, 2.625rem);
+    grid-template-columns: repeat(4, minmax(0, 1fr));
     column-gap: 4rem;
   }
   .metrics .disk {

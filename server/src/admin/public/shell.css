@@ -73,7 +73,7 @@ html {
   position: absolute;
   top: 2px;
   left: calc(50% + 12px);
-  min-width: 20px;
+  min-width: 1.25rem;
   padding: 1px var(--spacing-tiny);
   background: var(--color-text);
   color: var(--color-background);
@@ -148,6 +148,9 @@ html {
   .tab-count {
     position: static;
   }
+  .page {
+    padding-bottom: 2.5rem;
+  }
 }
 
 @media (max-width: 18rem) {
@@ -158,8 +161,15 @@ html {
     flex: 1 1 4.5rem;
     padding-inline: 0;
   }
-  .page {
-    padding-bottom: 2rem;
+}
+
+/* A page zoom at which two tabs fit in a row only with icons above labels. */
+@media (max-width: 240px) {
+  .tab {
+    flex-direction: column;
+  }
+  .tab-count {
+    position: absolute;
   }
 }
 

@@ -125,3 +125,14 @@
     padding-inline: var(--page-margin);
   }
 }
+
+/* A phone in landscape, where the artwork would push the text out of view. */
+@media (max-height: 30rem) {
+  .empty {
+    padding-top: 0;
+  }
+  .empty .prints {
+    max-width: 160px;
+    margin-block: 0;
+  }
+}

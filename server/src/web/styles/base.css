@@ -163,6 +163,7 @@ a {
     --font-size-title: 10vw;
   }
   h1.long {
+    font-size: 1rem;
     letter-spacing: 0;
     text-transform: none;
   }

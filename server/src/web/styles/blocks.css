@@ -38,6 +38,12 @@
 .notice.error :is(.icon, strong) {
   color: var(--color-danger);
 }
+/* A phone with enlarged text, where a long word needs the notice's full width. */
+@media (max-width: 18rem) {
+  .notice .icon {
+    display: none;
+  }
+}
 
 .splash {
   display: grid;

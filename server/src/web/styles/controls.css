@@ -211,4 +211,8 @@ span.field-accessory {
   .button:not(.small) .icon {
     display: none;
   }
+  /* Keeps a label closer to its own control than to the previous field. */
+  .field + :is(.field, .switch) {
+    margin-top: 0.5rem;
+  }
 }
