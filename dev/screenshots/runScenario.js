@@ -6,8 +6,22 @@ import {
 } from '../../test/support/pageActivity.js';
 import { createTranslator } from '../../test/support/translator.js';
 
-// Playwright's fullPage option leaves fixed bars in the middle of the image.
+/** Runs in the page: keeps the layout for its height when the viewport grows. */
+function freezeHeightQueries() {
+  const rules = [...document.styleSheets].flatMap(sheet => [...sheet.cssRules]);
+  for (const { media } of rules) {
+    if (media?.mediaText.includes('height')) {
+      media.mediaText = window.matchMedia(media.mediaText).matches
+        ? 'all'
+        : 'not all';
+    }
+  }
+}
+
+// Playwright's fullPage option leaves fixed bars in the middle of the image,
+// and resets the text size of the variant.
 async function takeFullPageScreenshot(page, imagePath) {
+  await page.evaluate(freezeHeightQueries);
   const viewport = page.viewportSize();
   const height = await page.evaluate(
     () => document.documentElement.scrollHeight,
