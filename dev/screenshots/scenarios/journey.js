@@ -15,10 +15,19 @@ const LONG_PLACE = {
   placeLon: 4.83,
 };
 
+// Exceeds the staleTime of the app's queries.
+const CLOCK_ADVANCE_MS = 60_000;
+
 function getMapButton(page) {
   return page
     .getByRole('button')
     .filter({ has: page.getByTestId('route-map') });
+}
+
+/** Opens the full-screen map, which then requests its stale album again. */
+async function openStaleMap(page) {
+  await page.clock.setSystemTime(Date.now() + CLOCK_ADVANCE_MS);
+  await getMapButton(page).tap();
 }
 
 export const scenarios = [
@@ -52,6 +61,40 @@ export const scenarios = [
 
       await getMapButton(app.page).tap();
       await capture(app.page, 'journey-full-screen-place');
+    },
+  },
+  {
+    name: 'place-removed',
+    library: 'empty',
+    async run({ server, openApp, capture, t }) {
+      const { id } = await server.callApi('mum', 'POST', '/albums', {
+        title: 'Next summer',
+        ...LONG_PLACE,
+      });
+      const app = await openApp({ username: 'mum' });
+      await app.openAlbum('Next summer');
+      await server.callApi('mum', 'PATCH', `/albums/${id}`, {
+        placeName: null,
+        placeLat: null,
+        placeLon: null,
+      });
+      await openStaleMap(app.page);
+      await app.page.getByText(t('journey:noMap.title')).waitFor();
+      await capture(app.page, 'journey-no-map');
+    },
+  },
+  {
+    name: 'album-deleted',
+    async run({ server, openApp, capture, t }) {
+      const { id } = await server.findAlbum('mum', 'Coast 2023');
+      const app = await openApp({ username: 'mum' });
+      await app.openAlbum('Coast 2023');
+      await server.callApi('mum', 'DELETE', `/albums/${id}`);
+      await openStaleMap(app.page);
+      await app.page
+        .getByRole('heading', { name: t('album:gone.title') })
+        .waitFor();
+      await capture(app.page, 'journey-album-gone');
     },
   },
   {

@@ -1,3 +1,4 @@
+export { AlbumGoneState } from './AlbumGoneState/AlbumGoneState';
 export { Columns } from './Columns/Columns';
 export { DateField } from './DateField/DateField';
 export { EmptyState } from './EmptyState/EmptyState';

@@ -1,8 +1,7 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState } from '@/components/molecules';
+import { AlbumGoneState, EmptyState, ErrorState } from '@/components/molecules';
 import {
   Header,
   PhotoGrid,
@@ -57,12 +56,7 @@ function AlbumContent({ albumId, navigation, onDeleted }) {
   if ([albumQuery, photosQuery].some(({ error }) => error?.status === 404)) {
     return (
       <Screen header={<Header onBack={navigation.goBack} />}>
-        <EmptyState
-          icon={EyeOff}
-          title={t('gone.title')}
-          message={t('gone.message')}
-          action={{ label: t('gone.action'), onPress: navigation.goBack }}
-        />
+        <AlbumGoneState onBack={navigation.goBack} />
       </Screen>
     );
   }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Skeleton } from '@/components/atoms';
-import { ErrorState } from '@/components/molecules';
+import { AlbumGoneState, ErrorState } from '@/components/molecules';
 import { Header, Screen } from '@/components/template';
 import { useAlbumQuery } from '@/services';
 import { JourneyView } from './JourneyView/JourneyView';
@@ -13,8 +13,11 @@ export function JourneyScreen({ navigation, route }) {
   const { data: album, error } = albumQuery;
 
   function renderContent() {
-    if (album && error?.status !== 404) {
-      return <JourneyView album={album} />;
+    if (error?.status === 404) {
+      return <AlbumGoneState onBack={() => navigation.popTo('Tabs')} />;
+    }
+    if (album) {
+      return <JourneyView album={album} onBack={navigation.goBack} />;
     }
     if (error) {
       return (

@@ -62,7 +62,23 @@ test('merges the pins after zooming out', async () => {
 
 test('says that a deleted album is gone', async () => {
   await renderJourney(() => createErrorResponse(404, 'NOT_FOUND'));
-  expect(
-    await screen.findByText(/deleted or is no longer shared/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('This album is gone')).toBeOnTheScreen();
+});
+
+test('returns to the tabs from a deleted album', async () => {
+  const { navigationRef } = await renderJourney(() =>
+    createErrorResponse(404, 'NOT_FOUND'),
+  );
+  await pressButton('Go back');
+  expect(navigationRef.getCurrentRoute().name).toBe('Tabs');
+});
+
+test('offers to retry when the album fails to load', async () => {
+  await renderJourney(() => createErrorResponse(500, 'INTERNAL_ERROR'));
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
+});
+
+test('explains an album without a journey or places', async () => {
+  await renderJourney(buildAlbum());
+  expect(await screen.findByText('Nothing on the map')).toBeOnTheScreen();
 });

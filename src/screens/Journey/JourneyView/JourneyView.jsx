@@ -19,7 +19,7 @@ function getObstacles({ width }) {
   return [{ x: width - 31, y: 31, width: 42, height: 42 }];
 }
 
-export function JourneyView({ album }) {
+export function JourneyView({ album, onBack }) {
   const { t } = useTranslation('journey');
   const styles = useStyles();
   const bottomInset = useBottomInset();
@@ -37,6 +37,7 @@ export function JourneyView({ album }) {
         icon={MapIcon}
         title={t('noMap.title')}
         message={t('noMap.message')}
+        action={{ label: t('noMap.action'), onPress: onBack }}
       />
     );
   }
