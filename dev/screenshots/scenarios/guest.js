@@ -9,6 +9,11 @@ import { waitUntil } from '../../../test/support/waitUntil.js';
 const PASSWORD = 'sardines';
 const PAGE_SIZE = 120;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const LONG_NAME_STOPS = [
+  { name: 'Vila Real de Santo António', lat: 37.19, lon: -7.42 },
+  { name: 'São Bartolomeu de Messines e Silves', lat: 37.26, lon: -8.29 },
+  { name: 'Vila Nova de Milfontes', lat: 37.72, lon: -8.78 },
+];
 
 async function shareAlbum(server, title) {
   const album = await server.findAlbum('mum', title);
@@ -138,6 +143,21 @@ export const scenarios = [
         const page = await openSharedAlbum(tools, title);
         await tools.capture(page, `guest-album-${name}`);
       }
+    },
+  },
+  {
+    name: 'long-stop-names',
+    async run(tools) {
+      const { capture, server } = tools;
+      const { id } = await server.findAlbum('mum', 'Coast 2023');
+      await server.callApi('mum', 'PATCH', `/albums/${id}`, {
+        journey: { stops: LONG_NAME_STOPS, legModes: ['car', 'train'] },
+      });
+      const page = await openSharedAlbum(tools, 'Coast 2023');
+      await capture(page, 'guest-album-long-stop-names');
+
+      await page.locator('[data-map-expand]').click();
+      await capture(page, 'guest-map-long-stop-names');
     },
   },
   {

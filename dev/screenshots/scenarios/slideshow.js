@@ -55,6 +55,16 @@ export const scenarios = [
     },
   },
   {
+    name: 'list-failed',
+    async run(tools) {
+      const { server, capture, t } = tools;
+      server.faults.set({ kind: 'failed', path: '/photos?' });
+      const { page } = await openSlideshow(tools, 'Coast 2023');
+      await page.getByRole('button', { name: t('common:close') }).waitFor();
+      await capture(page, 'slideshow-list-failed');
+    },
+  },
+  {
     name: 'failed',
     async run(tools) {
       const { server, capture, t } = tools;

@@ -228,7 +228,7 @@ describe('fields', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a refused audience is scrolled into view', async () => {
+  test('an invalid audience is scrolled into view', async () => {
     await renderEditForm();
     fireEvent(screen.getByText('Who can see it'), 'layout', {
       nativeEvent: { layout: { y: 480 } },
@@ -273,6 +273,14 @@ describe('journey', () => {
       nativeEvent: { actionName: 'moveUp' },
     });
     expect((await saveAlbum()).journey.stops).toEqual([PORTO, LISBON]);
+  });
+
+  test('"Draw from photos" fills the editor without saving', async () => {
+    await renderEditForm();
+    await pressButton('Draw from photos');
+    await pressDialogButton('Replace');
+    await screen.findByLabelText('Stop 1, Coimbra');
+    expect(server.getRequests('PATCH /albums/:id')).toEqual([]);
   });
 
   test('"Draw from photos" replaces the journey that Save sends', async () => {

@@ -9,7 +9,9 @@ import {
   USER,
 } from '../../../test/jest/fixtures';
 import { pressButton, pressDialogButton } from '../../../test/jest/press';
+import { renderScreen } from '../../../test/jest/render';
 import { adjustCounter, renderViewer } from '../../../test/jest/viewer';
+import { ViewerScreen } from './Viewer';
 
 function buildPhotos(count) {
   return Array.from({ length: count }, () => buildPhoto());
@@ -158,6 +160,16 @@ describe('sharing', () => {
 });
 
 describe('failures', () => {
+  test('offers to retry when the list fails to load', async () => {
+    stubApi({
+      'GET /search': () => createErrorResponse(500, 'INTERNAL_ERROR'),
+    });
+
+    await renderScreen(ViewerScreen, { params: { source: { filters: {} } } });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
+  });
+
   test('offers to reload a photo that failed to load', async () => {
     await renderViewer({ photos: buildPhotos(1) });
 

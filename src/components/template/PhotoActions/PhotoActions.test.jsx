@@ -213,6 +213,14 @@ describe('editPeople', () => {
     return server.getRequests(PATCH_ROUTE);
   }
 
+  test('requests only the people facet', async () => {
+    const server = await openEditor([buildPhoto()]);
+
+    expect(server.getRequests('GET /search/facets')).toMatchObject([
+      { query: { facet: 'people' } },
+    ]);
+  });
+
   test('adds a known name only to the photos that lack it', async () => {
     const photos = [buildPhoto({ people: ['Zoë'] }), buildPhoto()];
     const server = await openEditor(photos);
