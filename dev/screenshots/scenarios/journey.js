@@ -73,6 +73,7 @@ export const scenarios = [
       });
       const app = await openApp({ username: 'mum' });
       await app.openAlbum('Next summer');
+      await app.page.getByTestId('route-map').waitFor();
       await server.callApi('mum', 'PATCH', `/albums/${id}`, {
         placeName: null,
         placeLat: null,
@@ -89,6 +90,7 @@ export const scenarios = [
       const { id } = await server.findAlbum('mum', 'Coast 2023');
       const app = await openApp({ username: 'mum' });
       await app.openAlbum('Coast 2023');
+      await app.page.getByTestId('route-map').waitFor();
       await server.callApi('mum', 'DELETE', `/albums/${id}`);
       await openStaleMap(app.page);
       await app.page
