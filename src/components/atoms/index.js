@@ -16,6 +16,7 @@ export { ProgressBar } from './ProgressBar/ProgressBar';
 export { RecyclingList } from './RecyclingList/RecyclingList';
 export { RemoteImage } from './RemoteImage/RemoteImage';
 export { Skeleton } from './Skeleton/Skeleton';
+export { SkeletonGroup } from './SkeletonGroup/SkeletonGroup';
 export { Spinner } from './Spinner/Spinner';
 export { Switch } from './Switch/Switch';
 export { Tag } from './Tag/Tag';

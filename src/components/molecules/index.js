@@ -14,6 +14,7 @@ export { Notice } from './Notice/Notice';
 export { PressableField } from './PressableField/PressableField';
 export { usePullToRefresh } from './PullToRefresh/usePullToRefresh';
 export { RequestErrorMessage } from './RequestErrorMessage/RequestErrorMessage';
+export { RetryButton } from './RetryButton/RetryButton';
 export { SectionHeading } from './SectionHeading/SectionHeading';
 export { SegmentedControl } from './SegmentedControl/SegmentedControl';
 export { Sheet } from './Sheet/Sheet';

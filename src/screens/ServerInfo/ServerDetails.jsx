@@ -1,5 +1,4 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Server from 'lucide-react-native/icons/server';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import {
   FittedHeading,
   ListRow,
   RequestErrorMessage,
+  RetryButton,
 } from '@/components/molecules';
 import { useErrorToast } from '@/components/template';
 import { useMeQuery, useServerInfoQuery } from '@/services';
@@ -45,10 +45,8 @@ export const ServerDetails = observer(function ServerDetails() {
       {error && !isOffline && (
         <>
           <RequestErrorMessage error={error} />
-          <Button
+          <RetryButton
             isCompact
-            icon={RotateCw}
-            label={t('common:retry')}
             isBusy={isFetching}
             onPress={() => refetch()}
             style={styles.retry}

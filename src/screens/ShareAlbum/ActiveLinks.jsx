@@ -1,8 +1,7 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Text } from '@/components/atoms';
-import { ErrorMessage } from '@/components/molecules';
+import { Text } from '@/components/atoms';
+import { ErrorMessage, RetryButton } from '@/components/molecules';
 import { useIsOffline } from '@/store';
 import { getErrorMessage } from '@/utils/errors';
 import { ShareLinkCard } from './ShareLinkCard';
@@ -37,13 +36,7 @@ export function ActiveLinks({ album, linksQuery }) {
           message={t('linksFailed')}
           advice={getErrorMessage(t, error)}
         />
-        <Button
-          isCompact
-          icon={RotateCw}
-          label={t('common:retry')}
-          isBusy={isFetching}
-          onPress={() => refetch()}
-        />
+        <RetryButton isCompact isBusy={isFetching} onPress={() => refetch()} />
       </View>
     );
   }

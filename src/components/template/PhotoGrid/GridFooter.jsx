@@ -1,9 +1,8 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/atoms/Button/Button';
 import { Text } from '@/components/atoms/Text/Text';
+import { RetryButton } from '@/components/molecules/RetryButton/RetryButton';
 import { GridSkeleton } from './GridSkeleton';
 import { useStyles } from './styles';
 
@@ -40,12 +39,7 @@ export function GridFooter({ query }) {
       <Text color="textMuted" isCentered>
         {t('grid.pageFailed')}
       </Text>
-      <Button
-        isCompact
-        icon={RotateCw}
-        label={t('common:retry')}
-        onPress={query.loadNextPage}
-      />
+      <RetryButton isCompact onPress={query.loadNextPage} />
     </View>
   );
 }

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Skeleton } from '@/components/atoms/Skeleton/Skeleton';
+import { SkeletonGroup } from '@/components/atoms/SkeletonGroup/SkeletonGroup';
 import { GridRow } from './GridRow';
 import { useStyles } from './styles';
 import { useGridLayout } from './useGridLayout';
@@ -12,12 +11,11 @@ export function GridSkeleton({
   rowCount = SCREEN_ROW_COUNT,
   hasDayHeader = false,
 }) {
-  const { t } = useTranslation('common');
   const styles = useStyles();
   const { columnCount } = useGridLayout();
 
   return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
+    <SkeletonGroup>
       {hasDayHeader && <Skeleton style={styles.dayHeaderSkeleton} />}
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <GridRow
@@ -26,6 +24,6 @@ export function GridSkeleton({
           renderCell={() => <Skeleton style={styles.fill} />}
         />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

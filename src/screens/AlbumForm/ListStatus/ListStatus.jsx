@@ -1,8 +1,11 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Text } from '@/components/atoms';
-import { ErrorMessage, ListSkeleton } from '@/components/molecules';
+import { Text } from '@/components/atoms';
+import {
+  ErrorMessage,
+  ListSkeleton,
+  RetryButton,
+} from '@/components/molecules';
 import { getErrorMessage } from '@/utils/errors';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useStyles } from './styles';
@@ -27,9 +30,7 @@ export function ListStatus({ message, query }) {
           message={t('loadFailed')}
           advice={getErrorMessage(t, query.error)}
         />
-        <Button
-          icon={RotateCw}
-          label={t('retry')}
+        <RetryButton
           isBusy={query.isFetching}
           onPress={() => query.refetch()}
         />

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Skeleton } from '@/components/atoms';
+import { Skeleton, SkeletonGroup } from '@/components/atoms';
 import { CardRow } from '../CardRow/CardRow';
 import { CollageSkeleton } from '../Collage/Collage';
 import { useColumnCount } from '../columns';
@@ -9,17 +8,11 @@ import { useStyles } from './styles';
 const ROW_INDEXES = [0, 1, 2];
 
 export function AlbumListSkeleton() {
-  const { t } = useTranslation('common');
   const styles = useStyles();
   const columnCount = useColumnCount();
 
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={styles.list}
-    >
+    <SkeletonGroup style={styles.list}>
       <Skeleton style={styles.groupTag} />
       {ROW_INDEXES.map(rowIndex => (
         <CardRow
@@ -40,6 +33,6 @@ export function AlbumListSkeleton() {
           )}
         />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

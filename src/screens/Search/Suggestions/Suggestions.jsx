@@ -2,7 +2,7 @@ import { MAX_SUGGESTED_VALUES } from '@homeroll/common/limits';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button } from '@/components/atoms';
+import { Button, SkeletonGroup } from '@/components/atoms';
 import {
   EmptyState,
   ErrorState,
@@ -54,16 +54,11 @@ function SuggestionRow({ filterName, suggestions, onChoose, onSeeAll }) {
           ))}
         </ScrollView>
       ) : (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('common:loading')}
-          style={[styles.tiles, styles.skeletonTiles]}
-        >
+        <SkeletonGroup style={[styles.tiles, styles.skeletonTiles]}>
           {Array.from({ length: MAX_SUGGESTED_VALUES }, (_, index) => (
             <SuggestionTileSkeleton key={index} />
           ))}
-        </View>
+        </SkeletonGroup>
       )}
     </View>
   );
